@@ -1,0 +1,1 @@
+FLASK_APP=waychime.app:create_cli_app

@@ -1,0 +1,18 @@
+"""Alembic's entry point, run by `flask db`."""
+
+from alembic import context
+from geoalchemy2 import alembic_helpers
+
+from waychime.persistence.database import db
+
+with db.engine.connect() as connection:
+    # Without these helpers, autogenerate drops PostGIS's own tables and omits the geometry import.
+    context.configure(
+        connection=connection,
+        target_metadata=db.metadata,
+        include_object=alembic_helpers.include_object,
+        process_revision_directives=alembic_helpers.writer,
+        render_item=alembic_helpers.render_item,
+    )
+    with context.begin_transaction():
+        context.run_migrations()

@@ -1,0 +1,4 @@
+"""The languages that the app is localized into, as ISO 639-1 codes."""
+
+LANGUAGES = ("en", "es", "fr", "de", "it", "pt", "nl", "pl", "ru", "tr", "ar", "hi", "ja", "zh")
+DEFAULT_LANGUAGE = "en"
