@@ -1,0 +1,5 @@
+import type { AccountAdapters } from '@/ports/account';
+
+export function createAccountAdapters(): AccountAdapters {
+  return {};
+}

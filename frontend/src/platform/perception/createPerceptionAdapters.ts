@@ -1,0 +1,5 @@
+import type { PerceptionAdapters } from '@/ports/perception';
+
+export function createPerceptionAdapters(): PerceptionAdapters {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SceneAdapters } from '@/ports/scene';
+
+export function createSceneAdapters(): SceneAdapters {
+  return {};
+}

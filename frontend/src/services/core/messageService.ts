@@ -1,0 +1,59 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { CoreAdapters, Observable, Unsubscribe } from '@/ports/core';
+import type { Announcer } from '@/services/audio/announcer';
+
+const TOAST_DURATION_MS = 7000;
+const SPEECH_EXPIRY_MS = 10_000;
+
+export type Toast = {
+  text: string;
+  tone: 'success' | 'error';
+  action?: { label: string; onPress: () => void };
+};
+
+/** Results and errors of what the user did on a screen. */
+export interface MessageService {
+  toast: Observable<Toast | null>;
+  /** Says `text` once: through the screen reader when it is on, else in the app's voice. */
+  speak(text: string): void;
+  /** Shows and speaks `toast`. */
+  showToast(toast: Toast): void;
+  hideToast(): void;
+}
+
+export function createMessageService(
+  { clock, screenReader }: CoreAdapters,
+  announcer: Announcer,
+): MessageService {
+  const toastStore = createStore<Toast | null>(() => null);
+  let cancelTimer: Unsubscribe | undefined;
+
+  function speak(text: string): void {
+    if (screenReader.isEnabled.getState()) {
+      screenReader.announce(text);
+      return;
+    }
+    announcer.announce({
+      key: 'message',
+      kind: 'message',
+      priority: 'information',
+      getText: () => text,
+      expiresAtMs: clock.getNowMs() + SPEECH_EXPIRY_MS,
+    });
+  }
+
+  function hideToast(): void {
+    cancelTimer?.();
+    toastStore.setState(null, true);
+  }
+
+  function showToast(toast: Toast): void {
+    cancelTimer?.();
+    toastStore.setState(toast, true);
+    cancelTimer = clock.setTimer(hideToast, TOAST_DURATION_MS);
+    speak(toast.text);
+  }
+
+  return { toast: toastStore, speak, showToast, hideToast };
+}

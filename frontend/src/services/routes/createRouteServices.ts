@@ -1,0 +1,10 @@
+import type { BaseServices } from '@/services/createBaseServices';
+import type { GuidanceServices } from '@/services/guidance/createGuidanceServices';
+
+export type RouteServices = object;
+
+export async function createRouteServices(
+  _services: BaseServices & GuidanceServices,
+): Promise<RouteServices> {
+  return {};
+}
