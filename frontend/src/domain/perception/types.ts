@@ -1,5 +1,7 @@
+import type { ObjectLabel } from '@/domain/perception/objectClasses';
+
 export type Detection = {
-  label: string;
+  label: ObjectLabel;
   /** -90 to 90, relative to the camera; right is positive. */
   bearingDeg: number;
   distanceM: number;
