@@ -50,3 +50,20 @@ export type SavedRoute = {
 };
 
 export type RouteRecord = { route: SavedRoute; isSynced: boolean };
+
+export const MAX_POINT_COUNT = 10_000;
+/** Deleted hazards do not count. */
+export const MAX_HAZARD_COUNT = 500;
+
+export function formatTimestamp(timeMs: number): Timestamp {
+  return new Date(timeMs).toISOString();
+}
+
+/** Returns an `updatedAt` that is later than `previous`, also when the clock was set back. */
+export function getNextUpdatedAt(previous: Timestamp, nowMs: number): Timestamp {
+  return formatTimestamp(Math.max(nowMs, Date.parse(previous) + 1));
+}
+
+export function listHazards(route: SavedRoute): Hazard[] {
+  return route.hazards.filter(({ deletedAt }) => deletedAt === null);
+}

@@ -1,0 +1,72 @@
+import { routeRecordSchema } from '@/domain/routes/routeSchemas';
+import {
+  type RouteSummary,
+  routeSummarySchema,
+  summarizeRecord,
+} from '@/domain/routes/routeSummary';
+import type { RouteRecord } from '@/domain/routes/savedRoute';
+import type { KeyValueStorage } from '@/ports/core';
+import {
+  parseStoredValue,
+  readStoredValue,
+  UNREADABLE_KEY_PREFIX,
+  writeStoredValue,
+} from '@/services/core/storedValue';
+
+const RECORD_KEY_PREFIX = 'routes/record/';
+/** A summary is a cache of its record: it is either current or absent. */
+const SUMMARY_KEY_PREFIX = 'routes/summary/';
+
+export async function readRouteRecord(
+  storage: KeyValueStorage,
+  routeId: string,
+): Promise<RouteRecord | null> {
+  return readStoredValue(storage, RECORD_KEY_PREFIX + routeId, routeRecordSchema);
+}
+
+async function cacheSummary(storage: KeyValueStorage, record: RouteRecord): Promise<RouteSummary> {
+  const summary = summarizeRecord(record);
+  // The record is already stored, and the next start rebuilds a missing summary from it.
+  await writeStoredValue(storage, SUMMARY_KEY_PREFIX + summary.id, summary).catch(() => {});
+  return summary;
+}
+
+export async function writeRouteRecord(
+  storage: KeyValueStorage,
+  record: RouteRecord,
+): Promise<RouteSummary> {
+  // Validating first keeps a readable record from being replaced by an unreadable one.
+  const validRecord = routeRecordSchema.parse(record);
+  await storage.removeItem(SUMMARY_KEY_PREFIX + record.route.id);
+  await writeStoredValue(storage, RECORD_KEY_PREFIX + record.route.id, validRecord);
+  return cacheSummary(storage, validRecord);
+}
+
+export async function removeRouteRecord(storage: KeyValueStorage, routeId: string): Promise<void> {
+  await storage.removeItem(SUMMARY_KEY_PREFIX + routeId);
+  await storage.removeItem(RECORD_KEY_PREFIX + routeId);
+}
+
+/** Returns the summary of every record. Reads a record only when its summary is missing. */
+export async function readRouteSummaries(storage: KeyValueStorage): Promise<RouteSummary[]> {
+  const summaryKeys = (await storage.getAllKeys())
+    .filter((key) => key.startsWith(RECORD_KEY_PREFIX))
+    .map((key) => key.replace(RECORD_KEY_PREFIX, SUMMARY_KEY_PREFIX));
+
+  const summaries: RouteSummary[] = [];
+  for (const [key, text] of await storage.multiGet(summaryKeys)) {
+    const summary = text === null ? null : parseStoredValue(text, routeSummarySchema);
+    if (summary) {
+      summaries.push(summary);
+      continue;
+    }
+    const record = await readRouteRecord(storage, key.slice(SUMMARY_KEY_PREFIX.length));
+    if (record) summaries.push(await cacheSummary(storage, record));
+  }
+  return summaries;
+}
+
+export async function countUnreadableRecords(storage: KeyValueStorage): Promise<number> {
+  const keyPrefix = UNREADABLE_KEY_PREFIX + RECORD_KEY_PREFIX;
+  return (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix)).length;
+}
