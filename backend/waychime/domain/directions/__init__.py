@@ -1,0 +1,1 @@
+"""Finds a route in the walking graph and describes it."""

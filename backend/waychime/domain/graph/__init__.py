@@ -1,0 +1,1 @@
+"""Builds the walking graph from OpenStreetMap ways."""
