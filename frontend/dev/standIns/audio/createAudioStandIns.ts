@@ -1,24 +1,65 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { SpatialPosition } from '@/domain/announcements/announcement';
-import type { AudioAdapters, SpeechOptions } from '@/ports/audio';
+import type { Earcon, SpatialPosition } from '@/domain/announcements/announcement';
+import type { AudioEvent, AudioOutput, Haptics } from '@/ports/audio';
 import type { Clock } from '@/ports/core';
+import { createSpeechStandIns, type SpeechStandIns } from '@dev/standIns/audio/speechStandIns';
 
-const CHARACTERS_PER_SECOND = 15;
+export type { SpokenLine } from '@dev/standIns/audio/speechStandIns';
+export type PlayedEarcon = { earcon: Earcon; position: SpatialPosition; startedAtMs: number };
+export type BeaconPulse = { pan: number; startedAtMs: number };
 
-export type SpokenLine = { text: string; startedAtMs: number; position?: SpatialPosition };
-export type AudioStandIns = AudioAdapters & { transcript: StoreApi<SpokenLine[]> };
+type AudioOutputStandIn = AudioOutput & {
+  isOpen: boolean;
+  isDucking: boolean;
+  /** While true, `open` fails. `emitEvent` sets it for the length of an interruption. */
+  isInCall: boolean;
+  emitEvent(event: AudioEvent): void;
+};
 
-/** Silent speech that takes as long as real speech on `clock`, and keeps a transcript. */
+export type AudioStandIns = SpeechStandIns & {
+  audioOutput: AudioOutputStandIn;
+  haptics: Haptics & { vibrations: Earcon[] };
+  earcons: StoreApi<PlayedEarcon[]>;
+  beaconPulses: StoreApi<BeaconPulse[]>;
+};
+
+/** Silent audio that records what would be heard and felt. `clock` is the stream's clock. */
 export function createAudioStandIns(clock: Clock): AudioStandIns {
-  const transcript = createStore<SpokenLine[]>(() => []);
+  const earcons = createStore<PlayedEarcon[]>(() => []);
+  const beaconPulses = createStore<BeaconPulse[]>(() => []);
+  const vibrations: Earcon[] = [];
+  const listeners = new Set<(event: AudioEvent) => void>();
 
-  function speak(text: string, { rate }: SpeechOptions, position?: SpatialPosition): Promise<void> {
-    const line = { text, startedAtMs: clock.getNowMs(), position };
-    transcript.setState((lines) => [...lines, line], true);
-    const durationMs = (text.length / CHARACTERS_PER_SECOND / rate) * 1000;
-    return new Promise((resolve) => clock.setTimer(resolve, durationMs));
-  }
+  const audioOutput: AudioOutputStandIn = {
+    isOpen: false,
+    isDucking: false,
+    isInCall: false,
+    open: async () => (audioOutput.isOpen = !audioOutput.isInCall),
+    close: () => void (audioOutput.isOpen = false),
+    setDucking: (isDucking) => void (audioOutput.isDucking = isDucking),
+    playEarcon: (earcon, position) => {
+      const playedEarcon = { earcon, position, startedAtMs: clock.getNowMs() };
+      earcons.setState((played) => [...played, playedEarcon], true);
+    },
+    playBeaconPulse: (pan) =>
+      beaconPulses.setState((pulses) => [...pulses, { pan, startedAtMs: clock.getNowMs() }], true),
+    setTimer: (callback, delayMs) => clock.setTimer(callback, delayMs),
+    watchEvents: (listener) => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    emitEvent: (event) => {
+      if (event !== 'headphonesDisconnected') audioOutput.isInCall = event === 'interruptionBegan';
+      listeners.forEach((listener) => listener(event));
+    },
+  };
 
-  return { transcript, speech: { speak, stop: () => {} }, pannedSpeech: { speak, stop: () => {} } };
+  return {
+    ...createSpeechStandIns(clock),
+    audioOutput,
+    haptics: { vibrations, vibrate: (earcon) => vibrations.push(earcon) },
+    earcons,
+    beaconPulses,
+  };
 }

@@ -18,6 +18,7 @@ export const EARCONS = [
   'obstacle',
   'hangingObstacle',
   'notice',
+  'speechFailure',
 ] as const;
 
 export type Priority = (typeof PRIORITIES)[number];
@@ -54,3 +55,8 @@ export type Announcement = {
 
 /** A repeating pulse towards a target. */
 export type Beacon = { pan: number; intervalMs: number };
+
+/** The words of an announcement, or what remains of them after an interruption. */
+export type Utterance = { kind: string; text: string; stepIndexes: number[]; startedAtMs: number };
+
+export const CENTER_POSITION: SpatialPosition = { pan: 0, gain: 1 };

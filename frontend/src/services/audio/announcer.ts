@@ -1,7 +1,7 @@
-import type { Announcement, Beacon } from '@/domain/announcements/announcement';
+import type { Announcement, Beacon, Utterance } from '@/domain/announcements/announcement';
 import type { Observable, Unsubscribe } from '@/ports/core';
 
-export type Utterance = { kind: string; text: string; stepIndexes: number[]; startedAtMs: number };
+export type { Utterance };
 
 export type AnnouncerState = {
   /** The latest utterance, which stays after it has been spoken. */
@@ -13,7 +13,7 @@ export type AnnouncerState = {
 export interface Announcer {
   store: Observable<AnnouncerState>;
   announce(announcement: Announcement): void;
-  /** Drops, or stops, the announcements whose key starts with `keyPrefix`. */
+  /** Drops the announcements whose key starts with `keyPrefix`. A turn prompt ends its sentence. */
   cancel(keyPrefix: string): void;
   /** Holds announcements without `isAudibleWhileCrossing`, and the beacon. */
   setCrossing(isCrossing: boolean): void;
@@ -24,7 +24,7 @@ export interface Announcer {
   holdSpeech(): Unsubscribe;
   /** Checks timeouts. Called on every fix, because timers stop while the screen is locked. */
   tick(): void;
-  /** Notifies after a phone call or a headphone change; the queue was dropped meanwhile. */
+  /** Notifies after a phone call, which drops the queue, and after headphones disconnect. */
   watchResume(listener: () => void): Unsubscribe;
   /** Notifies about once a second while the output is open, without a JavaScript timer. */
   watchHeartbeat(listener: () => void): Unsubscribe;
