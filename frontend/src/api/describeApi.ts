@@ -1,0 +1,21 @@
+import type { AxiosInstance } from 'axios';
+import { z } from 'zod';
+
+import type { Language } from '@/domain/settings/settings';
+
+// A captive portal answers 200 with a page of its own, which must not be spoken.
+const descriptionSchema = z.object({ text: z.string() });
+
+/** Returns the server's sentences about `jpeg`; empty when it has nothing to add. */
+export async function requestDescription(
+  httpClient: AxiosInstance,
+  { jpeg, language, signal }: { jpeg: Uint8Array; language: Language; signal: AbortSignal },
+): Promise<string> {
+  // axios sends a view's whole underlying buffer, so the view is copied.
+  const response = await httpClient.post('/describe', new Uint8Array(jpeg).buffer, {
+    headers: { 'Content-Type': 'image/jpeg' },
+    params: { language },
+    signal,
+  });
+  return descriptionSchema.parse(response.data).text;
+}

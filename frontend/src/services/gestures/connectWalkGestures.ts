@@ -1,0 +1,46 @@
+import type { HeadGesture } from '@/domain/gestures/recognizeGesture';
+import type { Unsubscribe } from '@/ports/core';
+import type { BaseServices } from '@/services/createBaseServices';
+import type { HeadGestures } from '@/services/gestures/headGestures';
+import type { GuidanceServices } from '@/services/guidance/createGuidanceServices';
+import type { RouteServices } from '@/services/routes/createRouteServices';
+import type { SceneDescription } from '@/services/scene/sceneDescription';
+
+type Services = BaseServices &
+  GuidanceServices &
+  RouteServices & { headGestures: HeadGestures; sceneDescription: SceneDescription };
+
+/** Gives nods and shakes their meaning during a walk, while the setting is on. */
+export function connectWalkGestures(services: Services): void {
+  const { settings, navigationSession, hazardQuestion, sceneDescription, headGestures } = services;
+  let stopWatching: Unsubscribe | null = null;
+
+  function handleGesture(gesture: HeadGesture): void {
+    if (sceneDescription.store.getState().isOpen) {
+      // A shake at the description must never resolve a hazard.
+      if (gesture === 'shake') sceneDescription.close();
+    } else if (hazardQuestion.store.getState()) {
+      hazardQuestion.answer(gesture === 'nod');
+    } else if (gesture === 'nod' && !isCrossing()) {
+      sceneDescription.open();
+    }
+  }
+
+  /** A mistaken nod must not start speech that masks the traffic. */
+  function isCrossing(): boolean {
+    return navigationSession.store.getState().walk?.crossingMode?.phase === 'crossing';
+  }
+
+  function updateWatching(): void {
+    const isWalking = navigationSession.store.getState().walk !== null;
+    if (isWalking && settings.store.getState().headGestures) {
+      stopWatching ??= headGestures.watchGestures(handleGesture);
+      return;
+    }
+    stopWatching?.();
+    stopWatching = null;
+  }
+
+  settings.store.subscribe(updateWatching);
+  navigationSession.store.subscribe(updateWatching);
+}
