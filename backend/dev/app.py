@@ -5,6 +5,7 @@ import os
 from flask import Flask
 from flask_cors import CORS
 
+from dev import streets
 from dev.environment import load_dev_environment
 from waychime.app import create_app
 from waychime.config import load_config
@@ -17,4 +18,5 @@ def create_dev_app() -> Flask:
     # A socket authenticates with a token and not a cookie, so a foreign origin gains nothing.
     app = create_app({**load_config(os.environ), "SOCKETIO_ALLOWED_ORIGINS": "*"})
     CORS(app, origins=[_LOOPBACK_ORIGIN], expose_headers=["Retry-After"])
+    app.register_blueprint(streets.blueprint)
     return app

@@ -10,9 +10,10 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from waychime.config import load_config
 from waychime.persistence.database import init_database
-from waychime.presentation import health, places
+from waychime.presentation import health, places, safety_notice
 from waychime.presentation.accounts import register_accounts
 from waychime.presentation.api import create_api
+from waychime.presentation.describe import register_describe
 from waychime.presentation.directions import register_directions
 from waychime.presentation.extensions import init_extensions
 from waychime.presentation.response_headers import add_default_headers
@@ -30,6 +31,8 @@ def create_app(config: Mapping[str, Any] | None = None) -> Flask:
     api = create_api(app)
     api.register_blueprint(health.blueprint)
     api.register_blueprint(places.blueprint)
+    api.register_blueprint(safety_notice.blueprint)
+    register_describe(app, api)
     register_directions(app, api)
     register_accounts(app, api)
 

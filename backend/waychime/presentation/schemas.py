@@ -5,7 +5,7 @@ from typing import Any
 
 from marshmallow import Schema, fields, validate
 
-from waychime.domain.languages import LANGUAGES
+from waychime.domain.languages import DEFAULT_LANGUAGE, LANGUAGES
 
 # PostgreSQL stores neither NUL nor a lone surrogate, and JSON can encode both.
 _UNSTORABLE_CHARACTER = re.compile("[\x00\ud800-\udfff]")
@@ -44,3 +44,7 @@ class Longitude(fields.Float):
 class Language(fields.String):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(validate=validate.OneOf(LANGUAGES), **kwargs)
+
+
+class LanguageQuerySchema(Schema):
+    language = Language(load_default=DEFAULT_LANGUAGE)

@@ -1,0 +1,1 @@
+"""Describes a camera frame. Nothing of the frame is stored."""

@@ -1,0 +1,25 @@
+"""House numbers such as "5", "5 B" and "5-7"."""
+
+import re
+
+from waychime.domain.places.words import Words, split_words
+
+MAX_HOUSE_NUMBER_WORD_COUNT = 5
+# "bis" and "ter" are the longest common suffixes.
+MAX_SUFFIX_LENGTH = 3
+
+_LIST_SEPARATOR = re.compile("[-–;,]")
+
+
+def list_house_numbers(house_number: str) -> list[Words]:
+    """Return what finds this house: "5-7" is found by "5-7", by "5" and by "7"."""
+    parts = [house_number, *_LIST_SEPARATOR.split(house_number)]
+    return [words for words in map(split_words, parts) if is_house_number(words)]
+
+
+def is_house_number(words: Words) -> bool:
+    return (
+        0 < len(words) <= MAX_HOUSE_NUMBER_WORD_COUNT
+        and words[0].isdecimal()
+        and all(word.isdecimal() or len(word) <= MAX_SUFFIX_LENGTH for word in words[1:])
+    )

@@ -1,0 +1,1 @@
+"""Storage, import and queries of places."""
