@@ -27,3 +27,8 @@ export function moveCoordinate(
 export function getTurnAngleDeg(fromDeg: number, toDeg: number): number {
   return ((((toDeg - fromDeg) % 360) + 540) % 360) - 180;
 }
+
+/** Returns the angle between two bearings, in [0, 180]. */
+export function getAngleBetweenDeg(firstDeg: number, secondDeg: number): number {
+  return Math.abs(getTurnAngleDeg(firstDeg, secondDeg));
+}
