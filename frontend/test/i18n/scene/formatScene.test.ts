@@ -1,0 +1,74 @@
+import { createI18n } from '@/i18n/createI18n';
+import { createFormatter } from '@/i18n/formatter';
+import { formatFrame, formatSpokenSurroundings } from '@/i18n/scene/formatScene';
+import { EMPTY_OBSERVATION } from '@test/fakes/fakeSceneDescriber';
+
+const CAFE = { name: 'Corner Café', category: 'cafe', distanceM: 24, side: 'left' };
+const REPORT = { streetName: 'Mill Street', headingDeg: 40, landmarks: [CAFE], missing: null };
+
+let formatter;
+
+beforeAll(async () => {
+  formatter = createFormatter(await createI18n('en'), 'en', 'meters', true);
+});
+
+function createObject(label, bearingDeg, distanceM, confidence = 0.8) {
+  return { label, bearingDeg, distanceM, confidence, heightBand: 'ground', ts: 0 };
+}
+
+function formatObservation(observation, caption = '') {
+  return formatFrame(formatter, { observation: { ...EMPTY_OBSERVATION, ...observation }, caption });
+}
+
+test('the surroundings are street, heading and landmarks, in that order', () => {
+  expect(formatSpokenSurroundings(formatter, REPORT)).toBe(
+    'You are on Mill Street. Facing north-east. Corner Café, 25 metres, on your left.',
+  );
+});
+
+test('without the map, the street and heading are still said', () => {
+  expect(formatSpokenSurroundings(formatter, { ...REPORT, landmarks: [], missing: 'map' })).toBe(
+    'You are on Mill Street. Facing north-east. Landmarks need a connection.',
+  );
+});
+
+test('without a location, the heading is still said', () => {
+  const report = { streetName: null, headingDeg: 180, landmarks: [], missing: 'location' };
+
+  expect(formatSpokenSurroundings(formatter, report)).toBe(
+    'Your location is not available, so there are no streets or landmarks. Facing south.',
+  );
+});
+
+test('objects are counted by kind and side, nearest first', () => {
+  const objects = [
+    createObject('bench', 20, 9),
+    createObject('person', -3, 7),
+    createObject('person', 4, 12),
+  ];
+
+  expect(formatObservation({ objects })).toBe('2 people ahead. A bench on the right.');
+});
+
+test('an object within 5 m is given with its distance', () => {
+  expect(formatObservation({ objects: [createObject('bicycle', -20, 2.8)] })).toBe(
+    'A bicycle on the left, about 3 metres away.',
+  );
+});
+
+test('a frame with only doubtful objects does not sound like a clear path', () => {
+  expect(formatObservation({ objects: [createObject('dog', 0, 3, 0.3)] })).toBe(
+    'No objects recognised. There may still be obstacles.',
+  );
+});
+
+test('surfaces follow the objects, and the caption comes last', () => {
+  const observation = {
+    objects: [createObject('car', 15, 20)],
+    surfaces: { left: 'building', center: 'road', right: 'building' },
+  };
+
+  expect(formatObservation(observation, 'A sign reads “Pharmacy”.')).toBe(
+    'A car on the right. Looks like road ahead. Buildings on both sides. A sign reads “Pharmacy”.',
+  );
+});
