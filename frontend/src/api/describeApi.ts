@@ -1,10 +1,13 @@
 import type { AxiosInstance } from 'axios';
 import { z } from 'zod';
 
+import type { components } from '@/api/schema';
 import type { Language } from '@/domain/settings/settings';
 
 // A captive portal answers 200 with a page of its own, which must not be spoken.
-const descriptionSchema = z.object({ text: z.string() });
+const descriptionSchema: z.ZodType<components['schemas']['Description']> = z.object({
+  text: z.string(),
+});
 
 /** Returns the server's sentences about `jpeg`; empty when it has nothing to add. */
 export async function requestDescription(

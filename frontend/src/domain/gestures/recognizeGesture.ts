@@ -17,6 +17,8 @@ const MAX_STROKE_MS = 450;
 /** A look from one side of a street to the other sweeps further. */
 const MAX_STROKE_DEG = 70;
 const MAX_CROSS_AXIS_RATIO = 0.6;
+/** A heavy gait swells past the stroke threshold gradually; a gesture stands out from it. */
+const MIN_BACKGROUND_RATIO = 1.6;
 /** Earbuds deliver 25 samples a second; motion across a longer gap is unknown. */
 const MAX_SAMPLE_GAP_MS = 250;
 
@@ -43,12 +45,14 @@ function isFastReversal(stroke: Stroke, previousStroke: Stroke | undefined): boo
   );
 }
 
-function isGestureBurst(burst: Stroke[]): boolean {
+function isGestureBurst({ burst, background }: AxisState): boolean {
   const travelDeg = sumMagnitudes(burst.map(({ angleDeg }) => angleDeg));
   const crossTravelDeg = sumMagnitudes(burst.map(({ crossAngleDeg }) => crossAngleDeg));
+  const backgroundDeg = Math.max(0, ...background.map(({ angleDeg }) => Math.abs(angleDeg)));
   return (
     burst.length >= MIN_STROKE_COUNT &&
     burst.length <= MAX_STROKE_COUNT &&
+    travelDeg / burst.length >= backgroundDeg * MIN_BACKGROUND_RATIO &&
     crossTravelDeg <= travelDeg * MAX_CROSS_AXIS_RATIO &&
     burst.every((stroke, index) => isFastReversal(stroke, burst[index - 1]))
   );
@@ -62,7 +66,7 @@ function updateAxis(
 ): { state: AxisState; hasGesture: boolean } {
   const state = addRotation(previousState, measureRotation(axis, from, to));
   if (!isBurstComplete(state, to.timestampMs)) return { state, hasGesture: false };
-  return { state: { ...state, burst: [] }, hasGesture: isGestureBurst(state.burst) };
+  return { state: { ...state, burst: [] }, hasGesture: isGestureBurst(state) };
 }
 
 /** Consumes one sample. A gesture is reported once, shortly after the head comes to rest. */

@@ -6,6 +6,8 @@ const MIN_SPEED_DEG_PER_S = 25;
 const MIN_STROKE_DEG = 10;
 /** A gesture reverses at once; a look at traffic dwells for longer than this. */
 const MAX_REVERSAL_MS = 200;
+/** About two footfalls. */
+const BACKGROUND_WINDOW_MS = 1000;
 
 /** The head's orientation. Only differences are used, so zero and sign are arbitrary. */
 export type HeadSample = { timestampMs: number; pitchDeg: number; yawDeg: number };
@@ -15,10 +17,15 @@ export type Axis = 'pitchDeg' | 'yawDeg';
 /** A rotation in one direction about one axis. */
 export type Stroke = { angleDeg: number; crossAngleDeg: number; startMs: number; endMs: number };
 
-/** A burst is a series of strokes with no pause between them. */
-export type AxisState = { openStroke: Stroke | null; burst: Stroke[] };
+export type AxisState = {
+  openStroke: Stroke | null;
+  /** A series of large strokes with no pause between them. */
+  burst: Stroke[];
+  /** The small strokes just before the burst, which show how much the head moves anyway. */
+  background: Stroke[];
+};
 
-export const IDLE_AXIS: AxisState = { openStroke: null, burst: [] };
+export const IDLE_AXIS: AxisState = { openStroke: null, burst: [], background: [] };
 
 /** Returns the rotation about `axis` between two samples, or null when it is too slow to count. */
 export function measureRotation(axis: Axis, from: HeadSample, to: HeadSample): Stroke | null {
@@ -34,11 +41,24 @@ export function measureRotation(axis: Axis, from: HeadSample, to: HeadSample): S
   };
 }
 
+function closeStroke(state: AxisState, stroke: Stroke): AxisState {
+  const isLarge = Math.abs(stroke.angleDeg) >= MIN_STROKE_DEG;
+  if (state.burst.length > 0)
+    return isLarge ? { ...state, burst: [...state.burst, stroke] } : state;
+  const background = state.background.filter(
+    ({ endMs }) => stroke.startMs - endMs <= BACKGROUND_WINDOW_MS,
+  );
+  return isLarge
+    ? { ...state, background, burst: [stroke] }
+    : { ...state, background: [...background, stroke] };
+}
+
 /** Extends the open stroke with `rotation`, or closes it when the head stops or reverses. */
-export function addRotation({ openStroke, burst }: AxisState, rotation: Stroke | null): AxisState {
+export function addRotation(state: AxisState, rotation: Stroke | null): AxisState {
+  const { openStroke } = state;
   if (openStroke && rotation && openStroke.angleDeg * rotation.angleDeg > 0) {
     return {
-      burst,
+      ...state,
       openStroke: {
         angleDeg: openStroke.angleDeg + rotation.angleDeg,
         crossAngleDeg: openStroke.crossAngleDeg + rotation.crossAngleDeg,
@@ -47,8 +67,7 @@ export function addRotation({ openStroke, burst }: AxisState, rotation: Stroke |
       },
     };
   }
-  const isSignificant = openStroke && Math.abs(openStroke.angleDeg) >= MIN_STROKE_DEG;
-  return { openStroke: rotation, burst: isSignificant ? [...burst, openStroke] : burst };
+  return { ...(openStroke ? closeStroke(state, openStroke) : state), openStroke: rotation };
 }
 
 /** True when no stroke can join the burst any more at `nowMs`. */

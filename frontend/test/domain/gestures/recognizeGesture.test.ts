@@ -69,6 +69,23 @@ test('walking bounce of up to 9 degrees from peak to peak is ignored', () => {
   );
 });
 
+test('a heavy gait that swells and fades around the stroke threshold is ignored', () => {
+  fc.assert(
+    fc.property(
+      createRange(4, 8),
+      createRange(1.5, 2.2),
+      createRange(0.1, 0.3),
+      (amplitudeDeg, frequencyHz, swellHz) => {
+        const gait = createGaitCurve({ amplitudeDeg, frequencyHz });
+        const swell = createGaitCurve({ amplitudeDeg: 0.25, frequencyHz: swellHz });
+        const curve = (timeMs) => gait(timeMs) * (1 + swell(timeMs)) * Math.min(timeMs / 2000, 1);
+        expect(recognizeAll(sampleHeadMotion({ pitch: [curve] }, 20_000))).toEqual([]);
+      },
+    ),
+    RUNS,
+  );
+});
+
 test('looking both ways for traffic is ignored, however hurried', () => {
   const looks = [createRange(40, 90), createRange(250, 900), createRange(0, 1000)];
   fc.assert(
