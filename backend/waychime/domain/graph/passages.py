@@ -1,0 +1,142 @@
+"""What a walker meets when passing through a junction from one edge to the next."""
+
+from typing import NamedTuple
+
+from waychime.domain.geometry import measure_turn
+from waychime.domain.graph.model import (
+    Arm,
+    Carriageway,
+    CrossingFacilities,
+    CrossingKind,
+    Edge,
+    Junction,
+    PathType,
+    Side,
+    TrafficClass,
+)
+
+MAX_CONTINUATION_ANGLE_DEG = 45
+# An arm of the same name within this angle of the route is the street's other carriageway.
+MAX_DIVIDED_STREET_ANGLE_DEG = 50
+
+
+def is_street(carriageway: Carriageway | None) -> bool:
+    """Tell a public road from a track, a driveway and an unnamed service road."""
+    if carriageway is None or carriageway.kind is not CrossingKind.ROAD:
+        return False
+    if carriageway.traffic_class is TrafficClass.SERVICE:
+        return carriageway.name is not None
+    return carriageway.traffic_class is not TrafficClass.DRIVEWAY
+
+
+def is_worth_announcing(
+    carriageway: Carriageway, edges: tuple[Edge, ...], is_mapped_crossing: bool
+) -> bool:
+    """Tell whether a walker on `edges` steps into traffic on meeting `carriageway`.
+
+    Along a street, it is the vehicles of a service road that cross the sidewalk, and give way.
+    """
+    if is_mapped_crossing or is_street(carriageway) or carriageway.kind is not CrossingKind.ROAD:
+        return True
+    return carriageway.traffic_class is TrafficClass.SERVICE and not any(
+        edge.carriageway or edge.path_type is PathType.SIDEWALK for edge in edges
+    )
+
+
+class DirectedEdge(NamedTuple):
+    edge: Edge
+    is_forward: bool
+
+    @property
+    def is_allowed(self) -> bool:
+        return self.edge.allows_forward if self.is_forward else self.edge.allows_backward
+
+    @property
+    def start(self) -> Junction:
+        return self.edge.source if self.is_forward else self.edge.target
+
+    @property
+    def end(self) -> Junction:
+        return self.edge.target if self.is_forward else self.edge.source
+
+
+class Passage:
+    """The move from `incoming` to `outgoing` at the junction between them."""
+
+    def __init__(self, incoming: DirectedEdge, outgoing: DirectedEdge) -> None:
+        self.incoming, self.outgoing = incoming, outgoing
+        before, after = incoming.edge, outgoing.edge
+        self.junction = incoming.end
+        self.entry_arm = before.target_arm if incoming.is_forward else before.source_arm
+        self.exit_arm = after.source_arm if outgoing.is_forward else after.target_arm
+        own_ids = (self.entry_arm.next_node_id, self.exit_arm.next_node_id)
+        self.other_arms = [arm for arm in self.junction.arms if arm.next_node_id not in own_ids]
+
+    @property
+    def arrives_on_street(self) -> bool:
+        return is_street(self.incoming.edge.carriageway)
+
+    @property
+    def leaves_on_street(self) -> bool:
+        return is_street(self.outgoing.edge.carriageway)
+
+    @property
+    def turn_deg(self) -> float:
+        return self.measure_turn_to(self.exit_arm)
+
+    @property
+    def continues_along_street(self) -> bool:
+        name = self.entry_arm.name
+        return (
+            self.arrives_on_street
+            and self.leaves_on_street
+            and (
+                abs(self.turn_deg) <= MAX_CONTINUATION_ANGLE_DEG
+                or (name is not None and name == self.exit_arm.name)
+            )
+        )
+
+    @property
+    def facilities(self) -> CrossingFacilities | None:
+        """The node's tags, completed by those of the crossing's way."""
+        at_node = self.junction.facilities
+        on_way = self.incoming.edge.facilities or self.outgoing.edge.facilities
+        if not at_node or not on_way:
+            return at_node or on_way
+        values = zip(at_node, on_way, strict=True)
+        return CrossingFacilities._make(way if node is None else node for node, way in values)
+
+    def measure_turn_to(self, arm: Arm) -> float:
+        return measure_turn(self.entry_arm.onward_bearing_deg + 180, arm.onward_bearing_deg)
+
+    def find_arms_by_side(self, is_road: bool) -> dict[Side, list[Arm]]:
+        """Group the road arms, or else the track arms, by the side of the route they lie on.
+
+        The route crosses a carriageway exactly if there are arms on both of its sides.
+        """
+        arms_by_side: dict[Side, list[Arm]] = {}
+        exit_deg = self.exit_arm.bearing_deg
+        right_sector_deg = (self.entry_arm.bearing_deg - exit_deg) % 360
+        for arm in self.other_arms:
+            if arm.carriageway and self._is_relevant(arm, arm.carriageway, is_road):
+                is_right = (arm.bearing_deg - exit_deg) % 360 < right_sector_deg
+                arms_by_side.setdefault(Side.RIGHT if is_right else Side.LEFT, []).append(arm)
+        return arms_by_side
+
+    def _is_relevant(self, arm: Arm, carriageway: Carriageway, is_road: bool) -> bool:
+        if (carriageway.kind is CrossingKind.ROAD) != is_road:
+            return False
+        if not (self.arrives_on_street and self.leaves_on_street):
+            edges = (self.incoming.edge, self.outgoing.edge)
+            # A mapped crossing over a street says nothing about a driveway at the same node.
+            has_street = any(is_street(other.carriageway) for other in self.junction.arms)
+            is_mapped = self.facilities is not None and not has_street
+            return is_worth_announcing(carriageway, edges, is_mapped)
+        is_divided_street = any(
+            arm.name == own.name
+            and abs(measure_turn(own.onward_bearing_deg, arm.onward_bearing_deg))
+            <= MAX_DIVIDED_STREET_ANGLE_DEG
+            for own in (self.entry_arm, self.exit_arm)
+            if own.name
+        )
+        return not is_road or (is_street(carriageway) and not is_divided_street)

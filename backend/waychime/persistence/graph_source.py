@@ -1,0 +1,76 @@
+"""Streams the objects of the walking graph from an .osm.pbf or .osm file."""
+
+from collections.abc import Iterable, Iterator
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+import osmium
+from osmium.osm import Area, NodeRef
+
+from waychime.domain.graph.errors import MapFileError
+from waychime.domain.graph.node_tags import NODE_KEYS, PLAIN_NODE, read_node_profile
+from waychime.domain.graph.squares import Square
+from waychime.domain.graph.way_tags import WAY_KEYS, is_square, read_way_profile
+from waychime.domain.graph.ways import Node, TaggedNode, Way, split_way
+
+
+def read_graph_objects(
+    map_path: Path, spare_ids: Iterator[int]
+) -> Iterator[TaggedNode | Way | Square]:
+    with TemporaryDirectory() as index_directory:
+        processor = (
+            osmium.FileProcessor(map_path)
+            # On disk, because this index has an entry for every node of the file.
+            .with_locations(f"sparse_file_array,{index_directory}/locations")
+            .with_areas(osmium.filter.KeyFilter("highway"))
+            .with_filter(osmium.filter.KeyFilter(*NODE_KEYS).enable_for(osmium.osm.NODE))
+            .with_filter(osmium.filter.KeyFilter(*WAY_KEYS).enable_for(~osmium.osm.NODE))
+        )
+        try:
+            for item in processor:
+                if isinstance(item, osmium.osm.Node):
+                    yield from _read_node(item)
+                elif isinstance(item, osmium.osm.Way):
+                    yield from _read_way(item, spare_ids)
+                elif isinstance(item, Area):
+                    yield from _read_area(item)
+        except (RuntimeError, ValueError, osmium.InvalidLocationError) as error:
+            raise MapFileError(f"Cannot read {map_path.name}: {error}") from error
+
+
+def _read_node(node: osmium.osm.Node) -> Iterator[TaggedNode]:
+    profile = read_node_profile(dict(node.tags))
+    if profile != PLAIN_NODE and node.location.valid():
+        yield TaggedNode(node.id, (node.lon, node.lat), profile)
+
+
+def _read_way(way: osmium.osm.Way, spare_ids: Iterator[int]) -> Iterator[Way]:
+    tags = dict(way.tags)
+    profile = read_way_profile(tags)
+    if profile is None:
+        return
+    nodes = list(_read_nodes(way.nodes))
+    # A complete square arrives again as an area. Of a cut one, only the outline remains.
+    if not (is_square(tags, is_relation=False) and all(nodes) and way.is_closed()):
+        for part in split_way(nodes, spare_ids):
+            yield Way(part, profile)
+
+
+def _read_area(area: Area) -> Iterator[Square]:
+    tags = dict(area.tags)
+    profile = read_way_profile(tags) if is_square(tags, not area.from_way()) else None
+    if profile and profile.path_type:
+        for outer_ring in area.outer_rings():
+            rings = (outer_ring, *area.inner_rings(outer_ring))
+            yield Square(tuple(tuple(filter(None, _read_nodes(ring))) for ring in rings), profile)
+
+
+def _read_nodes(references: Iterable[NodeRef]) -> Iterator[Node | None]:
+    for reference in references:
+        # osmium stores no location for such a node, which would silently drop its ways.
+        if reference.ref < 0:
+            raise ValueError(
+                f"node {reference.ref} has a negative id. Run `osmium renumber` on the file."
+            )
+        location = reference.location
+        yield Node(reference.ref, (location.lon, location.lat)) if location.valid() else None
