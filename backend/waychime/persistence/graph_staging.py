@@ -51,9 +51,7 @@ class GraphStaging:
         copy_rows(self._session, "staged_objects", columns, map(build_row, objects))
 
     def index_objects(self) -> None:
-        self._execute(
-            "CREATE INDEX ON staged_objects USING gist (bounds); ANALYZE staged_objects"
-        )
+        self._execute("CREATE INDEX ON staged_objects USING gist (bounds); ANALYZE staged_objects")
 
     def list_block_keys(self, kind: type[StagedObject]) -> list[int]:
         query = text("SELECT DISTINCT block_key FROM staged_objects WHERE kind = :kind ORDER BY 1")

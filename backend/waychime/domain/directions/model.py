@@ -1,7 +1,8 @@
 """The result of planning a route. Offsets are metres from the route's start."""
 
-from dataclasses import dataclass
 from enum import StrEnum
+
+from msgspec import Struct
 
 from waychime.domain.graph.model import ControlType, CrossingKind, PathType, Side
 
@@ -38,8 +39,7 @@ class StageDirection(StrEnum):
     RIGHT = "right"
 
 
-@dataclass(slots=True)
-class Step:
+class Step(Struct, rename="camel"):
     index: int
     maneuver: Maneuver
     lat: float
@@ -55,8 +55,7 @@ class Step:
     stairs_direction: StairsDirection | None
 
 
-@dataclass(slots=True)
-class Crossing:
+class Crossing(Struct, rename="camel"):
     lat: float
     lon: float
     offset_m: float
@@ -72,16 +71,14 @@ class Crossing:
     only_on_side: Side | None
 
 
-@dataclass(slots=True)
-class Intersection:
+class Intersection(Struct, rename="camel"):
     lat: float
     lon: float
     offset_m: float
     street_name: str | None
 
 
-@dataclass(slots=True)
-class Directions:
+class Directions(Struct, rename="camel"):
     polyline: str
     distance_m: float
     steps: list[Step]

@@ -25,7 +25,9 @@ class IntersectionIndex:
         self._projection = projection
         self._intersections = []
         for links in network.links.values():
-            streets = [link.way.profile for link in links if is_street(link.way.profile.carriageway)]
+            streets = [
+                link.way.profile for link in links if is_street(link.way.profile.carriageway)
+            ]
             names = {street.name for street in streets}
             # Where all arms have one name, the street only divides into two carriageways.
             if len(streets) >= MIN_INTERSECTION_ARM_COUNT and (len(names) > 1 or None in names):

@@ -83,6 +83,7 @@ class Tile:
         self.key = packed.key
         self.state_count = 2 * len(packed.records)
         self._records = packed.records
+        self.byte_count = sum(map(len, (packed.summaries, packed.transitions, *packed.records)))
         summaries = np.frombuffer(packed.summaries, SUMMARY_DTYPE)
         self.edge_bounds = np.ascontiguousarray(summaries["bounds"].T)
         self.components = summaries["component"].copy()
@@ -92,9 +93,10 @@ class Tile:
         self.row_starts = np.searchsorted(transitions["source"], states).astype(np.int32)
         self.targets = transitions["target"].copy()
         self.costs = transitions["cost"].astype(np.float64)
-        # The transitions that lead into other tiles, and those tiles' keys.
+        # The transitions that lead into other tiles.
         self.exit_indexes = np.flatnonzero(transitions["target_tile"] != self.key)
         self.exit_keys = transitions["target_tile"][self.exit_indexes]
+        self.exit_targets = self.targets[self.exit_indexes]
 
     def get_edge(self, position: int) -> Edge:
         return EDGE_DECODER.decode(self._records[position])

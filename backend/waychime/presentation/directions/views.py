@@ -3,9 +3,12 @@
 from http import HTTPStatus
 from typing import Any
 
+import msgspec
+from flask import Response
 from flask_smorest import Blueprint
 
-from waychime.domain.directions.errors import OutsideMapError
+from waychime.application.plan_route import plan_route
+from waychime.persistence.database import db
 from waychime.presentation.directions.schemas import DirectionsQuerySchema, DirectionsSchema
 
 blueprint = Blueprint("directions", __name__, description="Walking directions")
@@ -14,6 +17,11 @@ blueprint = Blueprint("directions", __name__, description="Walking directions")
 @blueprint.get("/directions")
 @blueprint.arguments(DirectionsQuerySchema, location="query")
 @blueprint.response(HTTPStatus.OK, DirectionsSchema)
-def get_directions(arguments: dict[str, Any]) -> object:
+def get_directions(arguments: dict[str, Any]) -> Response:
     """Plan a walk, with its steps and every road and track that it crosses."""
-    raise OutsideMapError("No region is imported.")
+    directions = plan_route(
+        db.session(), arguments["origin"], arguments["destination"], arguments.get("heading")
+    )
+    # Marshmallow takes longer to dump the steps than the search takes to find them.
+    # A test checks this response against DirectionsSchema.
+    return Response(msgspec.json.encode(directions), mimetype="application/json")

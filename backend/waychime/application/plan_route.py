@@ -1,0 +1,85 @@
+"""Plans a walk between two points."""
+
+from sqlalchemy.orm import Session
+
+from waychime.domain.directions.corridor import list_margins, list_tile_keys
+from waychime.domain.directions.describe_route import describe_route
+from waychime.domain.directions.errors import (
+    NoPathError,
+    OutsideMapError,
+    RouteTooLongError,
+    TooFarFromPathError,
+)
+from waychime.domain.directions.model import Directions
+from waychime.domain.directions.route import Route
+from waychime.domain.directions.search import find_path
+from waychime.domain.directions.snapping import find_snaps, pair_snaps
+from waychime.domain.geometry import Point, measure_distance
+from waychime.domain.graph.tiles import Tile
+from waychime.domain.graph.ways import MAX_WAY_LENGTH_M
+from waychime.persistence.tiles import find_tiles, has_tiles
+
+MAX_ROUTE_LENGTH_M = 30_000
+MAX_SNAP_DISTANCE_M = 500
+# An end with no tile within this distance lies outside the map.
+MAP_REACH_M = 2000
+
+
+def plan_route(
+    session: Session, origin: Point, destination: Point, heading_deg: float | None = None
+) -> Directions:
+    straight_distance_m = measure_distance(origin, destination)
+    if straight_distance_m > MAX_ROUTE_LENGTH_M:
+        _check_on_map(session, "from", origin)
+        _check_on_map(session, "to", destination)
+        raise RouteTooLongError(f"from and to are more than {MAX_ROUTE_LENGTH_M} m apart.")
+
+    route = None
+    for margin_m in list_margins(straight_distance_m):
+        regions = find_tiles(session, list_tile_keys(origin, destination, margin_m))
+        route = _find_route(session, regions, (origin, destination), margin_m, heading_deg)
+        # A longer route suggests an obstacle, with a shorter way around it outside the corridor.
+        if route and route.line.length_m <= straight_distance_m + 2 * margin_m:
+            break
+    if route is None:
+        raise NoPathError("No walkable path connects from and to.")
+    if route.line.length_m > MAX_ROUTE_LENGTH_M:
+        raise RouteTooLongError(f"The route is longer than {MAX_ROUTE_LENGTH_M} m.")
+    return describe_route(route)
+
+
+def _find_route(
+    session: Session,
+    regions: list[list[Tile]],
+    ends: tuple[Point, Point],
+    margin_m: float,
+    heading_deg: float | None,
+) -> Route | None:
+    """Return None if a wider corridor may hold a route."""
+    # An edge reaches up to MAX_WAY_LENGTH_M out of its tile.
+    radius_m = min(margin_m - MAX_WAY_LENGTH_M, MAX_SNAP_DISTANCE_M)
+    starts, finishes = ([find_snaps(tiles, end, radius_m) for tiles in regions] for end in ends)
+    candidates = [
+        (tiles, *pair)
+        for tiles, pair in zip(regions, map(pair_snaps, starts, finishes), strict=True)
+        if pair
+    ]
+    if not candidates and radius_m == MAX_SNAP_DISTANCE_M:
+        for parameter, point, snaps in zip(("from", "to"), ends, (starts, finishes), strict=True):
+            if not any(snaps):
+                _check_on_map(session, parameter, point)
+                raise TooFarFromPathError(
+                    f"{parameter} is more than {MAX_SNAP_DISTANCE_M} m from any path."
+                )
+        raise NoPathError("from and to lie on paths that are not connected.")
+
+    # Where regions overlap, the one that comes closest to both ends wins.
+    for tiles, start, end in sorted(candidates, key=lambda item: item[1].score_m + item[2].score_m):
+        if path := find_path(tiles, start, end, heading_deg):
+            return Route(path, start.offset_m, end.offset_m)
+    return None
+
+
+def _check_on_map(session: Session, parameter: str, point: Point) -> None:
+    if not has_tiles(session, list_tile_keys(point, point, MAP_REACH_M)):
+        raise OutsideMapError(f"{parameter} lies outside the imported regions.")

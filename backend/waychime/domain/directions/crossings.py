@@ -1,0 +1,140 @@
+"""Joins stages into crossings and locates their kerbs."""
+
+from dataclasses import dataclass
+
+from waychime.domain.directions.model import StageDirection
+from waychime.domain.directions.route import Route
+from waychime.domain.directions.stages import Stage, combine_facilities, find_stages
+from waychime.domain.geometry import measure_turn
+from waychime.domain.graph.model import (
+    Carriageway,
+    CrossingFacilities,
+    CrossingKind,
+    PathType,
+    Side,
+)
+from waychime.domain.graph.passages import is_street
+
+# Between the middles of two carriageways of one street.
+MAX_DIVIDED_STREET_GAP_M = 30
+# Between the middle of a carriageway and that of a track or an unnamed slip road.
+MAX_ADJACENT_GAP_M = 12
+# Nearer carriageways leave no room to stand between them.
+MIN_ISLAND_GAP_M = 5
+# How far outside the estimated kerb a mapped kerb or the end of the crossing's way may lie.
+KERB_SEARCH_M = 6
+MIN_STAGGER_ANGLE_DEG = 25
+
+
+@dataclass(slots=True)
+class RouteCrossing:
+    stages: list[Stage]
+    near_m: float
+    far_m: float
+
+    @property
+    def main_stages(self) -> list[Stage]:
+        """The streets, or else all stages. They decide the crossing's name and facilities."""
+        return [stage for stage in self.stages if _is_road(stage)] or self.stages
+
+    @property
+    def carriageway(self) -> Carriageway:
+        carriageways = (stage.carriageway for stage in self.main_stages)
+        return max(carriageways, key=lambda item: (bool(item.name), is_street(item)))
+
+    @property
+    def is_divided(self) -> bool:
+        first, last = self.main_stages[0], self.main_stages[-1]
+        return _is_road(first) and last.offset_m - first.offset_m >= MIN_ISLAND_GAP_M
+
+    @property
+    def has_tracks(self) -> bool:
+        return not all(map(_is_road, self.stages))
+
+    @property
+    def only_on_side(self) -> Side | None:
+        sides = {stage.only_on_side for stage in self.main_stages}
+        return sides.pop() if len(sides) == 1 else None
+
+    @property
+    def facilities(self) -> CrossingFacilities:
+        facilities = combine_facilities(stage.facilities for stage in self.main_stages)
+        return facilities._replace(has_island=True) if self.is_divided else facilities
+
+
+def find_crossings(route: Route) -> list[RouteCrossing]:
+    groups: list[list[Stage]] = []
+    for stage in find_stages(route):
+        if groups and _belongs_to(groups[-1], stage):
+            groups[-1].append(stage)
+        else:
+            groups.append([stage])
+
+    crossings: list[RouteCrossing] = []
+    for stages in groups:
+        near_m = min(_find_kerb(route, stage, -1) for stage in stages)
+        far_m = max(_find_kerb(route, stage, 1) for stage in stages)
+        if crossings and near_m < crossings[-1].far_m:
+            previous = crossings[-1]
+            previous.far_m = near_m = (previous.stages[-1].offset_m + stages[0].offset_m) / 2
+        length_m = route.line.length_m
+        crossings.append(RouteCrossing(stages, min(max(near_m, 0), length_m), min(far_m, length_m)))
+    return crossings
+
+
+def get_second_stage_direction(route: Route, crossing: RouteCrossing) -> StageDirection | None:
+    if not crossing.is_divided:
+        return StageDirection.STRAIGHT if crossing.facilities.has_island else None
+    first = crossing.main_stages[0]
+    second = next(
+        stage
+        for stage in crossing.main_stages
+        if stage.offset_m - first.offset_m >= MIN_ISLAND_GAP_M
+    )
+    island_m = min(_find_kerb(route, first, 1), (first.offset_m + second.offset_m) / 2)
+    turn_deg = measure_turn(
+        route.line.get_bearing(first.offset_m - 2, first.offset_m + 1),
+        route.line.get_bearing(island_m, second.offset_m),
+    )
+    if abs(turn_deg) < MIN_STAGGER_ANGLE_DEG:
+        return StageDirection.STRAIGHT
+    return StageDirection.RIGHT if turn_deg > 0 else StageDirection.LEFT
+
+
+def _is_road(stage: Stage) -> bool:
+    return stage.carriageway.kind is CrossingKind.ROAD
+
+
+def _belongs_to(group: list[Stage], stage: Stage) -> bool:
+    name = stage.carriageway.name
+    named_stages = [other for other in group if other.carriageway.name]
+    if not name or not named_stages:
+        return stage.offset_m - group[-1].offset_m <= MAX_ADJACENT_GAP_M
+    previous = named_stages[-1]
+    return (
+        previous.carriageway.name == name
+        and stage.offset_m - previous.offset_m <= MAX_DIVIDED_STREET_GAP_M
+    )
+
+
+def _find_kerb(route: Route, stage: Stage, direction: int) -> float:
+    """Return the offset of the near kerb for direction -1, and of the far kerb for 1."""
+    half_width_m = stage.carriageway.width_m / 2
+    limit_m = stage.offset_m + direction * (half_width_m + KERB_SEARCH_M)
+    start_m, end_m = sorted((stage.offset_m, limit_m))
+    kerbs_m = [
+        section.to_route_offset(kerb_m)
+        for section, _ in route.find_sections(start_m, end_m)
+        for kerb_m in section.edge.kerb_offsets_m
+    ]
+    way_ends_m = [
+        offset_m
+        for offset_m, passage in route.find_junctions(start_m, end_m)
+        if (passage.incoming.edge.path_type is PathType.CROSSING)
+        != (passage.outgoing.edge.path_type is PathType.CROSSING)
+    ]
+    for candidates_m in (kerbs_m, way_ends_m):
+        distances_m = [direction * (offset_m - stage.offset_m) for offset_m in candidates_m]
+        if distances_m := [item for item in distances_m if 1 < item <= end_m - start_m]:
+            return stage.offset_m + direction * min(distances_m)
+    return stage.offset_m + direction * half_width_m

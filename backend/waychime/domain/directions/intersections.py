@@ -1,0 +1,39 @@
+"""Finds the road intersections that a route passes without crossing."""
+
+from typing import NamedTuple
+
+from waychime.domain.directions.crossings import RouteCrossing
+from waychime.domain.directions.route import Route
+from waychime.domain.geometry import Point
+
+# Within this distance along the route, one notice covers an intersection's other nodes too.
+MIN_SPACING_M = 30
+
+
+class RouteIntersection(NamedTuple):
+    offset_m: float
+    point: Point
+    street_name: str | None
+
+
+def find_intersections(route: Route, crossings: list[RouteCrossing]) -> list[RouteIntersection]:
+    nearest: dict[Point, tuple[float, float, tuple[str, ...]]] = {}
+    for section in route.sections:
+        for point, edge_offset_m, distance_m, street_names in section.edge.intersections:
+            offset_m = section.to_route_offset(edge_offset_m)
+            is_nearer = point not in nearest or distance_m < nearest[point][0]
+            if is_nearer and -1 <= offset_m <= route.line.length_m + 1:
+                nearest[point] = distance_m, offset_m, street_names
+
+    intersections: list[RouteIntersection] = []
+    for point, (_, offset_m, street_names) in sorted(nearest.items(), key=lambda item: item[1][1]):
+        is_crossed = any(
+            crossing.near_m - MIN_SPACING_M < offset_m < crossing.far_m + MIN_SPACING_M
+            for crossing in crossings
+        )
+        is_repeated = intersections and offset_m - intersections[-1].offset_m < MIN_SPACING_M
+        if not is_crossed and not is_repeated:
+            followed_name = route.get_main_name(offset_m - MIN_SPACING_M, offset_m)
+            name = next((name for name in street_names if name != followed_name), None)
+            intersections.append(RouteIntersection(offset_m, point, name))
+    return intersections

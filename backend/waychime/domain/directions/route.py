@@ -1,0 +1,100 @@
+"""A route as one line, with the edges and junctions along it."""
+
+from bisect import bisect_left, bisect_right
+from collections import defaultdict
+from collections.abc import Iterator
+from itertools import pairwise
+from typing import NamedTuple
+
+from waychime.domain.geometry import Line, Point
+from waychime.domain.graph.model import Edge
+from waychime.domain.graph.passages import DirectedEdge, Passage
+
+# An end this close to a junction is at the junction.
+MIN_END_SECTION_LENGTH_M = 0.5
+
+
+class Section(NamedTuple):
+    """The part of the route that lies on one edge."""
+
+    directed: DirectedEdge
+    start_m: float
+    end_m: float
+    # The offset on the edge at which the section starts.
+    edge_start_m: float
+
+    @property
+    def edge(self) -> Edge:
+        return self.directed.edge
+
+    def to_route_offset(self, edge_offset_m: float) -> float:
+        """The result lies outside the section if the route omits that part of the edge."""
+        distance_m = edge_offset_m - self.edge_start_m
+        return self.start_m + (distance_m if self.directed.is_forward else -distance_m)
+
+
+class RouteJunction(NamedTuple):
+    offset_m: float
+    passage: Passage
+
+
+class Route:
+    def __init__(
+        self, path: list[DirectedEdge], start_offset_m: float, end_offset_m: float
+    ) -> None:
+        """The offsets locate the route's ends on the first and the last edge of `path`."""
+        spans = [
+            [0, edge.length_m] if is_forward else [edge.length_m, 0] for edge, is_forward in path
+        ]
+        spans[0][0], spans[-1][1] = start_offset_m, end_offset_m
+        parts = list(zip(path, spans, strict=True))
+        for index in (0, -1):
+            from_m, to_m = parts[index][1]
+            if len(parts) > 1 and abs(to_m - from_m) < MIN_END_SECTION_LENGTH_M:
+                del parts[index]
+
+        self.sections: list[Section] = []
+        points: list[Point] = []
+        offset_m = 0.0
+        for directed, (from_m, to_m) in parts:
+            end_m = offset_m + abs(to_m - from_m)
+            self.sections.append(Section(directed, offset_m, end_m, from_m))
+            points[-1:] = _cut_edge(directed, from_m, to_m)
+            offset_m = end_m
+        self.line = Line(points)
+        self.junctions = [
+            RouteJunction(before.end_m, Passage(before.directed, after.directed))
+            for before, after in pairwise(self.sections)
+        ]
+        self._junction_offsets_m = [junction.offset_m for junction in self.junctions]
+
+    def get_section(self, offset_m: float) -> Section:
+        return self.sections[bisect_right(self._junction_offsets_m, offset_m)]
+
+    def find_junctions(self, start_m: float, end_m: float) -> list[RouteJunction]:
+        offsets_m = self._junction_offsets_m
+        return self.junctions[bisect_left(offsets_m, start_m) : bisect_right(offsets_m, end_m)]
+
+    def find_sections(self, start_m: float, end_m: float) -> Iterator[tuple[Section, float]]:
+        """Yield each section between the offsets, with the length that lies between them."""
+        first = bisect_right(self._junction_offsets_m, start_m)
+        last = bisect_left(self._junction_offsets_m, end_m)
+        for section in self.sections[first : max(first, last) + 1]:
+            yield section, min(section.end_m, end_m) - max(section.start_m, start_m)
+
+    def get_main_name(self, start_m: float, end_m: float) -> str | None:
+        """Return the name that covers most of the named length between the offsets."""
+        lengths_m: dict[str | None, float] = defaultdict(float)
+        for section, length_m in self.find_sections(start_m, end_m):
+            if section.edge.name:
+                lengths_m[section.edge.name] += length_m
+        return max(lengths_m, key=lengths_m.__getitem__, default=None)
+
+
+def _cut_edge(directed: DirectedEdge, from_m: float, to_m: float) -> list[Point]:
+    edge = directed.edge
+    if abs(to_m - from_m) == edge.length_m:
+        points = list(edge.points)
+    else:
+        points = Line(edge.points).get_points_between(*sorted((from_m, to_m)))
+    return points if directed.is_forward else points[::-1]
