@@ -7,6 +7,7 @@ from typing import NamedTuple, Protocol, TypeVar
 
 from sqlalchemy.orm import Session
 
+from waychime.application.import_places import import_places
 from waychime.domain.graph.components import find_routable_components, label_block_components
 from waychime.domain.graph.edges import EdgeBuilder
 from waychime.domain.graph.errors import MapFileError
@@ -46,6 +47,7 @@ def import_region(
     try:
         region_id = regions.replace_region(session, name)
         edge_count = _import_graph(session, region_id, map_path, track_progress)
+        import_places(session, region_id, map_path)
         session.commit()
     except BaseException:
         session.rollback()

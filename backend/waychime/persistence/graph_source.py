@@ -17,14 +17,18 @@ from waychime.domain.graph.ways import Node, TaggedNode, Way, split_way
 def read_graph_objects(
     map_path: Path, spare_ids: Iterator[int]
 ) -> Iterator[TaggedNode | Way | Square]:
+    node_filter = osmium.filter.KeyFilter(*NODE_KEYS)
+    node_filter.enable_for(osmium.osm.NODE)
+    way_filter = osmium.filter.KeyFilter(*WAY_KEYS)
+    way_filter.enable_for(osmium.osm.WAY | osmium.osm.AREA | osmium.osm.RELATION)
     with TemporaryDirectory() as index_directory:
         processor = (
             osmium.FileProcessor(map_path)
             # On disk, because this index has an entry for every node of the file.
             .with_locations(f"sparse_file_array,{index_directory}/locations")
             .with_areas(osmium.filter.KeyFilter("highway"))
-            .with_filter(osmium.filter.KeyFilter(*NODE_KEYS).enable_for(osmium.osm.NODE))
-            .with_filter(osmium.filter.KeyFilter(*WAY_KEYS).enable_for(~osmium.osm.NODE))
+            .with_filter(node_filter)
+            .with_filter(way_filter)
         )
         try:
             for item in processor:

@@ -36,7 +36,7 @@ def find_path(
     }
     graph = _join_tiles(tiles, first_states, start_costs)
     source = graph.shape[0] - 1
-    costs, predecessors = dijkstra(graph, indices=source, return_predecessors=True)
+    [costs], [predecessors] = dijkstra(graph, indices=[source], return_predecessors=True)
 
     # A state's cost includes its whole edge, but the route stops at the snap.
     cost, state = min(

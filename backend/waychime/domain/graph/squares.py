@@ -65,7 +65,7 @@ def _find_chords(
     entrances = {
         node for way in ways if way.profile.path_type for node in way.nodes if node in ring_nodes
     }
-    chords = set()
+    chords: set[tuple[Node, ...]] = set()
     for start in entrances:
         ends = sorted((measure_distance(start.point, end.point), end) for end in entrances)
         candidates = [
