@@ -66,7 +66,8 @@ function updateAxis(
 ): { state: AxisState; hasGesture: boolean } {
   const state = addRotation(previousState, measureRotation(axis, from, to));
   if (!isBurstComplete(state, to.timestampMs)) return { state, hasGesture: false };
-  return { state: { ...state, burst: [] }, hasGesture: isGestureBurst(state) };
+  const hasGesture = isGestureBurst(state);
+  return { state: { ...state, burst: [], background: hasGesture ? [] : state.burst }, hasGesture };
 }
 
 /** Consumes one sample. A gesture is reported once, shortly after the head comes to rest. */

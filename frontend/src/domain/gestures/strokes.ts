@@ -21,7 +21,7 @@ export type AxisState = {
   openStroke: Stroke | null;
   /** A series of large strokes with no pause between them. */
   burst: Stroke[];
-  /** The small strokes just before the burst, which show how much the head moves anyway. */
+  /** The other strokes around the burst, which show how much the head moves anyway. */
   background: Stroke[];
 };
 
@@ -42,14 +42,11 @@ export function measureRotation(axis: Axis, from: HeadSample, to: HeadSample): S
 }
 
 function closeStroke(state: AxisState, stroke: Stroke): AxisState {
-  const isLarge = Math.abs(stroke.angleDeg) >= MIN_STROKE_DEG;
-  if (state.burst.length > 0)
-    return isLarge ? { ...state, burst: [...state.burst, stroke] } : state;
-  const background = state.background.filter(
-    ({ endMs }) => stroke.startMs - endMs <= BACKGROUND_WINDOW_MS,
-  );
-  return isLarge
-    ? { ...state, background, burst: [stroke] }
+  const { burst } = state;
+  const sinceMs = (burst[0] ?? stroke).startMs - BACKGROUND_WINDOW_MS;
+  const background = state.background.filter(({ endMs }) => endMs >= sinceMs);
+  return Math.abs(stroke.angleDeg) >= MIN_STROKE_DEG
+    ? { ...state, background, burst: [...burst, stroke] }
     : { ...state, background: [...background, stroke] };
 }
 

@@ -14,7 +14,9 @@ const RUNS = { seed: 8, numRuns: 300 };
 const TWO_CYCLES = { amplitudeDeg: 20, frequencyHz: 2, cycleCount: 2, startMs: 500 };
 
 const createRange = (min, max) =>
-  fc.integer({ min: min * 100, max: max * 100 }).map((value) => value / 100);
+  fc
+    .integer({ min: Math.round(min * 100), max: Math.round(max * 100) })
+    .map((value) => value / 100);
 
 function recognizeAll(samples) {
   let state = IDLE_RECOGNIZER;
