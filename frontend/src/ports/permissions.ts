@@ -6,6 +6,8 @@ export type Permission = (typeof PERMISSIONS)[number];
 export type PermissionStatus = 'undetermined' | 'granted' | 'denied' | 'blocked';
 
 export interface PermissionProvider {
+  /** False when this platform needs no such permission; its status is then `granted`. */
+  isNeeded(permission: Permission): boolean;
   getStatus(permission: Permission): Promise<PermissionStatus>;
   request(permission: Permission): Promise<PermissionStatus>;
   openSystemSettings(): Promise<void>;

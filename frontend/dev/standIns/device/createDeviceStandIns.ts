@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { DeviceAdapters } from '@/ports/device';
 import type { Permission, PermissionProvider, PermissionStatus } from '@/ports/permissions';
+import type { MailDraft, Support } from '@/ports/support';
 import type {
   RemoteAction,
   WalkNotification,
@@ -20,16 +21,20 @@ type NotificationStandIn = WalkNotification & {
   pressAction(action: RemoteAction): void;
 };
 
+type SupportStandIn = Support & { hasMailApp: boolean; drafts: MailDraft[]; openedUrls: string[] };
+
 export type DeviceStandIns = DeviceAdapters & {
   location: ManualLocation;
   permissions: PermissionsStandIn;
   walkNotification: NotificationStandIn;
+  support: SupportStandIn;
 };
 
 function createPermissionsStandIn(): PermissionsStandIn {
   const permissions: PermissionsStandIn = {
     statuses: {},
     promptResult: 'granted',
+    isNeeded: () => true,
     getStatus: async (permission) => permissions.statuses[permission] ?? 'granted',
     request: async (permission) => (permissions.statuses[permission] = permissions.promptResult),
     openSystemSettings: async () => {},
@@ -52,10 +57,29 @@ function createNotificationStandIn(): NotificationStandIn {
   };
 }
 
+function createSupportStandIn(): SupportStandIn {
+  const support: SupportStandIn = {
+    emailAddress: 'support@example.com',
+    appVersion: '1.0.0',
+    systemVersion: 'preview',
+    hasMailApp: true,
+    drafts: [],
+    openedUrls: [],
+    composeMail: async (draft) => {
+      if (!support.hasMailApp) throw new Error('No mail app is installed');
+      support.drafts.push(draft);
+    },
+    openPage: async (url) => void support.openedUrls.push(url),
+  };
+  return support;
+}
+
 export function createDeviceStandIns(): DeviceStandIns {
   return {
     location: createManualLocation(),
     permissions: createPermissionsStandIn(),
     walkNotification: createNotificationStandIn(),
+    support: createSupportStandIn(),
+    setSystemTexts: () => undefined,
   };
 }

@@ -1,5 +1,32 @@
-import type { DeviceAdapters } from '@/ports/device';
+import { Platform } from 'react-native';
 
+import audioTexts from '@/i18n/locales/en/audio.json';
+import { loadAudioSystem } from '@/platform/audio/nativeModules';
+import { createAndroidWalkNotification } from '@/platform/device/androidWalkNotification';
+import { watchAndroidHeading, watchIosHeading } from '@/platform/device/heading';
+import { createIosWalkNotification } from '@/platform/device/iosWalkNotification';
+import { createPermissionProvider } from '@/platform/device/permissions';
+import { createPositionTracker, watchPosition } from '@/platform/device/position';
+import { createSupport } from '@/platform/device/support';
+import type { DeviceAdapters, SystemTexts } from '@/ports/device';
+
+/** Call this before the entry point's first `await`, because it registers background tasks. */
 export function createDeviceAdapters(): DeviceAdapters {
-  throw new Error('createDeviceAdapters is not implemented');
+  const isIos = Platform.OS === 'ios';
+  let systemTexts: SystemTexts = audioTexts.system;
+  const getTexts = (): SystemTexts => systemTexts;
+
+  return {
+    location: {
+      watchPosition,
+      trackPosition: createPositionTracker(getTexts),
+      watchHeading: isIos ? watchIosHeading : watchAndroidHeading,
+    },
+    permissions: createPermissionProvider(),
+    walkNotification: isIos
+      ? createIosWalkNotification()
+      : createAndroidWalkNotification(loadAudioSystem(), getTexts),
+    support: createSupport(),
+    setSystemTexts: (texts) => (systemTexts = texts),
+  };
 }

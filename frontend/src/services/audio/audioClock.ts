@@ -1,9 +1,12 @@
 import type { AudioOutput } from '@/ports/audio';
 import type { Clock } from '@/ports/core';
 
+/** How long after its due time an ordinary timer stands in for a stream that has stalled. */
+const BACKUP_DELAY_MS = 250;
+
 /** A clock whose timers need no JavaScript timer, which Android stops with the screen. */
 export interface AudioClock extends Clock {
-  /** Fires the timers that the audio stream has missed, as it does when it stalls. */
+  /** Fires the timers that both the audio stream and JavaScript have missed. */
   fireOverdueTimers(): void;
 }
 
@@ -16,7 +19,9 @@ export function createAudioClock(clock: Clock, audioOutput: AudioOutput): AudioC
     getNowMs: () => clock.getNowMs(),
     setTimer: (callback, delayMs) => {
       function cancel(): void {
-        if (timers.delete(timer)) cancelStreamTimer();
+        if (!timers.delete(timer)) return;
+        cancelStreamTimer();
+        cancelBackupTimer();
       }
       function fire(): void {
         if (!timers.has(timer)) return;
@@ -25,6 +30,7 @@ export function createAudioClock(clock: Clock, audioOutput: AudioOutput): AudioC
       }
       const timer = { dueAtMs: clock.getNowMs() + delayMs, fire };
       const cancelStreamTimer = audioOutput.setTimer(fire, delayMs);
+      const cancelBackupTimer = clock.setTimer(fire, delayMs + BACKUP_DELAY_MS);
       timers.add(timer);
       return cancel;
     },

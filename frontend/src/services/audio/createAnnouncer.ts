@@ -22,7 +22,7 @@ export function createAnnouncer({ adapters, settings, getFormatter }: CoreServic
   const { audioOutput, haptics } = adapters;
   const store = createStore<AnnouncerState>(() => ({ latestUtterance: null, isSpeaking: false }));
   const audioClock = createAudioClock(adapters.clock, audioOutput);
-  const outputSession = createOutputSession(audioOutput, audioClock);
+  const outputSession = createOutputSession(audioOutput, audioClock, beginInterruption);
   const resumeListeners = new Set<() => void>();
   const heartbeatListeners = new Set<() => void>();
   const speechHolds = new Set<object>();
@@ -55,9 +55,16 @@ export function createAnnouncer({ adapters, settings, getFormatter }: CoreServic
     [...resumeListeners].forEach((listener) => listener());
   }
 
+  function beginInterruption(): void {
+    // Outside a walk nothing would notice an unreported end, and the app would stay silent.
+    isInterrupted = outputLeases.size > 0;
+    scheduler.clear();
+  }
+
+  /** Also called every second, because iOS does not always report the end of an interruption. */
   async function resumeAfterInterruption(): Promise<void> {
     if (!isInterrupted) return;
-    const canPlay = !outputSession.isOpen() || (await audioOutput.open());
+    const canPlay = await audioOutput.open();
     if (!canPlay || !isInterrupted) return;
     isInterrupted = false;
     notifyResume();
@@ -65,11 +72,11 @@ export function createAnnouncer({ adapters, settings, getFormatter }: CoreServic
 
   function handleAudioEvent(event: AudioEvent): void {
     if (event === 'interruptionBegan') {
-      isInterrupted = true;
-      scheduler.clear();
+      beginInterruption();
     } else if (event === 'interruptionEnded') {
       void resumeAfterInterruption();
     } else if (outputLeases.size > 0 && !isInterrupted) {
+      // The walker may have missed the words that were playing.
       notifyResume();
       announce({
         key: 'audio/headphones',
@@ -84,6 +91,7 @@ export function createAnnouncer({ adapters, settings, getFormatter }: CoreServic
   function scheduleHeartbeat(): void {
     cancelHeartbeat = audioClock.setTimer(() => {
       scheduleHeartbeat();
+      void resumeAfterInterruption();
       scheduler.update();
       [...heartbeatListeners].forEach((listener) => listener());
     }, HEARTBEAT_INTERVAL_MS);
@@ -94,8 +102,10 @@ export function createAnnouncer({ adapters, settings, getFormatter }: CoreServic
     outputLeases.add(releaseOutput);
     if (outputLeases.size === 1) scheduleHeartbeat();
     return () => {
-      if (outputLeases.delete(releaseOutput) && outputLeases.size === 0) cancelHeartbeat?.();
       releaseOutput();
+      if (!outputLeases.delete(releaseOutput) || outputLeases.size > 0) return;
+      cancelHeartbeat?.();
+      isInterrupted = false;
     };
   }
 
@@ -112,8 +122,6 @@ export function createAnnouncer({ adapters, settings, getFormatter }: CoreServic
   }
 
   audioOutput.watchEvents(handleAudioEvent);
-  // Neither system promises to report the end of an interruption, hence this and `tick`.
-  adapters.isForeground.subscribe(() => void resumeAfterInterruption());
 
   return {
     store,

@@ -14,7 +14,12 @@ export interface OutputSession {
   getRemainingWarmUpMs(): number;
 }
 
-export function createOutputSession(audioOutput: AudioOutput, audioClock: Clock): OutputSession {
+/** `onRefused` is called when the output is opened during a call. */
+export function createOutputSession(
+  audioOutput: AudioOutput,
+  audioClock: Clock,
+  onRefused: () => void,
+): OutputSession {
   const leases = new Set<object>();
   let openedAtMs: number | null = null;
   let cancelClose: Unsubscribe | undefined;
@@ -31,7 +36,7 @@ export function createOutputSession(audioOutput: AudioOutput, audioClock: Clock)
       cancelClose?.();
       if (openedAtMs === null) {
         openedAtMs = audioClock.getNowMs();
-        void audioOutput.open();
+        void audioOutput.open().then((isOpen) => isOpen || onRefused());
       }
       return () => {
         if (leases.delete(lease) && leases.size === 0) {
