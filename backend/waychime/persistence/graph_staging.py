@@ -27,14 +27,14 @@ class GraphStaging:
         self._session = session
         self._execute(
             """
-            CREATE TEMPORARY TABLE staged_objects (
+            CREATE TEMPORARY TABLE graph_objects (
                 id bigserial, kind text, block_key bigint, bounds box, record bytea
             ) ON COMMIT DROP;
-            CREATE TEMPORARY TABLE staged_edges (
+            CREATE TEMPORARY TABLE graph_edges (
                 id bigserial, tile_key bigint, label integer, source_id bigint, target_id bigint,
                 length_m real, record bytea
             ) ON COMMIT DROP;
-            CREATE TEMPORARY TABLE staged_components (
+            CREATE TEMPORARY TABLE graph_components (
                 label integer, component integer
             ) ON COMMIT DROP
             """
@@ -48,18 +48,18 @@ class GraphStaging:
             return type(item).__name__, BLOCK_GRID.get_key(points[0]), bounds, record
 
         columns = ("kind", "block_key", "bounds", "record")
-        copy_rows(self._session, "staged_objects", columns, map(build_row, objects))
+        copy_rows(self._session, "graph_objects", columns, map(build_row, objects))
 
     def index_objects(self) -> None:
-        self._execute("CREATE INDEX ON staged_objects USING gist (bounds); ANALYZE staged_objects")
+        self._execute("CREATE INDEX ON graph_objects USING gist (bounds); ANALYZE graph_objects")
 
     def list_block_keys(self, kind: type[StagedObject]) -> list[int]:
-        query = text("SELECT DISTINCT block_key FROM staged_objects WHERE kind = :kind ORDER BY 1")
+        query = text("SELECT DISTINCT block_key FROM graph_objects WHERE kind = :kind ORDER BY 1")
         return list(self._session.scalars(query, {"kind": kind.__name__}))
 
     def find_objects(self, kind: type[T], bounds: Bounds) -> list[T]:
         query = text(
-            "SELECT record FROM staged_objects"
+            "SELECT record FROM graph_objects"
             " WHERE kind = :kind AND bounds && CAST(:box AS box) ORDER BY id"
         )
         records = self._session.scalars(query, {"kind": kind.__name__, "box": _format_box(bounds)})
@@ -77,10 +77,10 @@ class GraphStaging:
             )
             for edge, label in zip(edges, labels, strict=True)
         )
-        copy_rows(self._session, "staged_edges", columns, rows)
+        copy_rows(self._session, "graph_edges", columns, rows)
 
     def get_label_lengths(self) -> dict[int, float]:
-        query = text("SELECT label, sum(length_m) FROM staged_edges GROUP BY label ORDER BY label")
+        query = text("SELECT label, sum(length_m) FROM graph_edges GROUP BY label ORDER BY label")
         return dict(self._session.execute(query).tuples().all())
 
     def list_joined_labels(self) -> list[tuple[int, int]]:
@@ -89,7 +89,7 @@ class GraphStaging:
             """
             SELECT DISTINCT first_label, label FROM (
                 SELECT label, min(label) OVER (PARTITION BY node_id) AS first_label
-                FROM staged_edges, LATERAL (VALUES (source_id), (target_id)) AS ends (node_id)
+                FROM graph_edges, LATERAL (VALUES (source_id), (target_id)) AS ends (node_id)
                 WHERE node_id IS NOT NULL
             ) AS labels WHERE first_label <> label ORDER BY 1, 2
             """
@@ -99,13 +99,13 @@ class GraphStaging:
     def index_edges(self, components_by_label: dict[int, int]) -> list[int]:
         """Number the edges of the given components within their tiles; return the tile keys."""
         columns = ("label", "component")
-        copy_rows(self._session, "staged_components", columns, components_by_label.items())
+        copy_rows(self._session, "graph_components", columns, components_by_label.items())
         self._execute(
             """
             CREATE TEMPORARY TABLE indexed_edges ON COMMIT DROP AS
             SELECT tile_key, row_number() OVER (PARTITION BY tile_key ORDER BY id) - 1 AS position,
                 component, source_id, target_id, record
-            FROM staged_edges JOIN staged_components USING (label);
+            FROM graph_edges JOIN graph_components USING (label);
             CREATE INDEX ON indexed_edges (tile_key);
             CREATE INDEX ON indexed_edges (source_id);
             CREATE INDEX ON indexed_edges (target_id);
