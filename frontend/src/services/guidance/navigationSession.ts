@@ -1,19 +1,11 @@
-import type { Destination, Maneuver, RoutePlan } from '@/domain/guidance/routePlan';
+import type { InstructionBanner } from '@/domain/guidance/banner';
+import type { Destination, RoutePlan } from '@/domain/guidance/routePlan';
 import type { Walk } from '@/domain/guidance/walk';
 import type { Observable } from '@/ports/core';
 
-export type WalkRequest = { destination: Destination; plan: RoutePlan; routeId: string | null };
+export type { InstructionBanner };
 
-/** The current instruction as the Navigate header and the notification show it. */
-export type InstructionBanner = {
-  icon: Maneuver | 'offRoute' | 'gps';
-  /** A distance such as "40 m", or a state such as "Off route". */
-  headline: string;
-  instruction: string;
-  detail: string | null;
-  /** The destination is beyond the end of the path, so the walker may finish here. */
-  canFinish: boolean;
-};
+export type WalkRequest = { destination: Destination; plan: RoutePlan; routeId: string | null };
 
 export type NavigationState = {
   /** Null between walks. `endWalk` publishes the walk with status `ended` and then null. */
@@ -25,6 +17,7 @@ export type NavigationState = {
 
 export interface NavigationSession {
   store: Observable<NavigationState>;
+  /** Ends any current walk first. */
   startWalk(request: WalkRequest): void;
   startFreeWalk(): void;
   resumeInterruptedWalk(): void;

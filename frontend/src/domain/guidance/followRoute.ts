@@ -1,0 +1,83 @@
+import { projectOntoLine } from '@/domain/geo/routeLine';
+import { findArrival } from '@/domain/guidance/arrival';
+import {
+  BACK_ON_ROUTE_DISTANCE_M,
+  getOffRouteDistanceM,
+  hasMissedTurn,
+  isBeforeCorner,
+  isGoingWrongWay,
+  isHeadingForward,
+  OFF_ROUTE_DURATION_MS,
+  updateReversal,
+} from '@/domain/guidance/deviation';
+import type { FixContext, FollowingPhase, PhaseUpdate } from '@/domain/guidance/guidanceState';
+import { selectLegPrompts } from '@/domain/guidance/legPrompts';
+import { matchPosition } from '@/domain/guidance/matchPosition';
+import { advancePassedIndex } from '@/domain/guidance/passedSteps';
+import { joinRoute, leaveRoute } from '@/domain/guidance/routeTransitions';
+
+function trackWalker(phase: FollowingPhase, context: FixContext): FollowingPhase {
+  const { route } = phase;
+  const { fix, motion, nowMs } = context;
+  const match = matchPosition(route.line, phase.match.offsetM, context);
+  const offRouteDistanceM = getOffRouteDistanceM(fix);
+  // The match may favour a more distant segment for its direction, so the line decides.
+  const isStraying =
+    match.distanceM > offRouteDistanceM &&
+    (match.distanceM > offRouteDistanceM + BACK_ON_ROUTE_DISTANCE_M ||
+      projectOntoLine(route.line, fix).distanceM > offRouteDistanceM);
+  const passedIndex = isStraying
+    ? phase.passedIndex
+    : advancePassedIndex(route, phase.passedIndex, match.offsetM, motion);
+  const isTurnMade = phase.warning === 'missedTurn' && passedIndex > phase.passedIndex;
+  return {
+    ...phase,
+    match,
+    passedIndex,
+    warning: isTurnMade ? null : phase.warning,
+    reversal: updateReversal({ ...phase, match }, context),
+    strayingSinceMs: isStraying ? (phase.strayingSinceMs ?? fix.timestampMs) : null,
+    standingSinceMs: motion.isWalking ? null : (phase.standingSinceMs ?? nowMs),
+  };
+}
+
+/** Handles a walker who has stayed away from their match: off route, or on another part of it. */
+function findDeparture(phase: FollowingPhase, context: FixContext): PhaseUpdate | null {
+  const { route, match, strayingSinceMs } = phase;
+  const { fix, nowMs } = context;
+  if (strayingSinceMs === null || fix.timestampMs - strayingSinceMs < OFF_ROUTE_DURATION_MS) {
+    return null;
+  }
+  const nearest = projectOntoLine(route.line, fix);
+  if (nearest.distanceM > getOffRouteDistanceM(fix)) {
+    return leaveRoute(route, match.offsetM, nearest, context);
+  }
+  const prompts = [{ kind: 'backOnRoute', isFirstJoin: true } as const];
+  return { phase: joinRoute(route, nearest, nowMs), prompts };
+}
+
+/** Raises, holds or clears a warning. Returns null when the walker has none. */
+function findWarning(phase: FollowingPhase, context: FixContext): PhaseUpdate | null {
+  if (isGoingWrongWay(phase, context)) {
+    const warned: FollowingPhase = { ...phase, warning: 'wrongWay', reversal: null };
+    return { phase: warned, prompts: [{ kind: 'wrongWay' }] };
+  }
+  if (phase.warning === null) {
+    if (!hasMissedTurn(phase, context)) return null;
+    return { phase: { ...phase, warning: 'missedTurn' }, prompts: [{ kind: 'missedTurn' }] };
+  }
+  const isRecovered =
+    isHeadingForward(phase, context) && (phase.warning === 'wrongWay' || isBeforeCorner(phase));
+  if (!isRecovered) return { phase, prompts: [] };
+  const prompts = [{ kind: 'backOnRoute', isFirstJoin: false } as const];
+  return { phase: joinRoute(phase.route, phase.match, context.nowMs), prompts };
+}
+
+export function advanceFollowing(previous: FollowingPhase, context: FixContext): PhaseUpdate {
+  const phase = trackWalker(previous, context);
+  const update =
+    findDeparture(phase, context) ?? findArrival(phase, context) ?? findWarning(phase, context);
+  if (update) return update;
+  // A walker who may be on another street must not hear this route's turns.
+  return phase.strayingSinceMs === null ? selectLegPrompts(phase, context) : { phase, prompts: [] };
+}

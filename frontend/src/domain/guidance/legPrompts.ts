@@ -1,0 +1,78 @@
+import { isInQuietZone } from '@/domain/guidance/crossingMode';
+import type { FixContext, FollowingPhase, PhaseUpdate } from '@/domain/guidance/guidanceState';
+import {
+  CROSSING_NOTICE_DISTANCE_M,
+  findConfirmPrompt,
+  findInstructionPrompt,
+} from '@/domain/guidance/stepPrompts';
+
+const MAX_SILENCE_MS = { full: 60_000, brief: 120_000 };
+/** A progress prompt is queued this long before the limit, and ranks as a turn prompt near it. */
+const PROGRESS_LEAD_MS = 12_000;
+const PROGRESS_OVERDUE_LEAD_MS = 3000;
+/** An intersection this close to a step or to another intersection is part of the same junction. */
+const JUNCTION_SIZE_M = 30;
+
+type Update = PhaseUpdate<FollowingPhase>;
+
+function findStepUpdate(phase: FollowingPhase, context: FixContext): Update | null {
+  const confirmation = findConfirmPrompt(phase);
+  const instruction = findInstructionPrompt(phase, context);
+  const due = instruction ?? confirmation;
+  if (!due) return null;
+  // On a short leg the confirmation's chime leads the next maneuver, in place of its own prompt.
+  const isMerged = confirmation && due.prompt.kind === 'execute';
+  const history = { ...phase.history, ...confirmation?.covered, ...instruction?.covered };
+  return {
+    phase: { ...phase, history, promptedAtMs: context.nowMs, isProgressQueued: false },
+    prompts: [isMerged ? { ...due.prompt, kind: 'confirm' } : due.prompt],
+  };
+}
+
+function findIntersectionUpdate(phase: FollowingPhase, { nowMs }: FixContext): Update | null {
+  const { route, match, passedIndex, intersectionOffsetM } = phase;
+  const fromM = Math.max(
+    match.offsetM,
+    intersectionOffsetM,
+    passedIndex > 0 ? route.steps[passedIndex]!.endOffsetM + JUNCTION_SIZE_M : 0,
+  );
+  const toM = Math.min(
+    match.offsetM + CROSSING_NOTICE_DISTANCE_M,
+    route.steps[passedIndex + 1]!.offsetM - JUNCTION_SIZE_M,
+  );
+  const intersection = route.intersections.find(({ offsetM }) => offsetM > fromM && offsetM <= toM);
+  if (!intersection) return null;
+  return {
+    phase: {
+      ...phase,
+      intersectionOffsetM: intersection.offsetM + JUNCTION_SIZE_M,
+      promptedAtMs: nowMs,
+    },
+    prompts: [{ kind: 'intersection', intersection }],
+  };
+}
+
+function findProgressUpdate(phase: FollowingPhase, context: FixContext): Update | null {
+  const { nowMs, preferences } = context;
+  const remainingMs = phase.promptedAtMs + MAX_SILENCE_MS[preferences.verbosity] - nowMs;
+  if (remainingMs <= PROGRESS_OVERDUE_LEAD_MS) {
+    return {
+      phase: { ...phase, promptedAtMs: nowMs, isProgressQueued: false },
+      prompts: [{ kind: 'progress', isOverdue: true }],
+    };
+  }
+  if (remainingMs > PROGRESS_LEAD_MS || phase.isProgressQueued) return null;
+  return {
+    phase: { ...phase, isProgressQueued: true },
+    prompts: [{ kind: 'progress', isOverdue: false }],
+  };
+}
+
+/** Returns at most one prompt for a walker who follows the route, the most important first. */
+export function selectLegPrompts(phase: FollowingPhase, context: FixContext): Update {
+  const stepUpdate = findStepUpdate(phase, context);
+  if (stepUpdate) return stepUpdate;
+  if (!context.motion.isWalking || isInQuietZone(phase)) return { phase, prompts: [] };
+  const update = findIntersectionUpdate(phase, context) ?? findProgressUpdate(phase, context);
+  return update ?? { phase, prompts: [] };
+}

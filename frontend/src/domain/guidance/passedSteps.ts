@@ -1,0 +1,59 @@
+import { getAngleBetweenDeg } from '@/domain/geo/geodesy';
+import type { GuidedRoute, GuidedStep } from '@/domain/guidance/guidedRoute';
+import { hasSteadyCourse, type Motion } from '@/domain/guidance/motion';
+
+/** Course noise hides a smaller change of direction. */
+export const MIN_CORNER_ANGLE_DEG = 40;
+const MAX_COURSE_ERROR_DEG = 45;
+/** The match stops at a corner, and rounding may leave it just short of the step. */
+const OFFSET_TOLERANCE_M = 1;
+const PASSED_BEND_M = 4;
+const PASSED_CORNER_M = 12;
+const PASSED_ANY_STEP_M = 25;
+
+function isHeadingAlong(motion: Motion, step: GuidedStep, bearingDeg: number): boolean {
+  const toleranceDeg = Math.min(step.turnAngleDeg / 2, MAX_COURSE_ERROR_DEG);
+  return hasSteadyCourse(
+    motion,
+    (courseDeg) => getAngleBetweenDeg(courseDeg, bearingDeg) <= toleranceDeg,
+  );
+}
+
+/** Returns true when the walker's course is still that of the leg before `step`. */
+export function isKeepingStraight(motion: Motion, step: GuidedStep): boolean {
+  return isHeadingAlong(motion, step, step.incomingDeg);
+}
+
+function isStepPassed(step: GuidedStep, offsetM: number, motion: Motion): boolean {
+  const beyondM = offsetM - step.endOffsetM;
+  if (beyondM >= PASSED_ANY_STEP_M) return true;
+  // Position drifts by a road's width while the walker waits at the kerb.
+  if (!motion.isWalking || beyondM < -OFFSET_TOLERANCE_M) return false;
+  if (step.maneuver === 'cross') return true;
+  if (step.turnAngleDeg < MIN_CORNER_ANGLE_DEG) return beyondM >= PASSED_BEND_M;
+  // Position alone cannot tell a turn from walking past it with a sideways error.
+  if (isHeadingAlong(motion, step, step.outgoingDeg)) return true;
+  return beyondM >= PASSED_CORNER_M && !isKeepingStraight(motion, step);
+}
+
+/** Returns the index of the last step completed. It never decreases, and never is the arrival. */
+export function advancePassedIndex(
+  { steps }: GuidedRoute,
+  passedIndex: number,
+  offsetM: number,
+  motion: Motion,
+): number {
+  let result = passedIndex;
+  for (let index = passedIndex + 1; index < steps.length - 1; index += 1) {
+    const step = steps[index]!;
+    if (step.offsetM > offsetM + OFFSET_TOLERANCE_M) break;
+    if (isStepPassed(step, offsetM, motion)) result = index;
+  }
+  return result;
+}
+
+/** Returns the index of the last step behind a walker who joins the route at `offsetM`. */
+export function findPassedIndex({ steps }: GuidedRoute, offsetM: number): number {
+  const aheadIndex = steps.findIndex((step) => step.index > 0 && step.endOffsetM >= offsetM);
+  return Math.max(0, (aheadIndex === -1 ? steps.length - 1 : aheadIndex) - 1);
+}

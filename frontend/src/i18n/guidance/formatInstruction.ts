@@ -1,0 +1,128 @@
+import type { FollowingPhase } from '@/domain/guidance/guidanceState';
+import type { GuidedStep } from '@/domain/guidance/guidedRoute';
+import type { Formatter } from '@/i18n/formatter';
+import {
+  formatAction,
+  formatNamedAction,
+  getActionKey,
+  getCrossingKey,
+  getStepCrossing,
+} from '@/i18n/guidance/formatAction';
+import { formatCrossingFeatures } from '@/i18n/guidance/formatCrossing';
+import { capitalize, joinSentences } from '@/i18n/guidance/sentences';
+
+/** GPS cannot resolve a shorter distance, so none is spoken. */
+const MIN_SPOKEN_DISTANCE_M = 3;
+/** "Then" alone suggests at once, which would be wrong by this much. */
+const MIN_SPOKEN_GAP_M = 8;
+const AT_CROSSING_DISTANCE_M = 21;
+
+export type InstructionStyle = {
+  /** The last prompt before the step: short, and anchored to the kerb. */
+  isImminent: boolean;
+  namesStreet: boolean;
+  crossingDetail: 'none' | 'essential' | 'all';
+};
+
+type Context = { formatter: Formatter; phase: FollowingPhase; style: InstructionStyle };
+
+function formatClause({ formatter, phase, style }: Context, step: GuidedStep): string {
+  if (step.maneuver === 'arrive' && !phase.route.reachesDestination) {
+    return formatter.t('guidance.action.pathEnds');
+  }
+  return (style.namesStreet ? formatNamedAction : formatAction)(formatter, step);
+}
+
+/** Returns the clause for a step that is described from the end of the previous one. */
+function formatLaterClause(context: Context, step: GuidedStep): string {
+  const action = formatClause(context, step);
+  if (step.approachM < MIN_SPOKEN_GAP_M) return action;
+  const distance = context.formatter.formatSpokenDistance(step.approachM);
+  return context.formatter.t('guidance.action.afterDistance', { distance, action });
+}
+
+function formatWithDistance(context: Context, step: GuidedStep, next?: GuidedStep): string {
+  const { formatter, phase, style } = context;
+  const { t } = formatter;
+  const distanceM = step.offsetM - phase.match.offsetM;
+  const distance = formatter.formatSpokenDistance(distanceM);
+  const isAtStep = distanceM < MIN_SPOKEN_DISTANCE_M;
+  if (next) {
+    return t(`guidance.instruction.${isAtStep ? 'justAheadThen' : 'inDistanceThen'}`, {
+      distance,
+      action: formatAction(formatter, step),
+      nextAction: formatLaterClause(context, next),
+    });
+  }
+  const action = formatClause(context, step);
+  if (style.isImminent && step.anchor === 'kerb') {
+    return t(`guidance.instruction.${isAtStep ? 'atKerbJustAhead' : 'atKerb'}`, {
+      distance,
+      action,
+    });
+  }
+  if (isAtStep) return t('guidance.instruction.justAhead', { action });
+  const isShort = style.isImminent && !style.namesStreet && step.maneuver !== 'arrive';
+  return isShort
+    ? t(`guidance.execute.${getActionKey(step)}`, { distance })
+    : t('guidance.instruction.inDistance', { distance, action });
+}
+
+function formatCrossingFirst(context: Context, step: GuidedStep, next?: GuidedStep): string {
+  const { formatter, phase } = context;
+  const { t } = formatter;
+  const distanceM = step.offsetM - phase.match.offsetM;
+  const isNextStep = step.index === phase.passedIndex + 1;
+  if (next) {
+    const nextAction = formatLaterClause(context, next);
+    if (!isNextStep) return t('guidance.instruction.afterCrossing', { action: nextAction });
+    if (distanceM > AT_CROSSING_DISTANCE_M) return formatWithDistance(context, step, next);
+    const action = formatAction(formatter, step);
+    return capitalize(formatter, t('guidance.instruction.then', { action, nextAction }));
+  }
+  if (!isNextStep) {
+    return t('guidance.instruction.afterThat', { action: formatLaterClause(context, step) });
+  }
+  const crossing = getStepCrossing(step);
+  const group = distanceM < MIN_SPOKEN_DISTANCE_M ? 'crossingHere' : 'crossingIn';
+  return t(`guidance.${group}.${getCrossingKey(crossing)}`, {
+    street: crossing.streetName,
+    distance: formatter.formatSpokenDistance(distanceM),
+  });
+}
+
+function formatTurnFirst(context: Context, step: GuidedStep, next?: GuidedStep): string {
+  const { route, passedIndex } = context.phase;
+  const { t } = context.formatter;
+  const action = formatLaterClause(context, step);
+  // The walker may still be in the road, whatever GPS says, so the far kerb is the reference.
+  if (step.isChained && route.steps[step.index - 1]!.maneuver === 'cross') {
+    if (!next) return t('guidance.instruction.afterCrossing', { action });
+    const nextAction = formatLaterClause(context, next);
+    return t('guidance.instruction.afterCrossingThen', { action, nextAction });
+  }
+  if (step.index > passedIndex + 1 && !next) return t('guidance.instruction.afterThat', { action });
+  return formatWithDistance(context, step, next);
+}
+
+/** Returns the instruction for one or two `steps`, from the walker's current position. */
+export function formatInstruction(
+  formatter: Formatter,
+  phase: FollowingPhase,
+  steps: GuidedStep[],
+  style: InstructionStyle,
+): string {
+  const context = { formatter, phase, style };
+  const [step, next] = steps as [GuidedStep, GuidedStep?];
+  const format = step.maneuver === 'cross' ? formatCrossingFirst : formatTurnFirst;
+  const crossing = style.crossingDetail === 'none' ? null : (next?.crossing ?? step.crossing);
+  const hasUnknownSide =
+    style.isImminent &&
+    steps.some(({ anchor }) => anchor === 'centerLine') &&
+    steps.every(({ maneuver }) => maneuver !== 'cross');
+  return joinSentences([
+    format(context, step, next),
+    crossing && formatCrossingFeatures(formatter, crossing, style.crossingDetail === 'all'),
+    hasUnknownSide && formatter.t('guidance.instruction.mayNeedToCross'),
+  ]);
+}

@@ -1,0 +1,65 @@
+import type { Clock } from '@/ports/core';
+
+const TIMEOUT_MS = 15_000;
+const MIN_INTERVAL_MS = 5000;
+const MAX_INTERVAL_MS = 60_000;
+
+/** One request at a time, with exponential back-off. It is polled, so it needs no timer. */
+export interface SingleRequest {
+  /** Starts `send` unless a request is pending or the back-off lasts. */
+  attempt<Result>(
+    send: (signal: AbortSignal) => Promise<Result | null>,
+    onSettle: (result: Result | null) => void,
+  ): void;
+  isPending(): boolean;
+  /** Discards the pending request's reply. */
+  abort(): void;
+  resetBackOff(): void;
+}
+
+export function createSingleRequest(clock: Clock): SingleRequest {
+  let pending: { controller: AbortController; startedAtMs: number } | null = null;
+  let failureCount = 0;
+  let nextAttemptAtMs = -Infinity;
+
+  function abort(): void {
+    pending?.controller.abort();
+    pending = null;
+  }
+
+  function scheduleNextAttempt(hasFailed: boolean): void {
+    const delayMs = hasFailed ? MIN_INTERVAL_MS * 2 ** failureCount : MIN_INTERVAL_MS;
+    failureCount = hasFailed ? failureCount + 1 : 0;
+    nextAttemptAtMs = clock.getNowMs() + Math.min(delayMs, MAX_INTERVAL_MS);
+  }
+
+  return {
+    attempt: (send, onSettle) => {
+      const nowMs = clock.getNowMs();
+      if (pending && nowMs - pending.startedAtMs >= TIMEOUT_MS) {
+        // The abort rejects the request, which then settles as a failure.
+        pending.controller.abort();
+      }
+      if (pending || nowMs < nextAttemptAtMs) return;
+
+      const controller = new AbortController();
+      const request = { controller, startedAtMs: nowMs };
+      pending = request;
+      // Every failure has the same remedy: carry on without the server and try again later.
+      void send(controller.signal)
+        .catch(() => null)
+        .then((result) => {
+          if (pending !== request) return;
+          pending = null;
+          scheduleNextAttempt(result === null);
+          onSettle(result);
+        });
+    },
+    isPending: () => pending !== null,
+    abort,
+    resetBackOff: () => {
+      failureCount = 0;
+      nextAttemptAtMs = -Infinity;
+    },
+  };
+}
