@@ -16,7 +16,7 @@ SURROUNDINGS_RADIUS_M = 150
 # Half a wide street plus the error of a fix. Beyond it, no name is better than a wrong one.
 STREET_RADIUS_M = 25
 
-_NON_LANDMARK_CATEGORIES = (Category.STREET, Category.NEIGHBOURHOOD)
+_NON_LANDMARK_CATEGORIES = [Category.STREET, Category.NEIGHBOURHOOD]
 
 
 @dataclass(frozen=True)

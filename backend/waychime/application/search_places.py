@@ -22,7 +22,7 @@ from waychime.domain.places.query import (
 from waychime.domain.places.ranking import (
     MAX_RESULT_COUNT,
     Match,
-    match_candidate,
+    match_candidates,
     match_house_number,
     rank_matches,
 )
@@ -80,11 +80,12 @@ class _Search:
         matches = self._find_places(interpretations, NEARBY_RADIUS_M)
         if sum(match.cost < TYPO_COST for match in matches) < MAX_RESULT_COUNT:
             matches = self._find_places(interpretations, SEARCH_RADIUS_M)
+            if len(matches) < MAX_RESULT_COUNT:
+                return matches
         # However many nearer places contain the words, one with exactly this name is a candidate.
         conditions = [build_whole_name_condition(words)]
         candidates = self._queries.find_places(conditions, conditions, SEARCH_RADIUS_M)
-        found = (match_candidate(each, interpretations, self._language) for each in candidates)
-        return [*matches, *filter(None, found)]
+        return [*matches, *match_candidates(candidates, interpretations, self._language)]
 
     def _find_places(self, interpretations: list[Interpretation], radius_m: float) -> list[Match]:
         candidates = self._queries.find_places(
@@ -92,8 +93,7 @@ class _Search:
             [build_condition(each, allow_typos=False) for each in interpretations],
             radius_m,
         )
-        found = (match_candidate(each, interpretations, self._language) for each in candidates)
-        return list(filter(None, found))
+        return match_candidates(candidates, interpretations, self._language)
 
     def _find_houses(self, query: AddressQuery) -> Iterator[Match]:
         interpretations = [

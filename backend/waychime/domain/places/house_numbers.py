@@ -1,6 +1,7 @@
 """House numbers such as "5", "5 B" and "5-7"."""
 
 import re
+from itertools import pairwise
 
 from waychime.domain.places.words import Words, split_words
 
@@ -14,12 +15,14 @@ _LIST_SEPARATOR = re.compile("[-–;,]")
 def list_house_numbers(house_number: str) -> list[Words]:
     """Return what finds this house: "5-7" is found by "5-7", by "5" and by "7"."""
     parts = [house_number, *_LIST_SEPARATOR.split(house_number)]
-    return [words for words in map(split_words, parts) if is_house_number(words)]
+    return [words for words in map(split_words, parts) if words and words[0].isdecimal()]
 
 
 def is_house_number(words: Words) -> bool:
+    """Whether query words can be a number with suffixes, such as "5 bis" or "12 к 1"."""
     return (
         0 < len(words) <= MAX_HOUSE_NUMBER_WORD_COUNT
         and words[0].isdecimal()
         and all(word.isdecimal() or len(word) <= MAX_SUFFIX_LENGTH for word in words[1:])
+        and all(first.isdecimal() or second.isdecimal() for first, second in pairwise(words))
     )

@@ -6,7 +6,7 @@ from typing import NamedTuple
 
 from waychime.domain.places.query import Interpretation
 from waychime.domain.places.spelling import differs_by_one_typo
-from waychime.domain.places.words import Words, can_join
+from waychime.domain.places.words import Words, can_join, is_unspaced_character
 
 # An exact name outranks a longer name that contains it, unless that one is much nearer.
 INEXACT_NAME_COST = 0.5
@@ -38,7 +38,9 @@ def compute_match_cost(
 
     matches = _match_words(words, name_words)
     unmatched_words = [word for index, word in enumerate(words) if index not in matches]
-    if not set(unmatched_words) <= set(address_words) or not (matches or interpretation.category):
+    if not _is_in_address(unmatched_words, address_words) or not (
+        matches or interpretation.category
+    ):
         return None
 
     ordered_matches = [matches[index] for index in sorted(matches)]
@@ -52,6 +54,13 @@ def compute_match_cost(
         + _compute_position_cost(ordered_matches)
         + (INEXACT_NAME_COST + UNMATCHED_NAME_COST * (1 - coverage) if coverage < 1 else 0)
     )
+
+
+def _is_in_address(words: list[str], address_words: Words) -> bool:
+    # Single Han characters occur in most addresses, so they must spell a part of this one.
+    if any(map(is_unspaced_character, words)):
+        return len(words) > 1 and "".join(words) in "".join(address_words)
+    return set(words) <= set(address_words)
 
 
 def _match_words(words: Words, name_words: Words) -> dict[int, _WordMatch]:

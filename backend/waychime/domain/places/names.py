@@ -29,8 +29,9 @@ def read_names(tags: Mapping[str, str]) -> dict[str, str]:
 @lru_cache(maxsize=4096)
 def list_spellings(name: str) -> frozenset[Words]:
     """Return the ways to type a tag's value, which may list several names with semicolons."""
-    variants = {name, *name.split(";")}
-    variants |= {variant.lower().translate(_UMLAUT_TRANSCRIPTIONS) for variant in variants}
+    variants = {variant.lower() for variant in (name, *name.split(";"))}
+    variants |= {variant.replace("ß", "ss") for variant in variants}
+    variants |= {variant.translate(_UMLAUT_TRANSCRIPTIONS) for variant in variants}
     return frozenset(filter(None, map(split_words, variants)))
 
 

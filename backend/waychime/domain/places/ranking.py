@@ -46,7 +46,14 @@ class Match:
     cost: float
 
 
-def match_candidate(
+def match_candidates(
+    candidates: Iterable[Candidate], interpretations: Sequence[Interpretation], language: str | None
+) -> list[Match]:
+    matches = (_match_candidate(each, interpretations, language) for each in candidates)
+    return [match for match in matches if match]
+
+
+def _match_candidate(
     candidate: Candidate, interpretations: Sequence[Interpretation], language: str | None
 ) -> Match | None:
     """Return the candidate's cheapest match over all readings and all of its names."""

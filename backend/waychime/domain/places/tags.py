@@ -89,10 +89,11 @@ def _match_category(tags: Tags) -> Category | None:
         for vehicle, category in _PLATFORM_CATEGORIES.items():
             if tags.get(vehicle) == "yes":
                 return category
-    if tags.get("shop") in ("vacant", "no") or tags.get("disused") == "yes":
+    if tags.get("shop") == "vacant" or tags.get("disused") == "yes":
         return None
     for key, values, category in _VALUE_RULES:
-        if key in tags and (tags[key] in values or "*" in values):
+        value = tags.get(key, "no")
+        if value in values or ("*" in values and value != "no"):
             return category
     return None
 

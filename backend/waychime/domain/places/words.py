@@ -20,7 +20,7 @@ _OPTIONAL_MARKS = re.compile(
 # Letters that people substitute and that Unicode does not decompose.
 _LETTER_SUBSTITUTIONS = str.maketrans(
     {"æ": "ae", "œ": "oe", "ø": "o", "ł": "l", "đ": "d", "ð": "d", "þ": "th", "ı": "i"}
-    | {"ة": "ه", "ى": "ي", "臺": "台"}
+    | {"ß": "s", "ς": "σ", "ة": "ه", "ى": "ي", "臺": "台"}
 )
 # Only those that are not a prefix of the full word: "ave" and "str" match as they are.
 _ABBREVIATIONS = {
@@ -35,7 +35,8 @@ MAX_WORD_LENGTH = 40
 
 def split_words(text: str) -> Words:
     """Return the words of `text` without case, accents or punctuation."""
-    decomposed = unicodedata.normalize("NFKD", unicodedata.normalize("NFKD", text).casefold())
+    # Not casefold(): it turns ß into two letters, and a typo there into two typos.
+    decomposed = unicodedata.normalize("NFKD", text).lower()
     folded = unicodedata.normalize("NFC", _OPTIONAL_MARKS.sub("", decomposed))
     return tuple(
         _normalize_word(word[:MAX_WORD_LENGTH])
@@ -44,7 +45,7 @@ def split_words(text: str) -> Words:
 
 
 def compact_text(text: str) -> str:
-    """Return a key that is equal for spellings such as "Müller-Straße" and "mullerstrasse"."""
+    """Return a key that is equal for spellings such as "Rue de l'Église" and "rue de leglise"."""
     return "".join(split_words(text))
 
 

@@ -3,7 +3,7 @@
 from collections.abc import Collection, Iterable, Sequence
 from typing import Any
 
-from sqlalchemy import ColumnElement, RowMapping, Select, cast, exists, select
+from sqlalchemy import ColumnElement, Result, RowMapping, Select, bindparam, cast, exists, select
 from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlalchemy.orm import Session
 
@@ -12,10 +12,59 @@ from waychime.domain.places.category import Category
 from waychime.domain.places.place import Candidate, format_address
 from waychime.domain.places.search_keys import Condition
 from waychime.persistence.map_models import Street, StreetCrossing
+from waychime.persistence.places import proximity
 from waychime.persistence.places.models import AddressRow, PlaceRow
-from waychime.persistence.places.proximity import Proximity
 
 MAX_CANDIDATE_COUNT = 100
+
+
+def _select_nearest(
+    model: type[PlaceRow | AddressRow | StreetCrossing],
+    columns: Sequence[Any],
+    priority: Sequence[ColumnElement[bool]] = (),
+) -> Select[Any]:
+    return (
+        select(*columns, *proximity.list_location_columns(model.geometry))
+        .where(proximity.is_within_radius(model.geometry))
+        .order_by(*priority, "distance_m", model.id)
+        .limit(MAX_CANDIDATE_COUNT)
+    )
+
+
+def _match_search_keys(parameter_name: str) -> ColumnElement[bool]:
+    return PlaceRow.search_keys.bool_op("@@")(cast(bindparam(parameter_name), TSQUERY))
+
+
+_PLACE_COLUMNS = (PlaceRow.category, PlaceRow.names, PlaceRow.street_name, PlaceRow.house_number)
+_CROSSING_COLUMNS = (
+    StreetCrossing.street_name,
+    StreetCrossing.kind,
+    StreetCrossing.control_type,
+    StreetCrossing.has_acoustic_signal,
+    StreetCrossing.has_tactile_paving,
+    StreetCrossing.has_island,
+)
+
+_SELECT_MATCHING_PLACES = _select_nearest(
+    PlaceRow, _PLACE_COLUMNS, priority=[_match_search_keys("preferred_tsquery").desc()]
+).where(_match_search_keys("tsquery"))
+_SELECT_PLACES_EXCEPT = _select_nearest(PlaceRow, _PLACE_COLUMNS).where(
+    PlaceRow.category.not_in(bindparam("categories"))
+)
+_SELECT_HAS_PLACES = select(exists().where(proximity.is_in_bounding_box(PlaceRow.geometry)))
+_SELECT_ADDRESSES = _select_nearest(
+    AddressRow, [AddressRow.street_name, AddressRow.house_number]
+).where(
+    AddressRow.street_key.in_(bindparam("street_keys")),
+    AddressRow.number_key == bindparam("number_key"),
+)
+_SELECT_STREET_NAME = (
+    select(Street.name)
+    .where(Street.name.is_not(None), Street.level >= 0, proximity.is_within_radius(Street.geometry))
+    .order_by(proximity.measure_distance_deg(Street.geometry), Street.id)
+    .limit(1)
+)
+_SELECT_CROSSINGS = _select_nearest(StreetCrossing, _CROSSING_COLUMNS)
 
 
 class PlaceQueries:
@@ -23,94 +72,52 @@ class PlaceQueries:
 
     def __init__(self, session: Session, origin: Point) -> None:
         self._session = session
-        self._proximity = Proximity(origin)
+        self._origin = origin
 
     def find_places(
-        self,
-        conditions: Sequence[Condition],
-        preferred_conditions: Sequence[Condition],
-        radius_m: float,
+        self, conditions: list[Condition], preferred_conditions: list[Condition], radius_m: float
     ) -> list[Candidate]:
         """Return places that satisfy any of `conditions`, the preferred ones before the others."""
-        statement = (
-            self._select_places(radius_m)
-            .where(_match_any(conditions))
-            .order_by(None)
-            .order_by(_match_any(preferred_conditions).desc(), "distance_m", PlaceRow.id)
+        rows = self._execute(
+            _SELECT_MATCHING_PLACES,
+            radius_m,
+            tsquery=_format_tsquery(conditions),
+            preferred_tsquery=_format_tsquery(preferred_conditions),
         )
-        return self._read_places(statement)
+        return _read_places(rows)
 
-    def find_places_except(
-        self, categories: Collection[Category], radius_m: float
-    ) -> list[Candidate]:
-        return self._read_places(
-            self._select_places(radius_m).where(PlaceRow.category.not_in(categories))
-        )
+    def find_places_except(self, categories: list[Category], radius_m: float) -> list[Candidate]:
+        return _read_places(self._execute(_SELECT_PLACES_EXCEPT, radius_m, categories=categories))
 
     def has_places(self, radius_m: float) -> bool:
-        is_near = self._proximity.is_in_bounding_box(PlaceRow.geometry, radius_m)
-        return bool(self._session.scalar(select(exists().where(is_near))))
+        return bool(self._execute(_SELECT_HAS_PLACES, radius_m).scalar())
 
     def find_addresses(
         self, street_keys: Collection[str], number_key: str, radius_m: float
     ) -> list[Candidate]:
-        statement = self._select_nearest(
-            AddressRow, radius_m, AddressRow.street_name, AddressRow.house_number
-        ).where(AddressRow.street_key.in_(street_keys), AddressRow.number_key == number_key)
+        rows = self._execute(
+            _SELECT_ADDRESSES, radius_m, street_keys=list(street_keys), number_key=number_key
+        )
         return [
             Candidate(
                 category=Category.ADDRESS,
                 names={"name": format_address(row.street_name, row.house_number)},
                 **row._asdict(),
             )
-            for row in self._session.execute(statement)
+            for row in rows
         ]
 
     def find_street_name(self, radius_m: float) -> str | None:
-        is_above_ground = Street.level >= 0
-        return self._session.scalar(
-            select(Street.name)
-            .where(Street.name.is_not(None), is_above_ground)
-            .where(self._proximity.is_within(Street.geometry, radius_m))
-            .order_by(self._proximity.measure_distance_m(Street.geometry), Street.id)
-            .limit(1)
-        )
+        """Return the name of the nearest named edge that is not in a tunnel."""
+        name: str | None = self._execute(_SELECT_STREET_NAME, radius_m).scalar()
+        return name
 
     def find_crossings(self, radius_m: float) -> Sequence[RowMapping]:
-        statement = self._select_nearest(
-            StreetCrossing,
-            radius_m,
-            StreetCrossing.street_name,
-            StreetCrossing.kind,
-            StreetCrossing.control_type,
-            StreetCrossing.has_acoustic_signal,
-            StreetCrossing.has_tactile_paving,
-            StreetCrossing.has_island,
-        )
-        return self._session.execute(statement).mappings().all()
+        return self._execute(_SELECT_CROSSINGS, radius_m).mappings().all()
 
-    def _select_places(self, radius_m: float) -> Select[Any]:
-        columns = PlaceRow.category, PlaceRow.names, PlaceRow.street_name, PlaceRow.house_number
-        return self._select_nearest(PlaceRow, radius_m, *columns)
-
-    def _select_nearest(
-        self,
-        model: type[PlaceRow | AddressRow | StreetCrossing],
-        radius_m: float,
-        *columns: Any,
-    ) -> Select[Any]:
-        return (
-            select(*columns, *self._proximity.list_location_columns(model.geometry))
-            .where(self._proximity.is_within(model.geometry, radius_m))
-            .order_by("distance_m", model.id)
-            .limit(MAX_CANDIDATE_COUNT)
-        )
-
-    def _read_places(self, statement: Select[Any]) -> list[Candidate]:
-        return [
-            Candidate(**{**row._asdict(), "category": Category(row.category)})
-            for row in self._session.execute(statement)
-        ]
+    def _execute(self, statement: Select[Any], radius_m: float, **parameters: Any) -> Result[Any]:
+        proximity_parameters = proximity.build_proximity_parameters(self._origin, radius_m)
+        return self._session.execute(statement, {**proximity_parameters, **parameters})
 
 
 def format_search_keys(keys: Iterable[str]) -> str:
@@ -118,9 +125,12 @@ def format_search_keys(keys: Iterable[str]) -> str:
     return " ".join(keys)
 
 
-def _match_any(conditions: Sequence[Condition]) -> ColumnElement[bool]:
-    tsquery = " | ".join(
+def _format_tsquery(conditions: list[Condition]) -> str:
+    return " | ".join(
         " & ".join("(" + " | ".join(f"'{key}'" for key in sorted(keys)) + ")" for keys in condition)
         for condition in conditions
     )
-    return PlaceRow.search_keys.bool_op("@@")(cast(tsquery, TSQUERY))
+
+
+def _read_places(rows: Result[Any]) -> list[Candidate]:
+    return [Candidate(**{**row._asdict(), "category": Category(row.category)}) for row in rows]
