@@ -1,0 +1,159 @@
+"""Synced routes and hazards. The owner's id is part of every primary key and every query."""
+
+import json
+from collections import defaultdict
+from collections.abc import Iterable
+from dataclasses import fields
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    DateTime,
+    ForeignKey,
+    ForeignKeyConstraint,
+    SmallInteger,
+    Text,
+    UniqueConstraint,
+    delete,
+    func,
+    insert,
+    select,
+)
+from sqlalchemy.dialects.postgresql import JSON
+from sqlalchemy.orm import Mapped, Session, mapped_column
+
+from waychime.domain.sync.model import Hazard, JsonObject, Route
+from waychime.persistence.accounts import User
+from waychime.persistence.database import Base
+
+GEOMETRY_SCHEMA_VERSION = 1
+_GEOMETRY_FIELDS = ("destination", "points", "steps", "crossings", "intersections")
+_HEADER_FIELDS = [
+    field.name for field in fields(Route) if field.name not in (*_GEOMETRY_FIELDS, "hazards")
+]
+
+
+class RouteRow(Base):
+    __tablename__ = "routes"
+    __table_args__ = (UniqueConstraint("owner_id", "revision"),)
+
+    owner_id: Mapped[UUID] = mapped_column(
+        ForeignKey(User.id, ondelete="CASCADE"), primary_key=True
+    )
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    revision: Mapped[int] = mapped_column(BigInteger)
+    size_bytes: Mapped[int]
+    name: Mapped[str] = mapped_column(Text)
+    source: Mapped[str] = mapped_column(Text)
+    created_at: Mapped[datetime] = mapped_column(DateTime(timezone=True))
+    updated_at: Mapped[datetime] = mapped_column(DateTime(timezone=True))
+    last_walked_at: Mapped[datetime | None] = mapped_column(DateTime(timezone=True))
+    deleted_at: Mapped[datetime | None] = mapped_column(DateTime(timezone=True))
+    length_m: Mapped[float]
+    walk_count: Mapped[int]
+    # JSON and not JSONB: it is only read whole, and JSONB rewrites numbers.
+    geometry: Mapped[JsonObject] = mapped_column(JSON)
+    geometry_schema_version: Mapped[int] = mapped_column(SmallInteger)
+
+
+class HazardRow(Base):
+    __tablename__ = "hazards"
+    __table_args__ = (
+        ForeignKeyConstraint(
+            ["owner_id", "route_id"], [RouteRow.owner_id, RouteRow.id], ondelete="CASCADE"
+        ),
+    )
+
+    owner_id: Mapped[UUID] = mapped_column(primary_key=True)
+    route_id: Mapped[UUID] = mapped_column(primary_key=True)
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    type: Mapped[str] = mapped_column(Text)
+    note: Mapped[str | None] = mapped_column(Text)
+    lat: Mapped[float]
+    lon: Mapped[float]
+    temporary: Mapped[bool]
+    status: Mapped[str] = mapped_column(Text)
+    created_at: Mapped[datetime] = mapped_column(DateTime(timezone=True))
+    confirmed_at: Mapped[datetime] = mapped_column(DateTime(timezone=True))
+    updated_at: Mapped[datetime] = mapped_column(DateTime(timezone=True))
+    deleted_at: Mapped[datetime | None] = mapped_column(DateTime(timezone=True))
+
+
+def read_route(session: Session, owner_id: UUID, route_id: UUID) -> Route | None:
+    return next(iter(_read_routes(session, owner_id, RouteRow.id == route_id)), None)
+
+
+def read_routes_by_revision(
+    session: Session, owner_id: UUID, after_revision: int, last_revision: int
+) -> list[Route]:
+    is_in_range = RouteRow.revision.between(after_revision + 1, last_revision)
+    return _read_routes(session, owner_id, is_in_range)
+
+
+def read_change_sizes(
+    session: Session, owner_id: UUID, after_revision: int, limit: int
+) -> list[tuple[int, int]]:
+    """Return (revision, size_bytes) of the first `limit` routes changed after `after_revision`."""
+    rows = session.execute(
+        select(RouteRow.revision, RouteRow.size_bytes)
+        .where(RouteRow.owner_id == owner_id, RouteRow.revision > after_revision)
+        .order_by(RouteRow.revision)
+        .limit(limit)
+    )
+    return [(revision, size_bytes) for revision, size_bytes in rows]
+
+
+def count_routes(session: Session, owner_id: UUID) -> int:
+    """Tombstones do not count."""
+    query = select(func.count()).where(RouteRow.owner_id == owner_id, RouteRow.deleted_at.is_(None))
+    return session.execute(query).scalar_one()
+
+
+def write_route(session: Session, route: Route, revision: int) -> None:
+    """Replace the route and its hazards."""
+    geometry = _get_attributes(route, _GEOMETRY_FIELDS)
+    hazards = [{**vars(hazard), "owner_id": route.owner_id} for hazard in route.hazards]
+    session.execute(
+        delete(RouteRow).where(RouteRow.owner_id == route.owner_id, RouteRow.id == route.id)
+    )
+    session.execute(
+        insert(RouteRow).values(
+            **_get_attributes(route, _HEADER_FIELDS),
+            revision=revision,
+            size_bytes=len(json.dumps([geometry, hazards], default=str)),
+            geometry=geometry,
+            geometry_schema_version=GEOMETRY_SCHEMA_VERSION,
+        )
+    )
+    if hazards:
+        session.execute(insert(HazardRow).execution_options(render_nulls=True), hazards)
+
+
+def _read_routes(session: Session, owner_id: UUID, condition: ColumnElement[bool]) -> list[Route]:
+    """Uses two queries for any number of routes."""
+    route_filter = (RouteRow.owner_id == owner_id) & condition
+    hazard_rows = session.execute(
+        select(*(getattr(HazardRow, field.name) for field in fields(Hazard)))
+        .join(RouteRow)
+        .where(route_filter)
+        .order_by(HazardRow.created_at, HazardRow.id)
+    )
+    hazards_by_route_id: dict[UUID, list[Hazard]] = defaultdict(list)
+    for hazard_row in hazard_rows:
+        hazards_by_route_id[hazard_row.route_id].append(Hazard(*hazard_row))
+
+    return [
+        Route(
+            **_get_attributes(row, _HEADER_FIELDS),
+            **row.geometry,
+            hazards=hazards_by_route_id[row.id],
+        )
+        for row in session.scalars(select(RouteRow).where(route_filter).order_by(RouteRow.revision))
+    ]
+
+
+def _get_attributes(source: object, names: Iterable[str]) -> dict[str, Any]:
+    return {name: getattr(source, name) for name in names}

@@ -1,0 +1,38 @@
+"""Requests and responses of sign-in."""
+
+from marshmallow import fields, validate
+
+from waychime.domain.languages import DEFAULT_LANGUAGE
+from waychime.presentation.schemas import CamelCaseSchema, Language, Text
+
+MAX_EMAIL_LENGTH = 320
+MAX_CODE_LENGTH = 64
+
+
+class EmailAddressSchema(CamelCaseSchema):
+    email = Text(
+        required=True,
+        validate=validate.Length(max=MAX_EMAIL_LENGTH),
+        metadata={"description": "Case and spaces are ignored. Responses hold the normal form."},
+    )
+
+
+class SignInLinkQuerySchema(CamelCaseSchema):
+    language = Language(load_default=DEFAULT_LANGUAGE)
+
+
+class CodeRequestSchema(EmailAddressSchema, SignInLinkQuerySchema):
+    pass
+
+
+class CodeVerificationSchema(EmailAddressSchema):
+    code = Text(
+        required=True,
+        validate=validate.Length(max=MAX_CODE_LENGTH),
+        metadata={"description": "Everything except digits is ignored."},
+    )
+
+
+class SessionSchema(EmailAddressSchema):
+    token = fields.String(required=True)
+    user_id = fields.UUID(required=True)

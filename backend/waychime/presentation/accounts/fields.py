@@ -1,0 +1,78 @@
+"""Field types of the sync schemas."""
+
+from datetime import UTC, datetime
+from itertools import islice
+from typing import Any
+
+import regex
+from marshmallow import ValidationError, fields, validate
+
+from waychime.presentation.schemas import Text
+
+# The longest emoji has 10 code points. The bound stops unlimited runs of combining marks.
+MAX_MEAN_GRAPHEME_LENGTH = 32
+MIN_YEAR = 1900
+MAX_YEAR = 9000
+
+_GRAPHEME = regex.compile(r"\X")
+
+
+def truncate_to_milliseconds(time: datetime) -> datetime:
+    """Devices compare timestamps in milliseconds, so the server must not see finer differences."""
+    return time.replace(microsecond=time.microsecond // 1000 * 1000)
+
+
+class Timestamp(fields.AwareDateTime):
+    """Reads any UTC offset and writes the format of JavaScript's toISOString()."""
+
+    def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> datetime:
+        time = super()._deserialize(value, attr, data, **kwargs)
+        if not MIN_YEAR <= time.year <= MAX_YEAR:
+            raise ValidationError(f"The year must be from {MIN_YEAR} to {MAX_YEAR}.")
+        return truncate_to_milliseconds(time.astimezone(UTC))
+
+    def _serialize(self, value: datetime | None, attr: str | None, obj: Any, **kwargs: Any) -> Any:
+        if value is None:
+            return None
+        return value.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
+
+
+class GraphemeText(Text):
+    """Text whose limit counts user-perceived characters, as the app's counter does."""
+
+    def __init__(self, max_grapheme_count: int, **kwargs: Any) -> None:
+        self.max_grapheme_count = max_grapheme_count
+        super().__init__(
+            validate=validate.Length(max=max_grapheme_count * MAX_MEAN_GRAPHEME_LENGTH),
+            metadata={"description": f"At most {max_grapheme_count} grapheme clusters."},
+            **kwargs,
+        )
+
+    def _validate(self, value: str) -> None:
+        super()._validate(value)
+        if any(islice(_GRAPHEME.finditer(value), self.max_grapheme_count, None)):
+            raise ValidationError(f"Longer than {self.max_grapheme_count} grapheme clusters.")
+
+
+class BoundedList(fields.List[Any]):
+    """Checks the length before the items, so that an oversized list is refused quickly."""
+
+    def __init__(self, item_schema: type, max_length: int) -> None:
+        self.length_validator = validate.Length(max=max_length)
+        super().__init__(fields.Nested(item_schema), required=True, validate=self.length_validator)
+
+    def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> list[Any]:
+        if isinstance(value, list):
+            self.length_validator(value)
+        return super()._deserialize(value, attr, data, **kwargs)
+
+
+class StoredList(BoundedList):
+    """Validated and normalized once, on upload. Downloads return the stored JSON unchanged."""
+
+    def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> list[Any]:
+        items = super()._deserialize(value, attr, data, **kwargs)
+        return super()._serialize(items, attr, data) or []
+
+    def _serialize(self, value: Any, attr: str | None, obj: Any, **kwargs: Any) -> Any:
+        return value
