@@ -21,18 +21,25 @@ class Identity:
     session_id: UUID
 
 
+def load_signing_key(secret_key: str) -> jwt.Key:
+    return jwt.Key.load(secret_key, TOKEN_ALGORITHM)
+
+
 def create_session_token(session: Session, secret_key: str, user_id: UUID, now: datetime) -> str:
     user_session = UserSession(user_id=user_id, expires_at=now + SESSION_LIFETIME)
     session.add(user_session)
     session.flush()
     claims = {"sub": str(user_id), "jti": str(user_session.id), "exp": user_session.expires_at}
-    return jwt.encode(claims, secret_key, TOKEN_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(secret_key), TOKEN_ALGORITHM)
 
 
 def authenticate_token(session: Session, secret_key: str, token: str) -> Identity:
     try:
         claims = jwt.decode(
-            token, secret_key, [TOKEN_ALGORITHM], options={"require": ["sub", "jti", "exp"]}
+            token,
+            load_signing_key(secret_key),
+            [TOKEN_ALGORITHM],
+            options={"require": ["sub", "jti", "exp"]},
         )
     except (jwt.InvalidTokenError, UnicodeError) as error:
         raise UnauthorizedError("The bearer token is missing, invalid or expired.") from error

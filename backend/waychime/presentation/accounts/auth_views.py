@@ -28,19 +28,15 @@ from waychime.presentation.extensions import limiter
 
 EMAIL_RATE_LIMIT = "5 per 15 minutes; 20 per day"
 # Many phones share one IP address behind a mobile carrier's NAT.
-DEFAULT_IP_RATE_LIMIT = "100 per hour"
+IP_RATE_LIMIT = "300 per hour"
 
 blueprint = Blueprint(
     "accounts", __name__, description="Sign-in by email", template_folder="templates"
 )
 
-limit_per_ip = limiter.limit(
-    lambda: current_app.config.get("SIGN_IN_IP_RATE_LIMIT", DEFAULT_IP_RATE_LIMIT)
-)
-
 
 @blueprint.post("/auth/request")
-@limit_per_ip
+@limiter.limit(IP_RATE_LIMIT)
 @blueprint.arguments(CodeRequestSchema, as_kwargs=True)
 @blueprint.response(HTTPStatus.ACCEPTED, EmailAddressSchema)
 def request_code(email: str, language: str) -> dict[str, str]:
@@ -54,7 +50,7 @@ def request_code(email: str, language: str) -> dict[str, str]:
 
 
 @blueprint.post("/auth/verify")
-@limit_per_ip
+@limiter.limit(IP_RATE_LIMIT)
 @blueprint.arguments(CodeVerificationSchema, as_kwargs=True)
 @blueprint.response(HTTPStatus.OK, SessionSchema)
 def create_session(email: str, code: str) -> SignInResult:
