@@ -175,3 +175,13 @@ test('a completion callback may announce again', async () => {
 
   expect(getTexts()).toEqual(['First.', 'Second.']);
 });
+
+test("an obstacle in the path does not sound over a hanging obstacle's warning", async () => {
+  const { announce, advance, getEarcons } = await createTestAnnouncer();
+  announce('hangingObstacle', 'Hanging sign.', { earcon: 'hangingObstacle' });
+  announce('pathObstacle', 'Pole.', { earcon: 'obstacle' });
+  expect(getEarcons()).toEqual(['hangingObstacle']);
+
+  await advance(2000);
+  expect(getEarcons()).toEqual(['hangingObstacle', 'obstacle']);
+});

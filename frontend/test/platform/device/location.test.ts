@@ -1,0 +1,147 @@
+import * as Location from 'expo-location';
+import { DeviceMotion } from 'expo-sensors';
+import { defineTask } from 'expo-task-manager';
+
+import { watchAndroidHeading, watchIosHeading } from '@/platform/device/heading';
+import { createPositionTracker, watchPosition } from '@/platform/device/position';
+import { flushPromises } from '@dev/simulation/simulatedClock';
+
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-sensors', () => ({
+  DeviceMotion: { setUpdateInterval: jest.fn(), addListener: jest.fn() },
+}));
+jest.mock('expo-location', () => ({
+  Accuracy: { BestForNavigation: 6 },
+  ActivityType: { Fitness: 3 },
+  getForegroundPermissionsAsync: jest.fn(),
+  hasServicesEnabledAsync: jest.fn(),
+  hasStartedLocationUpdatesAsync: jest.fn(),
+  startLocationUpdatesAsync: jest.fn(),
+  stopLocationUpdatesAsync: jest.fn(),
+  watchHeadingAsync: jest.fn(),
+  watchPositionAsync: jest.fn(),
+}));
+
+beforeEach(() => {
+  jest.resetAllMocks();
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  Location.hasServicesEnabledAsync.mockResolvedValue(true);
+  Location.hasStartedLocationUpdatesAsync.mockResolvedValue(true);
+  Location.watchHeadingAsync.mockResolvedValue({ remove: jest.fn() });
+});
+
+const createListener = () => ({ onFix: jest.fn(), onUnavailable: jest.fn() });
+
+function createLocation(ageMs = 0) {
+  const coords = { latitude: 60.17, longitude: 24.94, accuracy: 5, speed: -1, heading: -1 };
+  return { coords, timestamp: Date.now() - ageMs };
+}
+
+async function startTracking() {
+  const trackPosition = createPositionTracker(() => ({ appName: 'Waychime', locationInUse: 'On' }));
+  const listener = createListener();
+  const stopTracking = trackPosition(listener);
+  await flushPromises();
+  return { trackPosition, listener, stopTracking, runTask: defineTask.mock.lastCall[1] };
+}
+
+test('tracking runs as a foreground service that never pauses at a kerb', async () => {
+  await startTracking();
+
+  expect(Location.startLocationUpdatesAsync.mock.lastCall[1]).toMatchObject({
+    pausesUpdatesAutomatically: false,
+    distanceInterval: 0,
+    foregroundService: { notificationTitle: 'Waychime' },
+  });
+});
+
+test('the background task delivers fixes, with unknown speed and course as null', async () => {
+  const { listener, runTask } = await startTracking();
+  await runTask({ data: { locations: [createLocation()] } });
+
+  expect(listener.onFix.mock.calls).toMatchObject([
+    [{ lat: 60.17, lon: 24.94, accuracyM: 5, speedMps: null, courseDeg: null }],
+  ]);
+});
+
+test('a position cached a minute ago is not a fix', async () => {
+  const { listener, runTask } = await startTracking();
+  await runTask({ data: { locations: [createLocation(60_000)] } });
+
+  expect(listener.onFix).not.toHaveBeenCalled();
+});
+
+test.each([
+  [true, 0],
+  [false, 1],
+])('a task error with permission %s is reported %i times', async (granted, expectedCount) => {
+  const { listener, runTask } = await startTracking();
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted });
+  await runTask({ error: { code: 0 } });
+
+  expect(listener.onUnavailable).toHaveBeenCalledTimes(expectedCount);
+});
+
+test('location that is switched off is reported at the start', async () => {
+  Location.hasServicesEnabledAsync.mockResolvedValue(false);
+
+  expect((await startTracking()).listener.onUnavailable).toHaveBeenCalledTimes(1);
+});
+
+test('the task stops with its last listener', async () => {
+  (await startTracking()).stopTracking();
+  await flushPromises();
+
+  expect(Location.stopLocationUpdatesAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a walk that starts as another ends keeps the task', async () => {
+  const { trackPosition, stopTracking } = await startTracking();
+  stopTracking();
+  trackPosition(createListener());
+  await flushPromises();
+
+  expect(Location.stopLocationUpdatesAsync).not.toHaveBeenCalled();
+});
+
+test('a task that outlived the app stops itself', async () => {
+  createPositionTracker(jest.fn());
+  await defineTask.mock.lastCall[1]({ data: { locations: [createLocation()] } });
+
+  expect(Location.stopLocationUpdatesAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a watch that is removed while it starts leaves no subscription', async () => {
+  const remove = jest.fn();
+  Location.watchPositionAsync.mockResolvedValue({ remove });
+  watchPosition(createListener())();
+  await flushPromises();
+
+  expect(remove).toHaveBeenCalledTimes(1);
+});
+
+test('an uncalibrated iOS compass gives no heading', () => {
+  const headings = [];
+  watchIosHeading((headingDeg) => headings.push(headingDeg));
+  const [emitHeading] = Location.watchHeadingAsync.mock.lastCall;
+  emitHeading({ trueHeading: 90, magHeading: 82, accuracy: 3 });
+  emitHeading({ trueHeading: 90, magHeading: 82, accuracy: 1 });
+
+  expect(headings).toEqual([90, null]);
+});
+
+// Android reports a phone that leans back as turned around and face down.
+test.each([
+  ['flat', [-90, 0, 0]],
+  ['upright, leaning forward', [-90, 80, 0]],
+  ['upright, leaning back', [90, 80, 180]],
+  ['upright and hanging 10° askew', [-180, 80, 90]],
+])('an Android phone that faces magnetic east, %s, heads 98°', (_pose, anglesDeg) => {
+  const listener = jest.fn();
+  watchAndroidHeading(listener);
+  Location.watchHeadingAsync.mock.lastCall[0]({ trueHeading: 208, magHeading: 200, accuracy: 3 });
+  const [alpha, beta, gamma] = anglesDeg.map((angleDeg) => (angleDeg * Math.PI) / 180);
+  DeviceMotion.addListener.mock.lastCall[0]({ rotation: { alpha, beta, gamma } });
+
+  expect(listener).toHaveBeenCalledWith(expect.closeTo(98, 3));
+});
