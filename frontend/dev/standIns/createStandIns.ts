@@ -33,6 +33,7 @@ function createCoreStandIns(environment: Environment): CoreStandIns {
       isEnabled: createStore<boolean>(() => false),
       announcements,
       announce: (text) => announcements.push(text),
+      focus: () => {},
     },
   };
 }

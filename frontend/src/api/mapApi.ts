@@ -1,22 +1,16 @@
 import { decode } from '@mapbox/polyline';
 import type { AxiosInstance } from 'axios';
 
+import type { components, paths } from '@/api/schema';
 import type { Coordinate } from '@/domain/geo/types';
-import type { CrossingFeatures, RoutePlan } from '@/domain/guidance/routePlan';
+import type { RoutePlan } from '@/domain/guidance/routePlan';
 import type { Language } from '@/domain/settings/settings';
 
-export type Place = Coordinate & {
-  name: string;
-  distanceM: number;
-  category: string;
-  address: string | null;
-};
-export type Surroundings = {
-  places: Place[];
-  streetName: string | null;
-  crossings: (Coordinate & CrossingFeatures & { distanceM: number })[];
-};
-export type DirectionsResponse = Omit<RoutePlan, 'points'> & { polyline: string };
+export type Place = components['schemas']['Place'];
+export type PlaceCategory = Place['category'];
+export type Surroundings = paths['/places']['get']['responses'][200]['content']['application/json'];
+export type DirectionsResponse =
+  paths['/directions']['get']['responses'][200]['content']['application/json'];
 export type DirectionsRequest = { from: Coordinate; to: Coordinate; headingDeg?: number | null };
 
 export interface MapApi {

@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
+import type { HostInstance } from 'react-native';
 
 import type { Coordinate } from '@/domain/geo/types';
 import type { Units } from '@/domain/settings/settings';
@@ -30,6 +31,7 @@ export interface Observable<Value> {
 export interface ScreenReader {
   isEnabled: Observable<boolean>;
   announce(text: string): void;
+  focus(view: HostInstance): void;
 }
 
 export type DeviceLocale = { languageCodes: string[]; units: Units; uses24HourClock: boolean };

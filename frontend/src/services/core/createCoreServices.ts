@@ -8,12 +8,14 @@ import { createFormatter, type Formatter } from '@/i18n/formatter';
 import type { Adapters } from '@/ports/adapters';
 import { type ControlRegistry, createControlRegistry } from '@/services/core/controlRegistry';
 import { createPermissionService, type PermissionService } from '@/services/core/permissionService';
+import { createPositionService, type PositionService } from '@/services/core/positionService';
 import { createSettingsService, type SettingsService } from '@/services/core/settingsService';
 
 export type CoreServices = {
   adapters: Adapters;
   settings: SettingsService;
   permissions: PermissionService;
+  position: PositionService;
   i18n: I18n;
   /** Returns the formatter for the current language and units. */
   getFormatter: () => Formatter;
@@ -34,6 +36,7 @@ export async function createCoreServices(adapters: Adapters): Promise<CoreServic
     adapters,
     settings,
     permissions: await createPermissionService(adapters),
+    position: createPositionService(adapters),
     i18n,
     getFormatter: () => {
       const { language, units } = settings.store.getState();

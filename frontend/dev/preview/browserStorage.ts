@@ -1,0 +1,9 @@
+import type { KeyValueStorage } from '@/ports/core';
+
+export const browserStorage: KeyValueStorage = {
+  getItem: async (key) => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  removeItem: async (key) => localStorage.removeItem(key),
+  getAllKeys: async () => Object.keys(localStorage),
+  multiGet: async (keys) => keys.map((key) => [key, localStorage.getItem(key)]),
+};

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import Icon, { type IconName } from '@/components/common/Icon';
+import Text from '@/components/common/Text';
+import Touchable from '@/components/common/Touchable';
+import { useTheme } from '@/hooks/useTheme';
+import { radii, spacing, type Tone, tones, touchSizes } from '@/styles/theme';
+
+type Props = {
+  icon: IconName;
+  label: string;
+  accessibleName?: string;
+  onPress: () => void;
+  tone?: Tone;
+};
+
+/** A large walk control. In a wrapping row, two share a line while their labels fit. */
+export default function ControlTile({
+  icon,
+  label,
+  accessibleName = label,
+  onPress,
+  tone = 'neutral',
+}: Props): ReactNode {
+  const { colors } = useTheme();
+  const { foreground, background } = tones[tone];
+  return (
+    <Touchable
+      label={accessibleName}
+      onPress={onPress}
+      style={[styles.tile, { backgroundColor: colors[background] }]}
+    >
+      <Icon name={icon} size={32} color={foreground} />
+      <Text variant="button" color={foreground} isCentered>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    minWidth: '47%',
+    maxWidth: '100%',
+    minHeight: touchSizes.walkControl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    padding: spacing.sm,
+    borderRadius: radii.card,
+  },
+});

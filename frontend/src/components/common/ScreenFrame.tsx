@@ -1,0 +1,57 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, use } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import ToastView from '@/components/common/ToastView';
+import { useDirection } from '@/hooks/useDirection';
+import { useIsScreenFocused } from '@/hooks/useIsScreenFocused';
+import { useTheme } from '@/hooks/useTheme';
+import { type ColorName, spacing } from '@/styles/theme';
+
+type Props = {
+  background?: ColorName;
+  /** The content behind the status bar is dark in both colour schemes. */
+  hasDarkTop?: boolean;
+  /** Called on the screen reader's escape gesture. */
+  onEscape?: () => void;
+  /** The main actions, which stay above the keyboard and the home bar. */
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+/** What every screen has: status bar, keyboard avoidance, toast, footer and the bottom inset. */
+export default function ScreenFrame({
+  background = 'background',
+  hasDarkTop = false,
+  onEscape,
+  footer,
+  children,
+}: Props): ReactNode {
+  const { colors, scheme } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsScreenFocused();
+  const direction = useDirection();
+  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      onAccessibilityEscape={onEscape}
+      style={[styles.fill, { backgroundColor: colors[background], direction }]}
+    >
+      {isFocused && <StatusBar style={hasDarkTop || scheme === 'dark' ? 'light' : 'dark'} />}
+      <View style={[styles.fill, { paddingBottom: hasTabBar ? 0 : insets.bottom }]}>
+        <View style={styles.fill}>{children}</View>
+        <ToastView />
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  footer: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import IconButton from '@/components/common/IconButton';
+import ScreenFrame from '@/components/common/ScreenFrame';
+import Sheet from '@/components/common/Sheet';
+import VoiceCommandButton from '@/components/voice/VoiceCommandButton';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useServices } from '@/hooks/useServices';
+import { useTheme } from '@/hooks/useTheme';
+import type { MapViewProps } from '@/ports/core';
+import { radii, shadows, spacing } from '@/styles/theme';
+
+const MAP_HEIGHT = 250;
+
+type Props = {
+  map: MapViewProps;
+  onBack: () => void;
+  /** Further buttons over the map, beside the microphone. */
+  controls?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+/** A screen with a map at the top and its content on a sheet. */
+export default function MapScreen({ map, onBack, controls, footer, children }: Props): ReactNode {
+  const { t } = useFormatter();
+  const { colors } = useTheme();
+  const { MapView } = useServices().adapters;
+  const insets = useSafeAreaInsets();
+
+  return (
+    <ScreenFrame background="sheet" footer={footer} onEscape={onBack}>
+      <View style={{ height: insets.top, backgroundColor: colors.mapGround }} />
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <View aria-hidden style={styles.map}>
+          <MapView {...map} />
+        </View>
+        <View style={styles.toolbar}>
+          <IconButton
+            icon="arrow-left"
+            label={t('common.back')}
+            onPress={onBack}
+            style={styles.back}
+          />
+          <View style={styles.controls}>
+            <VoiceCommandButton />
+            {controls}
+          </View>
+        </View>
+        <Sheet style={styles.sheet}>{children}</Sheet>
+      </ScrollView>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  map: { height: MAP_HEIGHT, pointerEvents: 'none' },
+  toolbar: {
+    position: 'absolute',
+    top: spacing.md,
+    left: spacing.lg,
+    right: spacing.lg,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+  },
+  back: { boxShadow: shadows.raised },
+  controls: { flexDirection: 'row', gap: spacing.sm },
+  sheet: { flexGrow: 1, marginTop: -radii.sheet },
+});

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+
+import type { Place } from '@/api/mapApi';
+import Card from '@/components/common/Card';
+import Section from '@/components/common/Section';
+import StatusView from '@/components/common/StatusView';
+import PlaceRow from '@/components/plan/PlaceRow';
+import RequestErrorView from '@/components/plan/RequestErrorView';
+import { usePlaceSearch } from '@/hooks/queries/placeQueries';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useSpokenMessage } from '@/hooks/useSpokenMessage';
+
+const MAX_QUERY_LENGTH = 200;
+
+type Props = { query: string; onSelect: (place: Place) => void };
+
+export default function SearchResults({ query, onSelect }: Props): ReactNode {
+  const { t } = useFormatter();
+  const isTooLong = [...query].length > MAX_QUERY_LENGTH;
+  const { data: places, error, isFetching, refetch } = usePlaceSearch(query, !isTooLong);
+  const title = places?.length ? t('plan.search.resultCount', { count: places.length }) : null;
+  useSpokenMessage(title);
+
+  if (isTooLong) {
+    return (
+      <StatusView
+        isSpoken
+        icon="text-long"
+        tone="warning"
+        title={t('plan.search.tooLong', { limit: MAX_QUERY_LENGTH })}
+      />
+    );
+  }
+  if (error && !isFetching) return <RequestErrorView error={error} onRetry={refetch} />;
+  if (!places) return <StatusView title={t('plan.search.searching')} />;
+  if (!title) {
+    return (
+      <StatusView
+        isSpoken
+        icon="map-search"
+        title={t('plan.search.noResults.title')}
+        message={t('plan.search.noResults.message')}
+      />
+    );
+  }
+  return (
+    <Section title={title}>
+      <Card>
+        {places.map((place) => (
+          <PlaceRow
+            key={`${place.name} ${place.lat} ${place.lon}`}
+            place={place}
+            onPress={() => onSelect(place)}
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,121 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import Button from '@/components/common/Button';
+import Card from '@/components/common/Card';
+import Icon from '@/components/common/Icon';
+import { MANEUVER_ICONS } from '@/components/common/maneuverIcons';
+import Text from '@/components/common/Text';
+import WrapRow from '@/components/common/WrapRow';
+import type { RoutePlan } from '@/domain/guidance/routePlan';
+import { useDirection } from '@/hooks/useDirection';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useServices } from '@/hooks/useServices';
+import { formatStep } from '@/i18n/guidance/formatStep';
+import { spacing } from '@/styles/theme';
+
+const SWIPE_DISTANCE = 24;
+
+type Props = { plan: RoutePlan };
+
+/** One step at a time: by swipe, by button, or by the screen reader's adjust gesture. */
+export default function StepPager({ plan }: Props): ReactNode {
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const { messages } = useServices();
+  const forwardSign = useDirection() === 'rtl' ? 1 : -1;
+  const [stepIndex, setStepIndex] = useState(0);
+  const step = plan.steps[stepIndex];
+  if (!step) return null;
+
+  function formatPosition(index: number): string {
+    return t('plan.preview.stepPosition', { position: index + 1, total: plan.steps.length });
+  }
+
+  function formatSpokenStep(index: number): string {
+    const { instruction, detail } = formatStep(formatter, plan, index);
+    return [instruction, detail, formatPosition(index)].filter(Boolean).join('\n');
+  }
+
+  function showStep(index: number): void {
+    if (plan.steps[index]) setStepIndex(index);
+  }
+
+  function showAndSpeakStep(index: number): void {
+    showStep(index);
+    if (plan.steps[index]) messages.speak(formatSpokenStep(index));
+  }
+
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
+    .failOffsetY([-SWIPE_DISTANCE, SWIPE_DISTANCE])
+    .onEnd(({ translationX }) =>
+      showAndSpeakStep(stepIndex + Math.sign(translationX) * forwardSign),
+    );
+  const { instruction, detail } = formatStep(formatter, plan, stepIndex);
+
+  return (
+    <Card variant="padded">
+      <GestureDetector gesture={swipe} touchAction="pan-y">
+        <View
+          accessible
+          role="slider"
+          aria-label={t('plan.preview.steps')}
+          aria-valuemin={1}
+          aria-valuemax={plan.steps.length}
+          aria-valuenow={stepIndex + 1}
+          aria-valuetext={formatSpokenStep(stepIndex)}
+          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+          onAccessibilityAction={({ nativeEvent }) =>
+            showStep(stepIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
+          }
+          style={styles.page}
+        >
+          <Text variant="caption" color="secondaryText">
+            {formatPosition(stepIndex)}
+          </Text>
+          <View style={styles.step}>
+            <Icon name={MANEUVER_ICONS[step.maneuver]} size={48} color="primary" />
+            <View style={styles.texts}>
+              <Text variant="button">{instruction}</Text>
+              {!!detail && (
+                <Text variant="caption" color="secondaryText">
+                  {detail}
+                </Text>
+              )}
+            </View>
+          </View>
+        </View>
+      </GestureDetector>
+      <WrapRow gap={spacing.md}>
+        <Button
+          label={t('plan.preview.previous')}
+          icon="chevron-left"
+          tone="primary"
+          size="small"
+          isDisabled={stepIndex === 0}
+          onPress={() => showAndSpeakStep(stepIndex - 1)}
+          style={styles.button}
+        />
+        <Button
+          label={t('plan.preview.next')}
+          trailingIcon="chevron-right"
+          tone="primary"
+          size="small"
+          isDisabled={stepIndex === plan.steps.length - 1}
+          onPress={() => showAndSpeakStep(stepIndex + 1)}
+          style={styles.button}
+        />
+      </WrapRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { gap: spacing.xs },
+  step: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 74 },
+  texts: { flex: 1 },
+  button: { flexGrow: 1, minWidth: '45%' },
+});

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import Icon, { type IconName } from '@/components/common/Icon';
+import { MANEUVER_ICONS } from '@/components/common/maneuverIcons';
+import Text from '@/components/common/Text';
+import { useEntryFocus } from '@/hooks/useEntryFocus';
+import type { InstructionBanner } from '@/services/guidance/navigationSession';
+import { spacing } from '@/styles/theme';
+
+const ICONS = {
+  ...MANEUVER_ICONS,
+  offRoute: 'map-marker-alert',
+  gps: 'crosshairs-question',
+  freeWalk: 'radar',
+} satisfies Record<string, IconName>;
+
+/** A longer headline is a phrase, which the distance size would break across lines. */
+const MAX_DISTANCE_HEADLINE_LENGTH = 8;
+
+type Props = Omit<InstructionBanner, 'icon' | 'canFinish'> & { icon: keyof typeof ICONS };
+
+export default function InstructionHeader({
+  icon,
+  headline,
+  instruction,
+  detail,
+}: Props): ReactNode {
+  const viewRef = useEntryFocus();
+  const isOffRoute = icon === 'offRoute';
+  return (
+    <View ref={viewRef} accessible role="heading" style={styles.header}>
+      <View style={styles.row}>
+        <Icon name={ICONS[icon]} size={76} color={isOffRoute ? 'danger' : 'accent'} />
+        <View style={styles.texts}>
+          <Text
+            variant={headline.length > MAX_DISTANCE_HEADLINE_LENGTH ? 'title' : 'distance'}
+            color={isOffRoute ? 'danger' : 'text'}
+            maxFontSizeMultiplier={1.4}
+          >
+            {headline}
+          </Text>
+          <Text variant="heading" maxFontSizeMultiplier={1.5}>
+            {instruction}
+          </Text>
+        </View>
+      </View>
+      {!!detail && <Text color="secondaryText">{detail}</Text>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,13 @@
+import { useEffect } from 'react';
+
+import { useIsScreenFocused } from '@/hooks/useIsScreenFocused';
+import { useServices } from '@/hooks/useServices';
+
+/** Says `text` when it appears or changes on the focused screen. */
+export function useSpokenMessage(text: string | null | undefined): void {
+  const { messages } = useServices();
+  const isFocused = useIsScreenFocused();
+  useEffect(() => {
+    if (text && isFocused) messages.speak(text);
+  }, [messages, text, isFocused]);
+}

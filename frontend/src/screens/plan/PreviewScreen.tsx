@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+
+import Button from '@/components/common/Button';
+import Heading from '@/components/common/Heading';
+import StatusView from '@/components/common/StatusView';
+import MapScreen from '@/components/map/MapScreen';
+import PositionStatusView from '@/components/plan/PositionStatusView';
+import RequestErrorView from '@/components/plan/RequestErrorView';
+import RouteOverview from '@/components/plan/RouteOverview';
+import StepList from '@/components/plan/StepList';
+import StepPager from '@/components/plan/StepPager';
+import SaveAsRouteButton from '@/components/routes/SaveAsRouteButton';
+import { useDirections } from '@/hooks/queries/directionQueries';
+import { useFormatter } from '@/hooks/useFormatter';
+import { usePositionStatus } from '@/hooks/usePositionStatus';
+import { useServices } from '@/hooks/useServices';
+import type { ScreenProps } from '@/navigators/stack';
+
+export default function PreviewScreen({ navigation, route }: ScreenProps<'Preview'>): ReactNode {
+  const { destination } = route.params;
+  const { t } = useFormatter();
+  const { navigationSession } = useServices();
+  const positionStatus = usePositionStatus();
+  const {
+    data: plan,
+    error,
+    isFetching,
+    refetch,
+  } = useDirections(destination, positionStatus === 'ready');
+
+  function renderContent(): ReactNode {
+    if (plan) {
+      return (
+        <>
+          <RouteOverview plan={plan} />
+          <StepPager plan={plan} />
+          <StepList plan={plan} />
+        </>
+      );
+    }
+    if (positionStatus !== 'ready') return <PositionStatusView status={positionStatus} />;
+    if (error && !isFetching) return <RequestErrorView error={error} onRetry={refetch} />;
+    return <StatusView title={t('plan.preview.planning')} />;
+  }
+
+  const points = plan?.points ?? [destination];
+  const start = plan?.steps[0];
+  const walker = start ? { lat: start.lat, lon: start.lon, headingDeg: start.bearingDeg } : null;
+
+  return (
+    <MapScreen
+      map={{ points, focus: points, hazards: [], walker }}
+      onBack={navigation.goBack}
+      footer={
+        plan && (
+          <>
+            <Button
+              label={t('plan.preview.start')}
+              icon="navigation"
+              onPress={() => navigationSession.startWalk({ destination, plan, routeId: null })}
+            />
+            <SaveAsRouteButton destination={destination} plan={plan} />
+          </>
+        )
+      }
+    >
+      <Heading variant="heading">{destination.name}</Heading>
+      {renderContent()}
+    </MapScreen>
+  );
+}

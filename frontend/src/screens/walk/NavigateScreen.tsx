@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import ScreenFrame from '@/components/common/ScreenFrame';
+import InstructionHeader from '@/components/walk/InstructionHeader';
+import WalkChips from '@/components/walk/WalkChips';
+import WalkSheet from '@/components/walk/WalkSheet';
+import WalkView from '@/components/walk/WalkView';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useServices } from '@/hooks/useServices';
+import { useTheme } from '@/hooks/useTheme';
+import { spacing } from '@/styles/theme';
+
+export default function NavigateScreen(): ReactNode {
+  const { t } = useFormatter();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { walk, banner } = useStore(useServices().navigationSession.store);
+  if (!walk) return <ScreenFrame>{null}</ScreenFrame>;
+
+  return (
+    <ScreenFrame background="sheet">
+      <View style={{ height: insets.top, backgroundColor: colors.background }} />
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <View style={[styles.header, { backgroundColor: colors.background }]}>
+          {walk.plan && banner ? (
+            <InstructionHeader {...banner} />
+          ) : (
+            <InstructionHeader
+              icon="freeWalk"
+              headline={t('walk.freeWalk')}
+              instruction={walk.streetName ?? t('home.freeWalkDetail')}
+              detail={null}
+            />
+          )}
+          <WalkChips walk={walk} />
+        </View>
+        <WalkView walk={walk} />
+        <WalkSheet walk={walk} canFinish={banner?.canFinish ?? false} />
+      </ScrollView>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});
