@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
-import { API_URL, PREVIEW_PORT, PREVIEW_URL } from './test/e2e/support/addresses';
+import { API_URL, PREVIEW_URL } from './test/e2e/support/addresses';
 import type { PreviewFixtureOptions } from './test/e2e/support/fixtures';
 
 const SCREENSHOT_VARIANTS = {
@@ -38,7 +38,7 @@ export default defineConfig<PreviewFixtureOptions>({
   webServer: [
     { command: 'npm run dev:prepare && npm run dev:api', cwd: '..', url: `${API_URL}/health` },
     {
-      command: `npx expo export ./dev --platform web --no-minify && npx sirv dev/dist --single --dev --quiet --port ${PREVIEW_PORT}`,
+      command: 'npm run preview:build && npm run preview:serve',
       url: PREVIEW_URL,
     },
   ].map((server) => ({ ...server, timeout: 300_000, reuseExistingServer: !process.env.CI })),

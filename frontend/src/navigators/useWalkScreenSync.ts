@@ -14,8 +14,8 @@ export function useWalkScreenSync(
   const walkId = useStore(navigationSession.store, ({ walk }) => walk?.id);
 
   useEffect(() => {
-    if (!isNavigationReady) return;
-    const state = navigation.getRootState();
+    const state = isNavigationReady ? navigation.getRootState() : undefined;
+    if (!state) return;
     const routes = walkId
       ? [...state.routes.slice(0, 1), { name: 'Navigate' }]
       : state.routes.filter(({ name }) => name !== 'Navigate');

@@ -7,6 +7,7 @@ import Sheet from '@/components/common/Sheet';
 import Text from '@/components/common/Text';
 import VoiceCommandButton from '@/components/voice/VoiceCommandButton';
 import { useDirection } from '@/hooks/useDirection';
+import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import { ControlLayerContext } from '@/hooks/useVoiceControl';
 import { spacing } from '@/styles/theme';
@@ -16,6 +17,7 @@ type Props = { title: string; message?: string; onDismiss: () => void; children:
 /** A modal bottom sheet that holds focus. It is shown while it is mounted. */
 export default function Dialog({ title, message, onDismiss, children }: Props): ReactNode {
   const { colors } = useTheme();
+  const { voiceCommands } = useServices();
   const insets = useSafeAreaInsets();
   const direction = useDirection();
   const layer = use(ControlLayerContext) + 1;
@@ -32,6 +34,7 @@ export default function Dialog({ title, message, onDismiss, children }: Props): 
         behavior="padding"
         accessibilityViewIsModal
         onAccessibilityEscape={onDismiss}
+        onMagicTap={() => voiceCommands.listen()}
         style={[styles.scrim, { backgroundColor: colors.scrim, paddingTop: insets.top, direction }]}
       >
         <ControlLayerContext value={layer}>

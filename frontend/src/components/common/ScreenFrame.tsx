@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastView from '@/components/common/ToastView';
 import { useDirection } from '@/hooks/useDirection';
 import { useIsScreenFocused } from '@/hooks/useIsScreenFocused';
+import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import { type ColorName, spacing } from '@/styles/theme';
 
@@ -30,6 +31,7 @@ export default function ScreenFrame({
   children,
 }: Props): ReactNode {
   const { colors, scheme } = useTheme();
+  const { voiceCommands } = useServices();
   const insets = useSafeAreaInsets();
   const isFocused = useIsScreenFocused();
   const direction = useDirection();
@@ -39,6 +41,7 @@ export default function ScreenFrame({
     <KeyboardAvoidingView
       behavior="padding"
       onAccessibilityEscape={onEscape}
+      onMagicTap={() => voiceCommands.listen()}
       style={[styles.fill, { backgroundColor: colors[background], direction }]}
     >
       {isFocused && <StatusBar style={hasDarkTop || scheme === 'dark' ? 'light' : 'dark'} />}

@@ -1,3 +1,2 @@
-export const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8082';
-export const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
+export const PREVIEW_URL = `http://localhost:${process.env.PREVIEW_PORT ?? '8082'}`;
 export const API_URL = `http://localhost:${process.env.PORT ?? '8000'}`;
