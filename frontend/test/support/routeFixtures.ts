@@ -1,62 +1,11 @@
-import { getBearingDeg, getDistanceM, moveCoordinate } from '@/domain/geo/geodesy';
+import { getBearingDeg, getDistanceM } from '@/domain/geo/geodesy';
+import { buildPlan, ORIGIN, toCoordinate } from '@test/support/buildPlan';
 
 export const CREATED_AT = '2027-01-04T09:00:00.000Z';
-const ORIGIN = { lat: 60.17, lon: 24.94 };
 
-/** Converts metres east and north of a fixed origin to a coordinate. */
-export function toCoordinate([eastM, northM]) {
-  return moveCoordinate(moveCoordinate(ORIGIN, northM, 0), eastM, 90);
-}
-
-/** Builds a plan with one step per vertex: `[eastM, northM, maneuver, streetName]`. */
-export function buildPlan(vertices) {
-  const points = vertices.map(toCoordinate);
-  let offsetM = 0;
-  const steps = vertices.map(([, , maneuver, streetName = null], index) => {
-    const nextPoint = points[index + 1] ?? points[index];
-    const step = {
-      ...points[index],
-      index,
-      maneuver,
-      offsetM,
-      distanceM: getDistanceM(points[index], nextPoint),
-      bearingDeg: getBearingDeg(points[index], nextPoint),
-      streetName,
-      nextStreetName: null,
-      pathType: maneuver === 'cross' ? 'crossing' : 'sidewalk',
-      followsCenterLine: false,
-      forkBranch: null,
-      stairsDirection: null,
-    };
-    offsetM += step.distanceM;
-    return step;
-  });
-  const crossings = steps
-    .filter(({ maneuver }) => maneuver === 'cross')
-    .map(({ lat, lon, offsetM, streetName }) => ({
-      lat,
-      lon,
-      offsetM,
-      streetName,
-      lengthM: 10,
-      kind: 'road',
-      controlType: 'signals',
-      hasAcousticSignal: true,
-      hasTactilePaving: null,
-      hasIsland: null,
-      secondStageDirection: null,
-    }));
-  return { points, distanceM: offsetM, steps, crossings, intersections: [] };
-}
-
-/** 100 m north, then 150 m east with a crossing after 60 m. */
-export const LIBRARY_PLAN = buildPlan([
-  [0, 0, 'depart', 'Mill Street'],
-  [0, 100, 'right', 'Abbey Lane'],
-  [60, 100, 'cross', 'Market Street'],
-  [150, 100, 'arrive'],
-]);
-
+/** 100 m north on Mill Street, then 150 m east on Abbey Lane, crossing Market Street after 60 m. */
+export const LIBRARY_PATH = parsePath('0,0 0,100 150,100');
+export const LIBRARY_PLAN = buildPlan(LIBRARY_PATH, { crossings: [{ offsetM: 160 }] });
 export const LIBRARY = { ...toCoordinate([150, 100]), name: 'Central Library' };
 
 export function buildHazard(overrides = {}) {
@@ -99,4 +48,16 @@ export function buildRoute(overrides = {}) {
 
 export function storeRoute(repository, route, isSynced = false) {
   return repository.updateRecord(route.id, () => ({ route, isSynced }));
+}
+
+/** Returns the position of `coordinate` as metres east and north of the fixtures' origin. */
+export function toMeters(coordinate) {
+  const distanceM = getDistanceM(ORIGIN, coordinate);
+  const bearingRad = (getBearingDeg(ORIGIN, coordinate) * Math.PI) / 180;
+  return [distanceM * Math.sin(bearingRad), distanceM * Math.cos(bearingRad)];
+}
+
+/** Parses "0,0 0,100" into points in metres east and north. */
+export function parsePath(text) {
+  return text.split(' ').map((pair) => pair.split(',').map(Number));
 }

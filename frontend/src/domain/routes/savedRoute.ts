@@ -49,6 +49,11 @@ export type SavedRoute = {
   hazards: Hazard[];
 };
 
+export type RouteGeometry = Pick<
+  SavedRoute,
+  'lengthM' | 'points' | 'steps' | 'crossings' | 'intersections'
+>;
+
 export type RouteRecord = { route: SavedRoute; isSynced: boolean };
 
 export const MAX_POINT_COUNT = 10_000;
@@ -66,4 +71,9 @@ export function getNextUpdatedAt(previous: Timestamp, nowMs: number): Timestamp 
 
 export function listHazards(route: SavedRoute): Hazard[] {
   return route.hazards.filter(({ deletedAt }) => deletedAt === null);
+}
+
+/** Returns the route of `record`, or null when there is none or it is a tombstone. */
+export function getLiveRoute(record: RouteRecord | null): SavedRoute | null {
+  return record?.route.deletedAt === null ? record.route : null;
 }

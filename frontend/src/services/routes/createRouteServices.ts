@@ -1,27 +1,38 @@
-import { createStore } from 'zustand/vanilla';
-
-import type { Hazard } from '@/domain/routes/savedRoute';
-import type { Observable } from '@/ports/core';
 import type { BaseServices } from '@/services/createBaseServices';
 import type { GuidanceServices } from '@/services/guidance/createGuidanceServices';
+import { createDraftRoutes } from '@/services/routes/draftRoutes';
+import { createHazardAlerts } from '@/services/routes/hazardAlerts';
+import { createHazardMarker, type HazardMarker } from '@/services/routes/hazardMarker';
+import { createHazardQuestion, type HazardQuestionService } from '@/services/routes/hazardQuestion';
+import { createRouteBook, type RouteBook } from '@/services/routes/routeBook';
 import { createRouteRepository, type RouteRepository } from '@/services/routes/routeRepository';
-
-export interface HazardQuestionService {
-  /** The hazard that the open "still there?" question is about. */
-  store: Observable<Hazard | null>;
-  answer(isStillThere: boolean): void;
-}
+import { watchCompletedWalks } from '@/services/routes/walkCompletion';
+import { createWalkRecorder, type WalkRecorder } from '@/services/routes/walkRecorder';
 
 export type RouteServices = {
   routeRepository: RouteRepository;
+  routeBook: RouteBook;
+  walkRecorder: WalkRecorder;
+  hazardMarker: HazardMarker;
   hazardQuestion: HazardQuestionService;
 };
 
 export async function createRouteServices(
   services: BaseServices & GuidanceServices,
 ): Promise<RouteServices> {
-  const routeRepository = createRouteRepository(services.adapters.storage);
+  const { adapters, navigationSession } = services;
+  const routeRepository = createRouteRepository(adapters.storage);
   await routeRepository.load();
-  const store = createStore<Hazard | null>(() => null);
-  return { routeRepository, hazardQuestion: { store, answer: () => store.setState(null, true) } };
+  const routeBook = createRouteBook(adapters, routeRepository, navigationSession);
+  const draftRoutes = createDraftRoutes(services, routeRepository);
+  const hazardAlerts = createHazardAlerts(services, routeRepository);
+  watchCompletedWalks(services, routeBook);
+
+  return {
+    routeRepository,
+    routeBook,
+    walkRecorder: await createWalkRecorder(services, routeRepository, draftRoutes),
+    hazardMarker: createHazardMarker(adapters, navigationSession, draftRoutes, hazardAlerts),
+    hazardQuestion: createHazardQuestion(services, routeRepository, routeBook),
+  };
 }

@@ -1,0 +1,121 @@
+import { createRouteLine, type RouteLine } from '@/domain/geo/routeLine';
+import type { RouteStep } from '@/domain/guidance/routePlan';
+import { type Breadcrumb, MAX_BREADCRUMB_ACCURACY_M } from '@/domain/routes/breadcrumb';
+import { correctPoint, INFLUENCE_DISTANCE_M } from '@/domain/routes/pointCorrection';
+import { isMapped } from '@/domain/routes/routePoints';
+import type { RouteGeometry, Timestamp } from '@/domain/routes/savedRoute';
+import { type Match, matchTrack } from '@/domain/routes/trackMatching';
+import {
+  classifyCorner,
+  createStep,
+  getCornerAngleDeg,
+  renumberSteps,
+} from '@/domain/routes/trackSteps';
+
+/** A recorded turn that later walks flatten below this angle was GPS error. */
+const MIN_KEPT_TURN_ANGLE_DEG = 25;
+/** A recorded turn moves to the next point when the line bends this much more there. */
+const TURN_MOVE_MARGIN_DEG = 15;
+/** A step this near a point, along the route, is at that point. */
+const SAME_OFFSET_M = 1;
+
+/** Returns the index of the last of the ascending `offsetsM` that is at most `offsetM`. */
+function findOffsetIndex(offsetsM: number[], offsetM: number): number {
+  let [low, high] = [0, offsetsM.length - 1];
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    if (offsetsM[middle]! <= offsetM) low = middle;
+    else high = middle - 1;
+  }
+  return low;
+}
+
+/** Returns the indexes of the points that hold the line through a step or a crossing. */
+function findAnchorIndexes({ steps, crossings }: RouteGeometry, line: RouteLine): Set<number> {
+  const indexes = new Set<number>();
+  for (const { offsetM, lengthM } of [
+    ...steps.map((step) => ({ ...step, lengthM: 0 })),
+    ...crossings,
+  ]) {
+    const firstIndex = findOffsetIndex(line.offsetsM, offsetM + SAME_OFFSET_M);
+    const lastIndex = findOffsetIndex(line.offsetsM, offsetM + lengthM - SAME_OFFSET_M) + 1;
+    const [low, high] = [Math.min(firstIndex, lastIndex), Math.max(firstIndex, lastIndex)];
+    for (let index = low; index <= high; index++) indexes.add(index);
+  }
+  return indexes;
+}
+
+function selectMatchesNear(matches: Match[], offsetsM: number[], offsetM: number): Match[] {
+  const firstIndex = findOffsetIndex(offsetsM, offsetM - INFLUENCE_DISTANCE_M);
+  return matches.slice(firstIndex, findOffsetIndex(offsetsM, offsetM + INFLUENCE_DISTANCE_M) + 1);
+}
+
+/** Keeps a recorded `turn` on the corner of the refined `line`, near the point at `index`. */
+function moveTrackTurn(turn: RouteStep, line: RouteLine, index: number): RouteStep[] {
+  const getSizeDeg = (offsetM: number): number => Math.abs(getCornerAngleDeg(line, offsetM));
+  const ownOffsetM = line.offsetsM[index]!;
+  const sharperOffsetM = [line.offsetsM[index - 1], line.offsetsM[index + 1]].find(
+    (offsetM) =>
+      offsetM !== undefined && getSizeDeg(offsetM) > getSizeDeg(ownOffsetM) + TURN_MOVE_MARGIN_DEG,
+  );
+  const offsetM = sharperOffsetM ?? ownOffsetM;
+  if (getSizeDeg(offsetM) < MIN_KEPT_TURN_ANGLE_DEG) return [];
+  const maneuver = classifyCorner(line, offsetM) ?? turn.maneuver;
+  return [createStep(line, offsetM, maneuver, turn)];
+}
+
+/** Two recorded turns can converge on one corner. */
+function isDistinctStep(step: RouteStep, index: number, steps: RouteStep[]): boolean {
+  const previous = steps[index - 1];
+  return step.offsetM !== previous?.offsetM || step.maneuver !== previous.maneuver;
+}
+
+/**
+ * Blends one walk's `breadcrumbs` into `geometry`. The number of points never changes, and mapped
+ * turns and crossings stay where the map has them.
+ */
+export function refineGeometry(
+  geometry: RouteGeometry,
+  breadcrumbs: Breadcrumb[],
+  t: Timestamp,
+): RouteGeometry {
+  const line = createRouteLine(geometry.points);
+  const accurateBreadcrumbs = breadcrumbs.filter(
+    ({ accuracyM }) => accuracyM <= MAX_BREADCRUMB_ACCURACY_M,
+  );
+  const matches = matchTrack(line, accurateBreadcrumbs)
+    .flat()
+    .sort((first, second) => first.offsetM - second.offsetM);
+  if (matches.length === 0) return geometry;
+
+  const matchOffsetsM = matches.map(({ offsetM }) => offsetM);
+  const anchorIndexes = findAnchorIndexes(geometry, line);
+  const points = geometry.points.map((point, index) => {
+    if (isMapped(point) && anchorIndexes.has(index)) return point;
+    const nearbyMatches = selectMatchesNear(matches, matchOffsetsM, line.offsetsM[index]!);
+    return correctPoint(line, index, point, nearbyMatches, t);
+  });
+  const refinedLine = createRouteLine(points);
+
+  function moveFeature<Feature extends { offsetM: number }>(feature: Feature): Feature {
+    const index = findOffsetIndex(line.offsetsM, feature.offsetM + SAME_OFFSET_M);
+    const offsetM = feature.offsetM + refinedLine.offsetsM[index]! - line.offsetsM[index]!;
+    return { ...feature, offsetM: Math.min(Math.max(offsetM, 0), refinedLine.lengthM) };
+  }
+
+  function moveStep(step: RouteStep): RouteStep[] {
+    const index = findOffsetIndex(line.offsetsM, step.offsetM + SAME_OFFSET_M);
+    if (isMapped(points[index]!)) return [moveFeature(step)];
+    const isEnd = step.maneuver === 'depart' || step.maneuver === 'arrive';
+    if (isEnd) return [createStep(refinedLine, refinedLine.offsetsM[index]!, step.maneuver, step)];
+    return moveTrackTurn(step, refinedLine, index);
+  }
+
+  return {
+    lengthM: refinedLine.lengthM,
+    points,
+    steps: renumberSteps(geometry.steps.flatMap(moveStep).filter(isDistinctStep)),
+    crossings: geometry.crossings.map(moveFeature),
+    intersections: geometry.intersections.map(moveFeature),
+  };
+}

@@ -1,0 +1,64 @@
+import CheapRuler from 'cheap-ruler';
+import simplify from 'simplify-js';
+
+import { getBearingDeg, getDistanceM, moveCoordinate } from '@/domain/geo/geodesy';
+import type { Coordinate } from '@/domain/geo/types';
+
+/** Positions drift about this far while the walker stands still. */
+const DRIFT_RADIUS_M = 25;
+const REVISIT_DISTANCE_M = 6;
+const MIN_TOLERANCE_M = 4;
+const MAX_TOLERANCE_M = 12;
+/** GPS cannot resolve a shorter leg; its two ends are one corner. */
+const MIN_LEG_LENGTH_M = 15;
+
+/** Skips from each point to its last revisit, which removes the scribble of standing still. */
+function removeDrift(points: Coordinate[]): Coordinate[] {
+  const keptPoints: Coordinate[] = [];
+  for (let index = 0; index < points.length - 1;) {
+    const point = points[index]!;
+    keptPoints.push(point);
+    let nextIndex = index + 1;
+    for (let laterIndex = nextIndex; laterIndex < points.length; laterIndex++) {
+      const distanceM = getDistanceM(point, points[laterIndex]!);
+      if (distanceM > DRIFT_RADIUS_M) break;
+      if (distanceM <= REVISIT_DISTANCE_M) nextIndex = laterIndex;
+    }
+    index = nextIndex;
+  }
+  return [...keptPoints, ...points.slice(-1)];
+}
+
+/** Douglas-Peucker simplification in metres. */
+function selectCorners(points: Coordinate[], toleranceM: number): Coordinate[] {
+  const origin = points[0]!;
+  const { kx, ky } = new CheapRuler(origin.lat, 'meters');
+  const planarPoints = points.map((point) => ({
+    x: (((point.lon - origin.lon + 540) % 360) - 180) * kx,
+    y: (point.lat - origin.lat) * ky,
+    point,
+  }));
+  const corners = new Set(simplify(planarPoints, toleranceM, true));
+  return planarPoints.filter((planar) => corners.has(planar)).map(({ point }) => point);
+}
+
+function mergeShortLegs(corners: Coordinate[]): Coordinate[] {
+  const [start, end] = [corners[0]!, corners.at(-1)!];
+  const merged: Coordinate[] = [];
+  for (const corner of corners.slice(1, -1)) {
+    const previous = merged.at(-1);
+    const legM = getDistanceM(previous ?? start, corner);
+    if (legM >= MIN_LEG_LENGTH_M) merged.push(corner);
+    else if (previous) {
+      merged.splice(-1, 1, moveCoordinate(previous, legM / 2, getBearingDeg(previous, corner)));
+    }
+  }
+  if (getDistanceM(merged.at(-1) ?? start, end) < MIN_LEG_LENGTH_M) merged.pop();
+  return [start, ...merged, end];
+}
+
+/** Reduces two or more GPS `points` of typical error `accuracyM` to their ends and corners. */
+export function simplifyTrack(points: Coordinate[], accuracyM: number): Coordinate[] {
+  const toleranceM = Math.min(Math.max(accuracyM, MIN_TOLERANCE_M), MAX_TOLERANCE_M);
+  return mergeShortLegs(selectCorners(removeDrift(points), toleranceM));
+}
