@@ -2,7 +2,7 @@ import { createRouteLine, type RouteLine, sliceLine } from '@/domain/geo/routeLi
 import type { Coordinate } from '@/domain/geo/types';
 import type { RouteStep } from '@/domain/guidance/routePlan';
 import type { Breadcrumb } from '@/domain/routes/breadcrumb';
-import { listBreadcrumbs, type Recording } from '@/domain/routes/recording';
+import type { Recording } from '@/domain/routes/recording';
 import {
   createRoutePoints,
   MAPPED_ACCURACY_M,
@@ -10,7 +10,7 @@ import {
 } from '@/domain/routes/routePoints';
 import type { RouteGeometry, RoutePoint, Timestamp } from '@/domain/routes/savedRoute';
 import { getMedian } from '@/domain/routes/trackMatching';
-import { simplifyTrack } from '@/domain/routes/trackSimplification';
+import { collapseStops, simplifyTrack } from '@/domain/routes/trackSimplification';
 import { classifyCorner, createStep, renumberSteps } from '@/domain/routes/trackSteps';
 import { type PlanSection, SAME_PATH_DISTANCE_M, splitWalk } from '@/domain/routes/walkSections';
 
@@ -28,7 +28,7 @@ function createTrack(
   before: Coordinate[],
   after: Coordinate[],
 ): Stretch[] {
-  const points = [...before.slice(-1), ...breadcrumbs, ...after.slice(0, 1)];
+  const points = [...before.slice(-1), ...collapseStops(breadcrumbs), ...after.slice(0, 1)];
   if (points.length < 2) return [];
   const medianM = getMedian(breadcrumbs.map(({ accuracyM }) => accuracyM));
   const accuracyM = Math.max(medianM, MIN_TRACK_ACCURACY_M);
@@ -128,8 +128,8 @@ function createPoints(stretches: Stretch[], t: Timestamp): RoutePoint[] {
  * walker followed it, and the simplified track elsewhere. Returns null when it is too short.
  */
 export function buildRecordedGeometry(recording: Recording, t: Timestamp): RouteGeometry | null {
-  if (listBreadcrumbs(recording).length < 2) return null;
   const stretches = listStretches(recording);
+  if (stretches.length === 0) return null;
   const line = createRouteLine(stretches.flatMap(({ vertices }) => vertices));
   if (line.lengthM < MIN_ROUTE_LENGTH_M) return null;
 

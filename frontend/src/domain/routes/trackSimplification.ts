@@ -3,16 +3,41 @@ import simplify from 'simplify-js';
 
 import { getBearingDeg, getDistanceM, moveCoordinate } from '@/domain/geo/geodesy';
 import type { Coordinate } from '@/domain/geo/types';
+import type { Breadcrumb } from '@/domain/routes/breadcrumb';
 
 /** Positions drift about this far while the walker stands still. */
 const DRIFT_RADIUS_M = 25;
+const STOP_RADIUS_M = 15;
+/** At 0.5 m/s, a walker takes less than this to cross the circle of `STOP_RADIUS_M`. */
+const MIN_STOP_DURATION_MS = 70_000;
 const REVISIT_DISTANCE_M = 6;
 const MIN_TOLERANCE_M = 4;
 const MAX_TOLERANCE_M = 12;
 /** GPS cannot resolve a shorter leg; its two ends are one corner. */
 const MIN_LEG_LENGTH_M = 15;
 
-/** Skips from each point to its last revisit, which removes the scribble of standing still. */
+/** Replaces the breadcrumbs of each long stop by their mean, which is where the walker stood. */
+export function collapseStops(breadcrumbs: Breadcrumb[]): Coordinate[] {
+  const points: Coordinate[] = [];
+  for (let index = 0; index < breadcrumbs.length;) {
+    const first = breadcrumbs[index]!;
+    let mean: Coordinate = first;
+    let count = 1;
+    for (; index + count < breadcrumbs.length; count++) {
+      const next = breadcrumbs[index + count]!;
+      const distanceM = getDistanceM(mean, next);
+      if (distanceM > STOP_RADIUS_M) break;
+      mean = moveCoordinate(mean, distanceM / (count + 1), getBearingDeg(mean, next));
+    }
+    const durationMs = breadcrumbs[index + count - 1]!.timestampMs - first.timestampMs;
+    const isStop = durationMs >= MIN_STOP_DURATION_MS;
+    points.push(isStop ? mean : first);
+    index += isStop ? count : 1;
+  }
+  return points;
+}
+
+/** Skips from each point to its last revisit, which removes the scribble of a short stop. */
 function removeDrift(points: Coordinate[]): Coordinate[] {
   const keptPoints: Coordinate[] = [];
   for (let index = 0; index < points.length - 1;) {
