@@ -1,5 +1,0 @@
-import type { PerceptionAdapters } from '@/ports/perception';
-
-export function createPerceptionAdapters(): PerceptionAdapters {
-  return {};
-}
