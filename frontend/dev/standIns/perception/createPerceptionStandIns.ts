@@ -1,8 +1,10 @@
+import { createElement } from 'react';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Tilt } from '@/domain/perception/cameraAim';
 import type { PerceptionAdapters } from '@/ports/perception';
 import type { Environment } from '@dev/standIns/environment';
+import ScenePicture from '@dev/standIns/perception/ScenePicture';
 import {
   createScriptedFrameSource,
   type ScriptedFrameSource,
@@ -15,11 +17,12 @@ export type PerceptionStandIns = PerceptionAdapters & {
 };
 
 export function createPerceptionStandIns({ clock }: Environment): PerceptionStandIns {
+  const frameSource = createScriptedFrameSource(clock);
   const tilt = createStore<Tilt>(() => ({ pitchDeg: 0, rollDeg: 0 }));
   const isScreenKeptAwake = createStore<boolean>(() => false);
   return {
-    frameSource: createScriptedFrameSource(clock),
-    CameraPreview: () => null,
+    frameSource,
+    CameraPreview: () => createElement(ScenePicture, { scene: frameSource.scene }),
     tilt,
     watchTilt: (listener) => {
       listener(tilt.getState());

@@ -12,6 +12,8 @@ import {
 } from '@dev/standIns/perception/scriptedScene';
 
 const FRAME_INTERVAL_MS = 200;
+/** Frames go on for this long after the scene has emptied, so that its tracks expire. */
+const SETTLE_MS = 2000;
 const PASSED_DISTANCE_M = 0.5;
 const LIGHT_DISTANCE_M = 12;
 export const PORTRAIT_VIEW: CameraView = { aspectRatio: 3 / 4, pitchDeg: 0 };
@@ -47,6 +49,7 @@ export function createScriptedFrameSource(clock: Clock): ScriptedFrameSource {
   }));
   let listener: FrameListener | null = null;
   let cancelFrame: Unsubscribe | null = null;
+  let changedAtMs = -Infinity;
 
   function moveObjects({ objects, approachSpeedMps }: ScriptedScene): void {
     const stepM = (approachSpeedMps * FRAME_INTERVAL_MS) / 1000;
@@ -73,6 +76,7 @@ export function createScriptedFrameSource(clock: Clock): ScriptedFrameSource {
       );
     }
     if (objects.length > 0 || light || isCovered) moveObjects(scene.getState());
+    else if (clock.getNowMs() - changedAtMs < SETTLE_MS) scheduleFrame();
   }
 
   function scheduleFrame(): void {
@@ -86,6 +90,7 @@ export function createScriptedFrameSource(clock: Clock): ScriptedFrameSource {
 
   scene.subscribe(({ hasFailed }, previous) => {
     if (hasFailed !== previous.hasFailed) reportHealth();
+    changedAtMs = clock.getNowMs();
     scheduleFrame();
   });
 

@@ -34,7 +34,11 @@ export async function createPerceptionServices(
   dependencies: PerceptionDependencies,
 ): Promise<PerceptionServices> {
   const { adapters, navigationSession, permissions } = dependencies;
-  const store = createStore<PerceptionState>(() => ({ status: 'idle', light: null }));
+  const store = createStore<PerceptionState>(() => ({
+    status: 'idle',
+    light: null,
+    obstacles: [],
+  }));
   const lights = createLightAnnouncer(dependencies, (light) => store.setState({ light }));
   const announceStatus = createStatusAnnouncer(dependencies);
   let run: DetectionRun | null = null;
@@ -66,6 +70,7 @@ export async function createPerceptionServices(
       lights,
       isRoadsideMode: () => adapters.clock.getNowMs() < roadsideEndsAtMs,
       onStatus: setStatus,
+      onObstacles: (obstacles) => store.setState({ obstacles }),
     });
   }
 

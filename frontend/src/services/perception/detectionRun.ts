@@ -2,6 +2,7 @@ import { RESUME_DELAY_MS } from '@/domain/perception/cameraAim';
 import { analyzeDepth } from '@/domain/perception/depthAnalysis';
 import { getLightBearingDeg } from '@/domain/perception/lightState';
 import { locateNamedObjects } from '@/domain/perception/namedObjects';
+import type { Track } from '@/domain/perception/tracking';
 import type { DepthFrame, ObjectFrame } from '@/ports/perception';
 import { startAimMonitor } from '@/services/perception/aimMonitor';
 import { createDelayedFlag } from '@/services/perception/delayedFlag';
@@ -20,6 +21,7 @@ type Options = {
   lights: LightAnnouncer;
   isRoadsideMode: () => boolean;
   onStatus: (status: DetectionStatus) => void;
+  onObstacles: (obstacles: Track[]) => void;
 };
 
 /** The camera's results on their way to the announcer, for as long as the camera runs. */
@@ -30,7 +32,7 @@ export interface DetectionRun {
 
 export function startDetectionRun(
   dependencies: PerceptionDependencies,
-  { lights, isRoadsideMode, onStatus }: Options,
+  { lights, isRoadsideMode, onStatus, onObstacles }: Options,
 ): DetectionRun {
   const { adapters, navigationSession } = dependencies;
   const obstacles = createObstacleAnnouncer(dependencies);
@@ -48,6 +50,7 @@ export function startDetectionRun(
 
   function discardResults(): void {
     obstacles.reset();
+    onObstacles([]);
     pathAdvisor.reset();
     lights.loseLight();
   }
@@ -68,6 +71,7 @@ export function startDetectionRun(
     if (getStatus() !== 'on') return;
     const sightings = locateNamedObjects(view, boxes).filter(({ isOverhead }) => !isOverhead);
     obstacles.addSightings(sightings, isRoadsideMode());
+    onObstacles(obstacles.getObstacles());
   }
 
   function handleDepth({ view, inverseDepth, boxes }: DepthFrame): void {

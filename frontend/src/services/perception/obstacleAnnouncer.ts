@@ -1,6 +1,8 @@
+import { isObstacle } from '@/domain/announcements/queue';
 import {
   type Alert,
   type AlertOptions,
+  type AlertPriority,
   getAlertPriority,
   getSpatialPosition,
   REPEAT_INTERVAL_MS,
@@ -24,6 +26,8 @@ const ALERT_EXPIRY_MS = 2500;
 
 export interface ObstacleAnnouncer {
   addSightings(sightings: Sighting[], isRoadsideMode: boolean): void;
+  /** Returns the tracks in view that are near enough to be announced. */
+  getObstacles(): Track[];
   /** Whether something in view that the walker is to be warned of lies in the path. */
   hasPathObstacle(): boolean;
   /** Drops the queued alerts and the tracks. */
@@ -85,6 +89,10 @@ export function createObstacleAnnouncer({
     return { sensitivity, hangingAlerts, isRoadsideMode };
   }
 
+  function getPriority(track: Track): AlertPriority | null {
+    return getAlertPriority(track, getOptions(false));
+  }
+
   function addSightings(sightings: Sighting[], isRoadsideMode: boolean): void {
     advanceMotion();
     tracker = updateTracker(tracker, sightings, motion);
@@ -100,10 +108,8 @@ export function createObstacleAnnouncer({
 
   return {
     addSightings,
-    hasPathObstacle: () =>
-      getTracksInView().some(
-        (track) => (getAlertPriority(track, getOptions(false)) ?? 'object') !== 'object',
-      ),
+    getObstacles: () => getTracksInView().filter((track) => getPriority(track) !== null),
+    hasPathObstacle: () => getTracksInView().some((track) => isObstacle(getPriority(track))),
     reset: () => {
       tracker = { ...tracker, tracks: [] };
       announcer.cancel(KEY_PREFIX);

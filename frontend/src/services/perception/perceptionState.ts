@@ -1,3 +1,4 @@
+import type { Track } from '@/domain/perception/tracking';
 import type { LightState } from '@/domain/perception/types';
 import type { BaseServices } from '@/services/createBaseServices';
 import type { NavigationSession } from '@/services/guidance/navigationSession';
@@ -12,4 +13,6 @@ export type PerceptionState = {
   status: DetectionStatus;
   /** Null away from crossings, and at one that is mapped without lights. */
   light: LightState['state'] | null;
+  /** What is in view and in range of an announcement. */
+  obstacles: Track[];
 };
