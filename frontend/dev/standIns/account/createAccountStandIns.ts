@@ -1,6 +1,15 @@
+import { socketChangeFeed } from '@/platform/account/socketChangeFeed';
 import type { AccountAdapters } from '@/ports/account';
 import type { Environment } from '@dev/standIns/environment';
 
-export function createAccountStandIns(_environment: Environment): AccountAdapters {
-  return {};
+export const SECURE_KEY_PREFIX = 'secure/';
+
+export function createAccountStandIns({ storage }: Environment): AccountAdapters {
+  return {
+    secureStorage: {
+      getItem: (key) => storage.getItem(SECURE_KEY_PREFIX + key),
+      setItem: (key, value) => storage.setItem(SECURE_KEY_PREFIX + key, value),
+    },
+    changeFeed: socketChangeFeed,
+  };
 }

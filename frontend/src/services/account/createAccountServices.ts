@@ -1,10 +1,11 @@
+import { type AccountService, createAccountService } from '@/services/account/accountService';
 import type { BaseServices } from '@/services/createBaseServices';
 import type { RouteServices } from '@/services/routes/createRouteServices';
 
-export type AccountServices = object;
+export type AccountServices = { account: AccountService };
 
 export async function createAccountServices(
-  _services: BaseServices & RouteServices,
+  services: BaseServices & RouteServices,
 ): Promise<AccountServices> {
-  return {};
+  return { account: await createAccountService(services) };
 }

@@ -1,0 +1,115 @@
+import { type AccountApi, isRefusal, type RemoteRoute } from '@/api/accountApi';
+import { getErrorCode } from '@/api/httpClient';
+import type { RouteSummary } from '@/domain/routes/routeSummary';
+import { formatTimestamp } from '@/domain/routes/savedRoute';
+import { applyRemoteRoute, clampTimestamps } from '@/domain/sync/mergeRoute';
+import type { CoreAdapters } from '@/ports/core';
+import { readCheckpoint, writeCheckpoint } from '@/services/account/syncCheckpoint';
+import type { Credentials } from '@/services/account/tokenVault';
+import type { RouteRepository } from '@/services/routes/routeRepository';
+
+export type SyncDependencies = {
+  adapters: CoreAdapters;
+  api: AccountApi;
+  routeRepository: RouteRepository;
+};
+
+export type Refusal = { summary: RouteSummary; code: string | null };
+
+/** Moves the routes of one account between the repository and the server. */
+export interface RouteExchange {
+  /** Pulls every change, then uploads the pending routes. Rejects at the first outage. */
+  exchangeRoutes(): Promise<void>;
+  hasPendingUploads(): boolean;
+  listRefusals(): Refusal[];
+  clearRefusals(): void;
+}
+
+export function createRouteExchange(
+  { adapters: { clock, storage }, api, routeRepository }: SyncDependencies,
+  { userId, token }: Credentials,
+  signal: AbortSignal,
+): RouteExchange {
+  // Every write replaces a route's summary, so an edit ends its refusal.
+  const refusalCodes = new Map<RouteSummary, string | null>();
+  const attemptCounts = new Map<string, number>();
+
+  function listUnsyncedRoutes(): RouteSummary[] {
+    return routeRepository
+      .listSummaries()
+      .filter(({ ownerId, isSynced }) => ownerId === userId && !isSynced);
+  }
+
+  function listPendingUploads(): RouteSummary[] {
+    return listUnsyncedRoutes().filter((summary) => !refusalCodes.has(summary));
+  }
+
+  function storeRemoteRoute(remote: RemoteRoute): Promise<void> {
+    return routeRepository.updateRecord(remote.id, (current) => {
+      if (signal.aborted) throw new Error('The session ended during the sync.');
+      if (remote.ownerId !== userId) throw new Error(`Route ${remote.id} has another ownerId.`);
+      return applyRemoteRoute(current, remote);
+    });
+  }
+
+  /** Returns the server's time at the last page. */
+  async function pullChanges(): Promise<number> {
+    const { unreadableCount } = routeRepository.store.getState();
+    const checkpoint = await readCheckpoint(storage, userId);
+    // Pulling everything again restores a record that has become unreadable.
+    let cursor = checkpoint?.unreadableCount === unreadableCount ? checkpoint.cursor : null;
+    for (;;) {
+      const page = await api.getChanges(token, cursor, signal);
+      for (const remote of page.routes) await storeRemoteRoute(remote);
+      cursor = page.cursor;
+      if (signal.aborted) throw new Error('The session ended during the sync.');
+      const pulledAtMs = clock.getNowMs();
+      await writeCheckpoint(storage, userId, { cursor, unreadableCount, pulledAtMs });
+      if (!page.hasMore) return Date.parse(page.serverTime);
+    }
+  }
+
+  async function uploadRoute(routeId: string, serverTimeMs: number): Promise<void> {
+    // Left to the server, a future timestamp would be clamped anew at each retry, and a retry after
+    // a lost response would overwrite what another device wrote in between.
+    await routeRepository.updateRecord(routeId, (record) => {
+      if (!record) return null;
+      const route = clampTimestamps(record.route, formatTimestamp(serverTimeMs));
+      return route === record.route ? record : { ...record, route };
+    });
+    const summary = routeRepository.listSummaries().find(({ id }) => id === routeId);
+    const record = await routeRepository.readRecord(routeId);
+    if (!summary || record?.route.ownerId !== userId) return;
+    try {
+      await storeRemoteRoute(await api.putRoute(token, record.route, signal));
+    } catch (error) {
+      if (!isRefusal(error)) throw error;
+      refusalCodes.set(summary, getErrorCode(error));
+    }
+  }
+
+  async function exchangeRoutes(): Promise<void> {
+    const serverTimeMs = await pullChanges();
+    const pulledAtMs = clock.getNowMs();
+    // A route that timed out or crashed the server goes last, so that it cannot block the others.
+    const getAttemptCount = (routeId: string): number => attemptCounts.get(routeId) ?? 0;
+    const routeIds = listPendingUploads()
+      .map(({ id }) => id)
+      .sort((first, second) => getAttemptCount(first) - getAttemptCount(second));
+    for (const routeId of routeIds) {
+      attemptCounts.set(routeId, getAttemptCount(routeId) + 1);
+      await uploadRoute(routeId, serverTimeMs + Math.max(0, clock.getNowMs() - pulledAtMs));
+      attemptCounts.delete(routeId);
+    }
+  }
+
+  return {
+    exchangeRoutes,
+    hasPendingUploads: () => listPendingUploads().length > 0,
+    listRefusals: () =>
+      listUnsyncedRoutes()
+        .filter((summary) => refusalCodes.has(summary))
+        .map((summary) => ({ summary, code: refusalCodes.get(summary) ?? null })),
+    clearRefusals: () => refusalCodes.clear(),
+  };
+}

@@ -1,0 +1,75 @@
+import { Mutex } from 'async-mutex';
+import { z } from 'zod';
+
+import { type AccountApi, isUnauthorized } from '@/api/accountApi';
+import type { SecureStorage } from '@/ports/account';
+import { parseStoredValue, writeStoredValue } from '@/services/core/storedValue';
+
+const STORAGE_KEY = 'session';
+/** Keeps the entry under 2 kB, above which some iOS versions reject it. */
+const MAX_RETIRED_TOKEN_COUNT = 5;
+
+const credentialsSchema = z.object({ userId: z.string(), token: z.string() });
+const vaultSchema = z.object({
+  credentials: credentialsSchema.nullable(),
+  retiredTokens: z.array(z.string()),
+});
+
+export type Credentials = z.infer<typeof credentialsSchema>;
+type Vault = z.infer<typeof vaultSchema>;
+
+/** The session token, and earlier tokens that the server has not revoked yet. */
+export interface TokenVault {
+  readCredentials(): Promise<Credentials | null>;
+  /** Retires the current token. It is revoked now or, without a connection, later. */
+  replaceCredentials(credentials: Credentials | null): Promise<void>;
+  /** Never rejects: a token that could not be revoked stays for the next call. */
+  revokeRetiredTokens(): Promise<void>;
+}
+
+export function createTokenVault(storage: SecureStorage, api: AccountApi): TokenVault {
+  const mutex = new Mutex();
+
+  async function readVault(): Promise<Vault> {
+    const text = await storage.getItem(STORAGE_KEY);
+    const vault = text === null ? null : parseStoredValue(text, vaultSchema);
+    return vault ?? { credentials: null, retiredTokens: [] };
+  }
+
+  function updateVault(update: (vault: Vault) => Vault): Promise<void> {
+    return mutex.runExclusive(async () =>
+      writeStoredValue(storage, STORAGE_KEY, update(await readVault())),
+    );
+  }
+
+  async function revokeToken(token: string): Promise<void> {
+    await api.revokeToken(token).catch((error: unknown) => {
+      if (!isUnauthorized(error)) throw error;
+    });
+    await updateVault((vault) => ({
+      ...vault,
+      retiredTokens: vault.retiredTokens.filter((retiredToken) => retiredToken !== token),
+    }));
+  }
+
+  async function revokeRetiredTokens(): Promise<void> {
+    try {
+      await Promise.all((await readVault()).retiredTokens.map(revokeToken));
+    } catch {
+      // The next start, reconnection or return to the foreground tries again.
+    }
+  }
+
+  return {
+    readCredentials: async () => (await readVault()).credentials,
+    replaceCredentials: async (credentials) => {
+      await updateVault((vault) => {
+        const currentTokens = vault.credentials ? [vault.credentials.token] : [];
+        const retiredTokens = [...currentTokens, ...vault.retiredTokens];
+        return { credentials, retiredTokens: retiredTokens.slice(0, MAX_RETIRED_TOKEN_COUNT) };
+      });
+      void revokeRetiredTokens();
+    },
+    revokeRetiredTokens,
+  };
+}
