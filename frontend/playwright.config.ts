@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
-import { API_URL, PREVIEW_URL } from './test/e2e/support/addresses';
+import { API_URL, INBOX_URL, PREVIEW_URL } from './test/e2e/support/addresses';
 import type { PreviewFixtureOptions } from './test/e2e/support/fixtures';
 
 const SCREENSHOT_VARIANTS = {
@@ -37,6 +37,12 @@ export default defineConfig<PreviewFixtureOptions>({
   ],
   webServer: [
     { command: 'npm run dev:prepare && npm run dev:api', cwd: '..', url: `${API_URL}/health` },
+    {
+      // The worker has no port to wait for. A mail that is requested before it starts is queued.
+      command: 'npx concurrently --kill-others --raw npm:dev:worker npm:dev:mail',
+      cwd: '..',
+      url: INBOX_URL,
+    },
     {
       command: 'npm run preview:build && npm run preview:serve',
       url: PREVIEW_URL,

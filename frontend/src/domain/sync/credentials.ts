@@ -1,3 +1,4 @@
+export const MAX_EMAIL_LENGTH = 320;
 export const CODE_LENGTH = 8;
 export const CODE_LIFETIME_MS = 15 * 60_000;
 

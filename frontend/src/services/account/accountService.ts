@@ -11,12 +11,8 @@ import {
 } from '@/services/account/accountState';
 import { removeSyncedRoutes, transferRoutes } from '@/services/account/routeOwnership';
 import { removeCheckpoint } from '@/services/account/syncCheckpoint';
-import {
-  INITIAL_SYNC_STATE,
-  startSyncSession,
-  type SyncSession,
-  type SyncState,
-} from '@/services/account/syncSession';
+import { startSyncSession, type SyncSession } from '@/services/account/syncSession';
+import { INITIAL_SYNC_STATE, type SyncState } from '@/services/account/syncState';
 import { createTokenVault, type Credentials } from '@/services/account/tokenVault';
 import { readStoredValue, writeStoredValue } from '@/services/core/storedValue';
 import type { BaseServices } from '@/services/createBaseServices';
@@ -107,10 +103,10 @@ export async function createAccountService(
   }
 
   async function signOut(): Promise<void> {
-    await vault.replaceCredentials(null);
+    await saveState({ status: 'signedOut' });
     stopSync();
-    showState({ status: 'signedOut' });
-    await saveState({});
+    // If this fails, the next start retires the token.
+    await vault.replaceCredentials(null);
   }
 
   /** Drops the last account, and its address too unless it still owns hidden records. */
@@ -140,6 +136,7 @@ export async function createAccountService(
       else startSync(credentials);
       throw error;
     }
+    showState({ status: 'signedOut' });
     await signOut();
     await removeCheckpoint(storage, credentials.userId);
     await transferRoutes(routeRepository, [credentials.userId], null);

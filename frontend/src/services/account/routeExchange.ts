@@ -5,6 +5,7 @@ import { formatTimestamp } from '@/domain/routes/savedRoute';
 import { applyRemoteRoute, clampTimestamps } from '@/domain/sync/mergeRoute';
 import type { CoreAdapters } from '@/ports/core';
 import { readCheckpoint, writeCheckpoint } from '@/services/account/syncCheckpoint';
+import type { Refusal } from '@/services/account/syncState';
 import type { Credentials } from '@/services/account/tokenVault';
 import type { RouteRepository } from '@/services/routes/routeRepository';
 
@@ -13,8 +14,6 @@ export type SyncDependencies = {
   api: AccountApi;
   routeRepository: RouteRepository;
 };
-
-export type Refusal = { summary: RouteSummary; code: string | null };
 
 /** Moves the routes of one account between the repository and the server. */
 export interface RouteExchange {

@@ -6,32 +6,17 @@ import type { Adapters } from '@/ports/adapters';
 import type { Unsubscribe } from '@/ports/core';
 import {
   createRouteExchange,
-  type Refusal,
   type SyncDependencies,
 } from '@/services/account/routeExchange';
 import { transferRoutes } from '@/services/account/routeOwnership';
 import { readCheckpoint } from '@/services/account/syncCheckpoint';
+import type { SyncOutcome, SyncState } from '@/services/account/syncState';
 import type { Credentials } from '@/services/account/tokenVault';
 
 /** Covers a socket that a proxy blocks. */
 export const POLL_INTERVAL_MS = 120_000;
 export const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 300_000;
-
-export type SyncState = {
-  /** The result of the last pass; null before the first. */
-  outcome: 'success' | 'offline' | 'serverFailure' | 'storageFailure' | null;
-  isSyncing: boolean;
-  lastSyncedAtMs: number | null;
-  refusals: Refusal[];
-};
-
-export const INITIAL_SYNC_STATE: SyncState = {
-  outcome: null,
-  isSyncing: false,
-  lastSyncedAtMs: null,
-  refusals: [],
-};
 
 type Options = {
   credentials: Credentials;
@@ -64,10 +49,10 @@ export function startSyncSession(
   let closeFeed: Unsubscribe | undefined;
 
   function publishState(changes: Partial<SyncState>): void {
-    if (!signal.aborted) onStateChange(changes);
+    if (!signal.aborted) onStateChange({ ...changes, hasPendingUploads: exchange.hasPendingUploads() });
   }
 
-  async function attemptSync(): Promise<SyncState['outcome']> {
+  async function attemptSync(): Promise<SyncOutcome> {
     try {
       await transferRoutes(routeRepository, [null, ...formerUserIds], credentials.userId);
       const checkpoint = await readCheckpoint(adapters.storage, credentials.userId);
@@ -94,9 +79,8 @@ export function startSyncSession(
     queuedPass = null;
     if (signal.aborted) return;
     cancelTimer?.();
-    publishState({ isSyncing: true });
     const outcome = await attemptSync();
-    publishState({ isSyncing: false, outcome, refusals: exchange.listRefusals() });
+    publishState({ outcome, refusals: exchange.listRefusals() });
     if (!signal.aborted) scheduleNextPass(outcome === 'success');
   }
 

@@ -3,7 +3,6 @@ import { z } from 'zod';
 
 import { type AccountApi, isUnauthorized } from '@/api/accountApi';
 import type { SecureStorage } from '@/ports/account';
-import { parseStoredValue, writeStoredValue } from '@/services/core/storedValue';
 
 const STORAGE_KEY = 'session';
 /** Keeps the entry under 2 kB, above which some iOS versions reject it. */
@@ -11,6 +10,7 @@ const MAX_RETIRED_TOKEN_COUNT = 5;
 
 const credentialsSchema = z.object({ userId: z.string(), token: z.string() });
 const vaultSchema = z.object({
+  schemaVersion: z.literal(1),
   credentials: credentialsSchema.nullable(),
   retiredTokens: z.array(z.string()),
 });
@@ -32,14 +32,15 @@ export function createTokenVault(storage: SecureStorage, api: AccountApi): Token
 
   async function readVault(): Promise<Vault> {
     const text = await storage.getItem(STORAGE_KEY);
-    const vault = text === null ? null : parseStoredValue(text, vaultSchema);
-    return vault ?? { credentials: null, retiredTokens: [] };
+    const vault = vaultSchema.safeParse(JSON.parse(text ?? 'null')).data;
+    return vault ?? { schemaVersion: 1, credentials: null, retiredTokens: [] };
   }
 
-  function updateVault(update: (vault: Vault) => Vault): Promise<void> {
-    return mutex.runExclusive(async () =>
-      writeStoredValue(storage, STORAGE_KEY, update(await readVault())),
-    );
+  function updateVault(getChanges: (vault: Vault) => Partial<Vault>): Promise<void> {
+    return mutex.runExclusive(async () => {
+ const vault = await readVault();
+      await storage.setItem(STORAGE_KEY, JSON.stringify({ ...vault, ...getChanges(vault) }));
+    });
   }
 
   async function revokeToken(token: string): Promise<void> {
@@ -47,7 +48,6 @@ export function createTokenVault(storage: SecureStorage, api: AccountApi): Token
       if (!isUnauthorized(error)) throw error;
     });
     await updateVault((vault) => ({
-      ...vault,
       retiredTokens: vault.retiredTokens.filter((retiredToken) => retiredToken !== token),
     }));
   }

@@ -1,0 +1,32 @@
+import { type ReactNode, useState } from 'react';
+import { useStore } from 'zustand';
+
+import CodeForm from '@/components/account/CodeForm';
+import EmailForm from '@/components/account/EmailForm';
+import { useCloseScreen } from '@/components/account/useCloseScreen';
+import { CODE_LIFETIME_MS } from '@/domain/sync/credentials';
+import { useServices } from '@/hooks/useServices';
+import type { ScreenProps } from '@/navigators/stack';
+
+export default function SignInScreen({ route }: ScreenProps<'SignIn'>): ReactNode {
+  const { account, adapters } = useServices();
+  const { status, user, codeRequest } = useStore(account.store);
+  const closeScreen = useCloseScreen(status === 'signedIn');
+  const [isEnteringCode, setIsEnteringCode] = useState(
+    () =>
+      !route.params?.needsNewCode &&
+      codeRequest !== null &&
+      adapters.clock.getNowMs() - codeRequest.requestedAtMs < CODE_LIFETIME_MS,
+  );
+  const email = codeRequest?.email ?? user?.email ?? '';
+
+  return isEnteringCode ? (
+    <CodeForm email={email} onChangeEmail={() => setIsEnteringCode(false)} onBack={closeScreen} />
+  ) : (
+    <EmailForm
+      initialEmail={email}
+      onCodeRequested={() => setIsEnteringCode(true)}
+      onBack={closeScreen}
+    />
+  );
+}
