@@ -60,7 +60,9 @@ export default function LinkVerification({ email, code }: Props): ReactNode {
           {isInvalid ? (
             <Button
               label={t('account.signIn.sendCode')}
-              onPress={() => navigation.dispatch(StackActions.replace('SignIn', { needsNewCode: true }))}
+              onPress={() =>
+                navigation.dispatch(StackActions.replace('SignIn', { needsNewCode: true }))
+              }
             />
           ) : (
             <Button label={t('common.tryAgain')} onPress={() => signIn(code)} />

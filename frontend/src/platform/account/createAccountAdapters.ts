@@ -1,8 +1,4 @@
-import {
-  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-  getItemAsync,
-  setItemAsync,
-} from 'expo-secure-store';
+import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, getItemAsync, setItemAsync } from 'expo-secure-store';
 
 import { socketChangeFeed } from '@/platform/account/socketChangeFeed';
 import type { AccountAdapters } from '@/ports/account';

@@ -4,10 +4,7 @@ import { isAxiosError } from 'axios';
 import { isUnauthorized } from '@/api/accountApi';
 import type { Adapters } from '@/ports/adapters';
 import type { Unsubscribe } from '@/ports/core';
-import {
-  createRouteExchange,
-  type SyncDependencies,
-} from '@/services/account/routeExchange';
+import { createRouteExchange, type SyncDependencies } from '@/services/account/routeExchange';
 import { transferRoutes } from '@/services/account/routeOwnership';
 import { readCheckpoint } from '@/services/account/syncCheckpoint';
 import type { SyncOutcome, SyncState } from '@/services/account/syncState';
@@ -49,7 +46,8 @@ export function startSyncSession(
   let closeFeed: Unsubscribe | undefined;
 
   function publishState(changes: Partial<SyncState>): void {
-    if (!signal.aborted) onStateChange({ ...changes, hasPendingUploads: exchange.hasPendingUploads() });
+    if (!signal.aborted)
+      onStateChange({ ...changes, hasPendingUploads: exchange.hasPendingUploads() });
   }
 
   async function attemptSync(): Promise<SyncOutcome> {

@@ -38,7 +38,7 @@ export function createTokenVault(storage: SecureStorage, api: AccountApi): Token
 
   function updateVault(getChanges: (vault: Vault) => Partial<Vault>): Promise<void> {
     return mutex.runExclusive(async () => {
- const vault = await readVault();
+      const vault = await readVault();
       await storage.setItem(STORAGE_KEY, JSON.stringify({ ...vault, ...getChanges(vault) }));
     });
   }
