@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 
-export type SceneParamList = { Describe: undefined };
+import { Stack } from '@/navigators/stack';
+import GestureTestScreen from '@/screens/gestures/GestureTestScreen';
+
+export type SceneParamList = { GestureTest: undefined };
 
 /** The `Stack.Screen` elements of this feature. */
-export const sceneScreens: ReactElement = <></>;
+export const sceneScreens: ReactElement = (
+  <Stack.Screen name="GestureTest" component={GestureTestScreen} />
+);

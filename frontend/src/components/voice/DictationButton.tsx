@@ -1,7 +1,36 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { Keyboard } from 'react-native';
+
+import IconButton from '@/components/common/IconButton';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useServices } from '@/hooks/useServices';
 
 type Props = { onText: (text: string) => void; variant?: 'accent' | 'plain' };
 
-export default function DictationButton(_props: Props): ReactNode {
-  return null;
+export default function DictationButton({ onText, variant = 'plain' }: Props): ReactNode {
+  const { t } = useFormatter();
+  const { messages, voiceInput } = useServices();
+  const isDictating = useRef(false);
+
+  useEffect(
+    () => () => {
+      if (isDictating.current) voiceInput.cancel();
+    },
+    [voiceInput],
+  );
+
+  async function dictateText(): Promise<void> {
+    Keyboard.dismiss();
+    isDictating.current = true;
+    const text = await voiceInput.listen('dictation');
+    isDictating.current = false;
+    if (text === null) return;
+    // Read back, because the user cannot see whether it was understood.
+    messages.speak(text);
+    onText(text);
+  }
+
+  return (
+    <IconButton icon="microphone" tone={variant} label={t('voice.dictate')} onPress={dictateText} />
+  );
 }

@@ -8,9 +8,14 @@ const BEHIND_FROM_DEG = 135;
 
 export type Viewpoint = Coordinate & { accuracyM: number; headingDeg: number | null };
 export type LandmarkSide = 'ahead' | 'left' | 'right' | 'behind' | 'unknown';
-export type Landmark = { name: string; category: string; distanceM: number; side: LandmarkSide };
+export type Landmark<Category> = {
+  name: string;
+  category: Category;
+  distanceM: number;
+  side: LandmarkSide;
+};
 
-type NamedPlace = Coordinate & { name: string; category: string };
+type NamedPlace<Category> = Coordinate & { name: string; category: Category };
 
 function getSide(viewpoint: Viewpoint, place: Coordinate, distanceM: number): LandmarkSide {
   // Within the GPS error the place may lie in any direction.
@@ -22,7 +27,10 @@ function getSide(viewpoint: Viewpoint, place: Coordinate, distanceM: number): La
 }
 
 /** Returns the first differently named `places` in range, nearest first. */
-export function selectLandmarks(places: NamedPlace[], viewpoint: Viewpoint): Landmark[] {
+export function selectLandmarks<Category>(
+  places: NamedPlace<Category>[],
+  viewpoint: Viewpoint,
+): Landmark<Category>[] {
   return places
     .map((place) => {
       const distanceM = getDistanceM(viewpoint, place);

@@ -12,6 +12,7 @@ export const GLOBAL_COMMANDS = [
   'describe',
   'repeat',
   'freeWalk',
+  'endWalk',
   'routeBook',
   'settings',
   'home',

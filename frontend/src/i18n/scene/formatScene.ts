@@ -1,4 +1,5 @@
 import { getCompassPoint } from '@/domain/geo/compass';
+import type { Landmark } from '@/domain/scene/landmarks';
 import { type ObjectGroup, summarizeObservation } from '@/domain/scene/summarizeObservation';
 import type { Formatter } from '@/i18n/formatter';
 import type { FrameResult } from '@/services/scene/describeFrame';
@@ -12,18 +13,25 @@ export function formatHeading({ t }: Formatter, headingDeg: number | null): stri
   return t(`common.facing.${getCompassPoint(headingDeg)}`);
 }
 
+export function formatSpokenLandmark(
+  { t, formatSpokenDistance }: Formatter,
+  { name, distanceM, side }: Landmark<unknown>,
+): string {
+  return t(`scene.spokenLandmark.${side}`, { name, distance: formatSpokenDistance(distanceM) });
+}
+
 export function formatSpokenSurroundings(formatter: Formatter, report: SurroundingsReport): string {
-  const { t, formatSpokenDistance } = formatter;
+  const { t } = formatter;
   const { streetName, headingDeg, landmarks, missing } = report;
-  const sentences = [
-    streetName ? t('scene.street', { streetName }) : t('scene.streetUnknown'),
-    t('scene.sentence', { text: formatHeading(formatter, headingDeg) }),
-    ...landmarks.map(({ name, distanceM, side }) =>
-      t(`scene.spokenLandmark.${side}`, { name, distance: formatSpokenDistance(distanceM) }),
-    ),
-  ];
-  if (missing === 'location') return [t('scene.missing.location'), ...sentences.slice(1)].join(' ');
-  return [...sentences, ...(missing ? [t('scene.missing.map')] : [])].join(' ');
+  const endSentence = (text: string): string => t('scene.sentence', { text });
+  const heading = endSentence(formatHeading(formatter, headingDeg));
+  if (missing === 'location') return `${endSentence(t('scene.missing.location'))} ${heading}`;
+  return [
+    streetName ? t('scene.street', { streetName }) : endSentence(t('scene.streetUnknown')),
+    heading,
+    ...landmarks.map((landmark) => formatSpokenLandmark(formatter, landmark)),
+    ...(missing ? [endSentence(t('scene.missing.map'))] : []),
+  ].join(' ');
 }
 
 function formatGroup({ t, formatSpokenDistance }: Formatter, group: ObjectGroup): string {

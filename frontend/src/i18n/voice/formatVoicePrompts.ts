@@ -26,6 +26,11 @@ export function formatSpokenHelp(t: TFunction, controls: Labeled[]): string {
   return `${here} ${anywhere}`;
 }
 
+export function formatDialogAnswers(t: TFunction, answers: Labeled[]): string {
+  const phrases = listControlPhrases(answers).join(t('voice.help.separator'));
+  return t('voice.dialogAnswers', { phrases });
+}
+
 export function formatChoiceQuestion(t: TFunction, options: Labeled[]): string {
   return [
     t('voice.choice.title'),

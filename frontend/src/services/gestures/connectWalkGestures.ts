@@ -16,7 +16,7 @@ export function connectWalkGestures(services: Services): void {
   let stopWatching: Unsubscribe | null = null;
 
   function handleGesture(gesture: HeadGesture): void {
-    if (sceneDescription.store.getState().isOpen) {
+    if (sceneDescription.store.getState()) {
       // A shake at the description must never resolve a hazard.
       if (gesture === 'shake') sceneDescription.close();
     } else if (hazardQuestion.store.getState()) {

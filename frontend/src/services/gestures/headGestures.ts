@@ -14,7 +14,7 @@ export type GestureAvailability = 'unsupported' | 'noPermission' | 'disconnected
 export interface HeadGestures {
   /** Earbuds are detected only while something watches for gestures. */
   availability: Observable<GestureAvailability>;
-  /** Keeps the sensors on until the result is called. */
+  /** Keeps the sensors on until the result is called. Only the newest listener gets a gesture. */
   watchGestures(listener?: (gesture: HeadGesture) => void): Unsubscribe;
 }
 
@@ -35,7 +35,11 @@ export function createHeadGestures({ adapters, permissions }: CoreServices): Hea
     availability.setState('connected');
     const { state, gesture } = recognizeGesture(recognizer, sample);
     recognizer = state;
-    if (gesture) [...watchers].forEach(({ listener }) => listener?.(gesture));
+    if (gesture)
+      [...watchers]
+        .filter(({ listener }) => listener)
+        .at(-1)
+        ?.listener?.(gesture);
   }
 
   function onDisconnect(): void {

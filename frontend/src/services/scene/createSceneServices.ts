@@ -5,6 +5,7 @@ import { createHeadGestures, type HeadGestures } from '@/services/gestures/headG
 import type { GuidanceServices } from '@/services/guidance/createGuidanceServices';
 import type { PerceptionServices } from '@/services/perception/createPerceptionServices';
 import type { RouteServices } from '@/services/routes/createRouteServices';
+import { announceDownloadStatus } from '@/services/scene/announceDownloadStatus';
 import { describeFrame } from '@/services/scene/describeFrame';
 import { createLocalModel, type LocalModel } from '@/services/scene/localModel';
 import { createCloudDescriber, createLocalDescriber } from '@/services/scene/sceneDescribers';
@@ -25,6 +26,7 @@ export async function createSceneServices(
 ): Promise<SceneServices> {
   const { adapters, settings } = services;
   const localModel = await createLocalModel(adapters, modelManifest.sceneDetector);
+  announceDownloadStatus(services, localModel);
   const cloudDescriber = createCloudDescriber(services, localModel);
   const localDescriber = createLocalDescriber(services, localModel);
   const sceneDescription = createSceneDescription(services, (signal) =>

@@ -11,14 +11,14 @@ import { lookUpSurroundings, type SurroundingsReport } from '@/services/scene/su
 const KEY_PREFIX = 'scene/';
 
 /** A part is null while it is being prepared. */
-export type SceneDescriptionState = {
-  isOpen: boolean;
+export type Description = {
   surroundings: SurroundingsReport | null;
   frame: FrameResult | null;
 };
 
 export interface SceneDescription {
-  store: Observable<SceneDescriptionState>;
+  /** Null while the description is closed. */
+  store: Observable<Description | null>;
   /** Speaks the surroundings, then the camera frame, then closes. When open, it starts afresh. */
   open(): void;
   close(): void;
@@ -31,11 +31,7 @@ export function createSceneDescription(
   describeCurrentFrame: (signal: AbortSignal) => Promise<FrameResult>,
 ): SceneDescription {
   const { announcer, getFormatter, navigationSession } = services;
-  const store = createStore<SceneDescriptionState>(() => ({
-    isOpen: false,
-    surroundings: null,
-    frame: null,
-  }));
+  const store = createStore<Description | null>(() => null);
   let activeTask: AbortController | null = null;
 
   function speakPart(part: string, text: string): Promise<AnnouncementOutcome> {
@@ -56,13 +52,11 @@ export function createSceneDescription(
   function close(): void {
     activeTask?.abort();
     announcer.cancel(KEY_PREFIX);
-    // The content stays, so that the modal does not go blank while it slides away.
-    store.setState({ isOpen: false });
+    store.setState(null, true);
   }
 
   function startTask(): AbortSignal {
-    activeTask?.abort();
-    announcer.cancel(KEY_PREFIX);
+    close();
     activeTask = new AbortController();
     return activeTask.signal;
   }
@@ -85,7 +79,7 @@ export function createSceneDescription(
   }
 
   navigationSession.store.subscribe(({ walk }) => {
-    if (!walk && store.getState().isOpen) close();
+    if (!walk && store.getState()) close();
   });
 
   return {
@@ -93,11 +87,10 @@ export function createSceneDescription(
     close,
     open: () => {
       const signal = startTask();
-      store.setState({ isOpen: true, surroundings: null, frame: null });
+      store.setState({ surroundings: null, frame: null }, true);
       void describeScene(signal);
     },
     speakSurroundings: async () => {
-      close();
       const signal = startTask();
       const report = await lookUpSurroundings(services, signal);
       if (signal.aborted) return;

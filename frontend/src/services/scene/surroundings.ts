@@ -1,3 +1,4 @@
+import type { PlaceCategory } from '@/api/mapApi';
 import type { LocationFix } from '@/domain/geo/types';
 import type { Walk } from '@/domain/guidance/walk';
 import { type Landmark, selectLandmarks } from '@/domain/scene/landmarks';
@@ -13,7 +14,7 @@ const MAP_TIMEOUT_MS = 3000;
 export type SurroundingsReport = {
   streetName: string | null;
   headingDeg: number | null;
-  landmarks: Landmark[];
+  landmarks: Landmark<PlaceCategory>[];
   /** What kept the report from being complete. */
   missing: 'location' | 'map' | null;
 };

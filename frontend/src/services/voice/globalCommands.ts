@@ -1,5 +1,6 @@
 import { MAX_SPEECH_RATE, MIN_SPEECH_RATE } from '@/domain/settings/settings';
 import type { GlobalCommand } from '@/domain/voice/interpretSpeech';
+import type { Control } from '@/services/core/controlRegistry';
 import type { BaseServices } from '@/services/createBaseServices';
 import type { GuidanceServices } from '@/services/guidance/createGuidanceServices';
 import type { SceneDescription } from '@/services/scene/sceneDescription';
@@ -8,8 +9,8 @@ const SPEECH_RATE_STEP = 0.2;
 
 /** What voice commands need from the navigation container. */
 export interface VoiceNavigator {
-  /** Returns false on a screen that has nothing behind it. */
-  goBack(): boolean;
+  canGoBack(): boolean;
+  goBack(): void;
   openTab(tab: 'Home' | 'RouteBook' | 'Settings'): void;
   openSearch(query: string): void;
 }
@@ -17,15 +18,16 @@ export interface VoiceNavigator {
 export type CommandServices = BaseServices &
   GuidanceServices & { sceneDescription: SceneDescription };
 
-export type GlobalCommands = Record<Exclude<GlobalCommand, 'help' | 'cancel'>, () => void> & {
+export type GlobalCommands = Record<Exclude<GlobalCommand, 'help'>, () => void> & {
   searchPlace(query: string): void;
 };
 
 export function createGlobalCommands(
   services: CommandServices,
   navigator: VoiceNavigator,
+  pressControl: (control: Control) => void,
 ): GlobalCommands {
-  const { announcer, messages, navigationSession, sceneDescription, settings } = services;
+  const { announcer, controls, messages, navigationSession, sceneDescription, settings } = services;
   const { t } = services.getFormatter();
   const isWalking = navigationSession.store.getState().walk !== null;
 
@@ -33,11 +35,32 @@ export function createGlobalCommands(
     messages.showToast({ text, tone: 'error' });
   }
 
-  /** No command may skip the safety notice, or leave a walk without its confirmation. */
+  /** A dialog would stay open above the next screen, so it has to be answered first. */
   function leaveScreen(navigate: () => void): void {
-    if (!settings.store.getState().isOnboarded) reportRefusal(t('voice.refusal.onboarding'));
-    else if (isWalking) reportRefusal(t('voice.refusal.walking'));
+    const isDescribing = sceneDescription.store.getState() !== null;
+    const hasDialog = !isDescribing && controls.getControls().some(({ layer }) => layer > 0);
+    sceneDescription.close();
+    if (hasDialog) reportRefusal(t('voice.refusal.dialog'));
     else navigate();
+  }
+
+  /** No command may skip the safety notice. */
+  function openScreen(navigate: () => void): void {
+    if (settings.store.getState().isOnboarded) leaveScreen(navigate);
+    else reportRefusal(t('voice.refusal.onboarding'));
+  }
+
+  function goBack(): void {
+    if (sceneDescription.store.getState()) sceneDescription.close();
+    else if (navigator.canGoBack()) leaveScreen(navigator.goBack);
+    else reportRefusal(t('voice.refusal.firstScreen'));
+  }
+
+  /** Goes through the End control, which asks first. */
+  function requestEndOfWalk(): void {
+    const control = controls.getControls().find(({ label }) => label === t('walk.end.label'));
+    if (control) pressControl(control);
+    else reportRefusal(t('voice.refusal.noEndControl'));
   }
 
   function changeSpeechRate(change: number): void {
@@ -60,14 +83,17 @@ export function createGlobalCommands(
     describe: () =>
       isWalking ? sceneDescription.open() : reportRefusal(t('voice.refusal.notWalking')),
     repeat: () => (isWalking ? navigationSession.repeatInstruction() : repeatLatestSpeech()),
-    freeWalk: () => leaveScreen(() => navigationSession.startFreeWalk()),
-    routeBook: () => leaveScreen(() => navigator.openTab('RouteBook')),
-    settings: () => leaveScreen(() => navigator.openTab('Settings')),
-    home: () => leaveScreen(() => navigator.openTab('Home')),
-    searchPlace: (query) => leaveScreen(() => navigator.openSearch(query)),
-    back: () => {
-      if (!navigator.goBack()) reportRefusal(t('voice.refusal.firstScreen'));
-    },
+    freeWalk: () =>
+      isWalking
+        ? reportRefusal(t('voice.refusal.walking'))
+        : openScreen(navigationSession.startFreeWalk),
+    endWalk: requestEndOfWalk,
+    routeBook: () => openScreen(() => navigator.openTab('RouteBook')),
+    settings: () => openScreen(() => navigator.openTab('Settings')),
+    home: () => openScreen(() => navigator.openTab('Home')),
+    searchPlace: (query) => openScreen(() => navigator.openSearch(query)),
+    back: goBack,
+    cancel: sceneDescription.close,
     faster: () => changeSpeechRate(SPEECH_RATE_STEP),
     slower: () => changeSpeechRate(-SPEECH_RATE_STEP),
   };

@@ -2,7 +2,11 @@ import { createStore } from 'zustand/vanilla';
 
 import type { AnnouncementOutcome } from '@/domain/announcements/announcement';
 import { type Intent, interpretChoice, interpretSpeech } from '@/domain/voice/interpretSpeech';
-import { formatChoiceQuestion, formatSpokenHelp } from '@/i18n/voice/formatVoicePrompts';
+import {
+  formatChoiceQuestion,
+  formatDialogAnswers,
+  formatSpokenHelp,
+} from '@/i18n/voice/formatVoicePrompts';
 import { MAX_OPTION_COUNT, readVocabulary } from '@/i18n/voice/readVocabulary';
 import type { Observable, Unsubscribe } from '@/ports/core';
 import type { Control } from '@/services/core/controlRegistry';
@@ -14,6 +18,7 @@ import {
 import type { VoiceInput } from '@/services/voice/voiceInput';
 
 const PROMPT_KEY = 'voice/prompt';
+const DIALOG_OPEN_DELAY_MS = 500;
 
 /** `help` lists the screen's `controls`; `choice` asks which of them was meant. */
 export type VoicePrompt = { type: 'help' | 'choice'; controls: Control[] };
@@ -33,7 +38,7 @@ export interface VoiceCommands {
 export function createVoiceCommands(
   services: CommandServices & { voiceInput: VoiceInput },
 ): VoiceCommands {
-  const { announcer, controls, getFormatter, messages, voiceInput } = services;
+  const { adapters, announcer, controls, getFormatter, messages, voiceInput } = services;
   const prompt = createStore<VoicePrompt | null>(() => null);
   let navigator: VoiceNavigator | null = null;
 
@@ -67,10 +72,23 @@ export function createVoiceCommands(
     messages.showToast({ text, tone: 'error' });
   }
 
+  /** Without a screen reader, nothing else would say that the command has opened a question. */
+  function speakDialogAnswers(pressedControl: Control): void {
+    const answers = controls
+      .getControls()
+      .filter(({ layer }) => layer === pressedControl.layer + 1);
+    if (answers.length === 0 || adapters.screenReader.isEnabled.getState()) return;
+    messages.speak(formatDialogAnswers(getFormatter().t, answers));
+  }
+
   function pressControl(control: Control): void {
     dismiss();
-    if (controls.getControls().includes(control)) control.press();
-    else showError(getFormatter().t('voice.controlGone'));
+    if (!controls.getControls().includes(control)) {
+      showError(getFormatter().t('voice.controlGone'));
+      return;
+    }
+    control.press();
+    adapters.clock.setTimer(() => speakDialogAnswers(control), DIALOG_OPEN_DELAY_MS);
   }
 
   async function askForChoice(options: Control[], speech: string): Promise<void> {
@@ -85,7 +103,7 @@ export function createVoiceCommands(
   }
 
   function runIntent(intent: Intent<Control>, speech: string): void {
-    const commands = navigator && createGlobalCommands(services, navigator);
+    const commands = navigator && createGlobalCommands(services, navigator, pressControl);
     switch (intent.type) {
       case 'press':
         return pressControl(intent.control);
@@ -94,8 +112,7 @@ export function createVoiceCommands(
       case 'search':
         return commands?.searchPlace(intent.query);
       case 'command':
-        if (intent.command === 'help') return showHelp();
-        return intent.command === 'cancel' ? undefined : commands?.[intent.command]();
+        return intent.command === 'help' ? showHelp() : commands?.[intent.command]();
       case 'unknown':
         return showError(getFormatter().t('voice.unknown', { speech }));
     }

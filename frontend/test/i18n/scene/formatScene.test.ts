@@ -36,7 +36,7 @@ test('without a location, the heading is still said', () => {
   const report = { streetName: null, headingDeg: 180, landmarks: [], missing: 'location' };
 
   expect(formatSpokenSurroundings(formatter, report)).toBe(
-    'Your location is not available, so there are no streets or landmarks. Facing south.',
+    'Streets and landmarks need your location, which is not available. Facing south.',
   );
 });
 

@@ -10,7 +10,12 @@ export async function createVoiceScreen(labels = [], device = undefined) {
   const unregisterCalls = labels.map((label) =>
     controls.register({ label, layer: 0, press: () => pressedLabels.push(label) }),
   );
-  const navigator = { goBack: jest.fn(() => true), openTab: jest.fn(), openSearch: jest.fn() };
+  const navigator = {
+    canGoBack: () => true,
+    goBack: jest.fn(),
+    openTab: jest.fn(),
+    openSearch: jest.fn(),
+  };
   voiceCommands.attachNavigator(navigator);
 
   async function startListening() {
