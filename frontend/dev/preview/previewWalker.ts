@@ -4,13 +4,14 @@ import { getBearingDeg, getDistanceM, moveCoordinate } from '@/domain/geo/geodes
 import type { Coordinate } from '@/domain/geo/types';
 import type { RoutePlan } from '@/domain/guidance/routePlan';
 import type { Services } from '@/services/createServices';
+import { createGaussMarkovReceiver, readExactFix } from '@dev/simulation/gpsError';
 import type { StandIns } from '@dev/standIns/createStandIns';
 
 /** Beside Helsinki's central station, inside the seeded map. */
 const START: Coordinate = { lat: 60.17035, lon: 24.9427 };
 const FIX_INTERVAL_MS = 1000;
 const WRONG_TURN_DISTANCE_M = 45;
-const MIN_ACCURACY_M = 5;
+const GPS_ERROR_SEED = 1;
 
 export type WalkerSettings = {
   isWalking: boolean;
@@ -37,6 +38,7 @@ export function createPreviewWalker(
     speedMps: 1.3,
     gpsNoiseM: 0,
   }));
+  let readFix = readExactFix;
   let position = START;
   let headingDeg = 0;
   let plan: RoutePlan | null = null;
@@ -58,20 +60,18 @@ export function createPreviewWalker(
 
   function takeStep(): void {
     clock.setTimer(takeStep, FIX_INTERVAL_MS);
-    const { isWalking, hasGpsSignal, speedMps, gpsNoiseM } = settings.getState();
+    const { isWalking, hasGpsSignal, speedMps } = settings.getState();
     const isMoving = isWalking && waypoints.length > 0;
     if (isMoving) walkDistance(speedMps);
     location.emitHeading(headingDeg);
     if (!hasGpsSignal) return;
-    location.emitFix({
-      ...moveCoordinate(position, gpsNoiseM * Math.random(), 360 * Math.random()),
-      accuracyM: Math.max(MIN_ACCURACY_M, 1.5 * gpsNoiseM),
-      speedMps: isMoving ? speedMps : 0,
-      courseDeg: isMoving ? headingDeg : null,
-      timestampMs: clock.getNowMs(),
-    });
+    const pose = { ...position, headingDeg, speedMps: isMoving ? speedMps : 0 };
+    location.emitFix(readFix(pose, clock.getNowMs()));
   }
 
+  settings.subscribe(({ gpsNoiseM }) => {
+    readFix = gpsNoiseM > 0 ? createGaussMarkovReceiver(GPS_ERROR_SEED, gpsNoiseM) : readExactFix;
+  });
   navigationSession.store.subscribe(({ walk }) => {
     if ((walk?.plan ?? null) === plan) return;
     plan = walk?.plan ?? null;

@@ -15,8 +15,11 @@ export type Toast = {
 /** Results and errors of what the user did on a screen. */
 export interface MessageService {
   toast: Observable<Toast | null>;
-  /** Says `text` once: through the screen reader when it is on, else in the app's voice. */
-  speak(text: string): void;
+  /**
+   * Says `text` once: through the screen reader when it is on, else in the app's voice, where it
+   * replaces the previous message. The result withdraws it.
+   */
+  speak(text: string): Unsubscribe;
   /** Shows and speaks `toast`. */
   showToast(toast: Toast): void;
   hideToast(): void;
@@ -27,20 +30,29 @@ export function createMessageService(
   announcer: Announcer,
 ): MessageService {
   const toastStore = createStore<Toast | null>(() => null);
+  let messageCount = 0;
   let cancelTimer: Unsubscribe | undefined;
 
-  function speak(text: string): void {
+  function say(text: string, key: string): void {
     if (screenReader.isEnabled.getState()) {
       screenReader.announce(text);
       return;
     }
     announcer.announce({
-      key: 'message',
+      key,
       kind: 'message',
       priority: 'information',
       getText: () => text,
       expiresAtMs: clock.getNowMs() + SPEECH_EXPIRY_MS,
     });
+  }
+
+  function speak(text: string): Unsubscribe {
+    messageCount += 1;
+    const key = `message/${messageCount}/`;
+    announcer.cancel('message/');
+    say(text, key);
+    return () => announcer.cancel(key);
   }
 
   function hideToast(): void {
@@ -52,7 +64,7 @@ export function createMessageService(
     cancelTimer?.();
     toastStore.setState(toast, true);
     cancelTimer = clock.setTimer(hideToast, TOAST_DURATION_MS);
-    speak(toast.text);
+    say(toast.text, 'toast');
   }
 
   return { toast: toastStore, speak, showToast, hideToast };
