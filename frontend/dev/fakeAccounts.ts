@@ -9,6 +9,7 @@ import {
   MAX_POINT_COUNT,
   type SavedRoute,
 } from '@/domain/routes/savedRoute';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/domain/routes/userText';
 import {
   CODE_LENGTH,
   CODE_LIFETIME_MS,
@@ -20,8 +21,6 @@ import { clampTimestamps, mergeRoute } from '@/domain/sync/mergeRoute';
 
 const MAX_FAILED_ATTEMPT_COUNT = 5;
 const PAGE_ROUTE_COUNT = 100;
-const MAX_NAME_GRAPHEME_COUNT = 60;
-const MAX_NOTE_GRAPHEME_COUNT = 200;
 
 export class ApiError extends Error {
   constructor(
@@ -56,9 +55,9 @@ function parseRoute(body: unknown): SavedRoute {
   const isValid =
     route &&
     (route.deletedAt !== null || route.name.trim() !== '') &&
-    countGraphemes(route.name) <= MAX_NAME_GRAPHEME_COUNT &&
+    countGraphemes(route.name) <= MAX_NAME_LENGTH &&
     route.points.length <= MAX_POINT_COUNT &&
-    route.hazards.every(({ note }) => countGraphemes(note ?? '') <= MAX_NOTE_GRAPHEME_COUNT);
+    route.hazards.every(({ note }) => countGraphemes(note ?? '') <= MAX_NOTE_LENGTH);
   if (!isValid) throw new ApiError('invalid_request');
   return route;
 }

@@ -7,7 +7,7 @@ function isNewer(first: Versioned, second: Versioned): boolean {
 }
 
 /** A hazard marked after the route's deletion shows that the route is still in use. */
-function findLastChange(route: SavedRoute): Versioned {
+export function findLastChange(route: SavedRoute): Versioned {
   return route.hazards.reduce<Versioned>(
     (latest, hazard) => (isNewer(hazard, latest) ? hazard : latest),
     route,
