@@ -1,7 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
-import { API_URL, INBOX_URL, PREVIEW_URL } from './test/e2e/support/addresses';
+import { INBOX_URL } from './dev/inbox';
+import { API_URL, PREVIEW_URL } from './test/e2e/support/addresses';
 import type { PreviewFixtureOptions } from './test/e2e/support/fixtures';
 
 const SCREENSHOT_VARIANTS = {

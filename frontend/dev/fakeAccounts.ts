@@ -17,7 +17,7 @@ import {
   normalizeCode,
   normalizeEmail,
 } from '@/domain/sync/credentials';
-import { clampTimestamps, mergeRoute } from '@/domain/sync/mergeRoute';
+import { clampTimestamps, compareByCreation, mergeRoute } from '@/domain/sync/mergeRoute';
 
 const MAX_FAILED_ATTEMPT_COUNT = 5;
 const PAGE_ROUTE_COUNT = 100;
@@ -62,7 +62,7 @@ function parseRoute(body: unknown): SavedRoute {
   return route;
 }
 
-function eraseDeletedContent(route: SavedRoute): SavedRoute {
+function normalizeRoute(route: SavedRoute): SavedRoute {
   if (route.deletedAt !== null) {
     const lists = { points: [], steps: [], crossings: [], intersections: [], hazards: [] };
     return { ...route, ...lists, name: '', lengthM: 0, destination: null };
@@ -70,7 +70,7 @@ function eraseDeletedContent(route: SavedRoute): SavedRoute {
   const hazards = route.hazards.map((hazard) =>
     hazard.deletedAt === null ? hazard : { ...hazard, note: null },
   );
-  return { ...route, hazards };
+  return { ...route, hazards: hazards.sort(compareByCreation) };
 }
 
 export function createFakeAccounts(): FakeAccounts {
@@ -151,9 +151,9 @@ export function createFakeAccounts(): FakeAccounts {
     mergeUpload: (token, body, nowMs) => {
       const user = getUser(token);
       const clamped = clampTimestamps(parseRoute(body), formatTimestamp(nowMs));
-      const uploaded = eraseDeletedContent({ ...clamped, ownerId: user.id });
+      const uploaded = normalizeRoute({ ...clamped, ownerId: user.id });
       const stored = user.routes.get(uploaded.id)?.[1];
-      const merged = mergeRoute(stored ?? { ...uploaded, hazards: [] }, uploaded);
+      const merged = stored ? mergeRoute(stored, uploaded) : uploaded;
       if (listHazards(merged).length > MAX_HAZARD_COUNT) throw new ApiError('too_many_hazards');
       if (merged !== stored) user.routes.set(merged.id, [++user.revision, merged]);
       return [merged, merged !== stored];

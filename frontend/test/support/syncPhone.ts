@@ -6,7 +6,8 @@ import { createMemoryStorage } from '@dev/simulation/memoryStorage';
 import { createSimulatedDevice } from '@dev/simulation/createSimulatedDevice';
 import { createSimulatedClock, flushPromises } from '@dev/simulation/simulatedClock';
 
-import { LIBRARY, LIBRARY_PLAN, toCoordinate } from './routeFixtures';
+import { toCoordinate } from './buildPlan';
+import { LIBRARY, LIBRARY_PLAN } from './routeFixtures';
 
 export const EMAIL = 'walker@example.org';
 export const SILENT_FEED = { watchChanges: () => () => {} };

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { unsafeUniformIntDistribution, xoroshiro128plus } from 'pure-rand';
+import { createRandom } from '@dev/simulation/random';
 
 import { createSignedInPhone } from './syncPhone';
 
@@ -8,13 +8,13 @@ const CLOCK_SKEWS_MS = [0, 0, 3000, -3000, 86_400_000, -86_400_000];
 const FAULTS = [null, null, null, null, 'dropRequest', 'dropResponse'];
 const MAX_SETTLING_ROUND_COUNT = 6;
 
-function createRandom(seed) {
-  const generator = xoroshiro128plus(seed);
-  const drawInteger = (max) => unsafeUniformIntDistribution(0, max, generator);
+function createChoices(seed) {
+  const { getUniform } = createRandom(seed);
+  const drawInteger = (max) => Math.ceil(getUniform(0, max + 1)) - 1;
   return {
     drawInteger,
     pickItem: (items) => items[drawInteger(Math.max(0, items.length - 1))],
-    createUuid: () => `00000000-0000-4000-8000-${String(drawInteger(1e12 - 1)).padStart(12, '0')}`,
+    createUuid: () => `00000000-0000-4000-8000-${String(drawInteger(1e12 - 2)).padStart(12, '0')}`,
   };
 }
 
@@ -82,7 +82,7 @@ async function settlePhones(phones) {
  * asserts that they converge, and returns what is missing although nobody deleted it.
  */
 export async function runSyncSimulation(backend, email, seed, stepCount) {
-  const random = createRandom(seed);
+  const random = createChoices(seed);
   const deletedIds = new Set();
   const history = {
     routeIds: [],

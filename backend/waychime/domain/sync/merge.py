@@ -1,5 +1,6 @@
 """The conflict rule. frontend/src/domain/sync/mergeRoute.ts applies the same rule on a device."""
 
+from collections.abc import Iterable
 from dataclasses import replace
 from datetime import datetime
 
@@ -11,7 +12,8 @@ def merge_route(stored: Route | None, uploaded: Route, now: datetime) -> Route:
     uploaded = _erase_deleted_content(_clamp_timestamps(uploaded, now))
     stored = stored or uploaded
     if stored.deleted_at or uploaded.deleted_at:
-        return max(stored, uploaded, key=_get_last_change)
+        winner = max(stored, uploaded, key=_get_last_change)
+        return replace(winner, hazards=_sort_hazards(winner.hazards))
     newer = max(stored, uploaded, key=lambda route: route.updated_at)
     return replace(newer, hazards=_merge_hazards(stored.hazards, uploaded.hazards))
 
@@ -22,7 +24,11 @@ def _merge_hazards(stored: list[Hazard], uploaded: list[Hazard]) -> list[Hazard]
         current = hazards_by_id.get(hazard.id)
         if current is None or hazard.updated_at > current.updated_at:
             hazards_by_id[hazard.id] = hazard
-    return sorted(hazards_by_id.values(), key=lambda hazard: (hazard.created_at, hazard.id))
+    return _sort_hazards(hazards_by_id.values())
+
+
+def _sort_hazards(hazards: Iterable[Hazard]) -> list[Hazard]:
+    return sorted(hazards, key=lambda hazard: (hazard.created_at, hazard.id))
 
 
 def _get_last_change(route: Route) -> datetime:

@@ -14,7 +14,7 @@ export function findLastChange(route: SavedRoute): Versioned {
   );
 }
 
-function compareByCreation(first: Hazard, second: Hazard): number {
+export function compareByCreation(first: Hazard, second: Hazard): number {
   const differenceMs = Date.parse(first.createdAt) - Date.parse(second.createdAt);
   return differenceMs || (first.id < second.id ? -1 : 1);
 }
