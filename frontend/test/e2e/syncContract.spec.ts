@@ -71,7 +71,8 @@ for (const [name, createBackend] of Object.entries(BACKENDS)) {
     test('five wrong attempts lock a code', async () => {
       const email = createUniqueEmail();
       const code = await client.requestCode(email);
-      for (const wrongCode of '12345') await getFailure(client.verifyCode({ email, code: wrongCode }));
+      for (const wrongCode of '12345')
+        await getFailure(client.verifyCode({ email, code: wrongCode }));
 
       expect(await getFailure(client.verifyCode({ email, code }))).toBe('422 invalid_code');
     });
@@ -106,7 +107,8 @@ for (const [name, createBackend] of Object.entries(BACKENDS)) {
 
     test('a name may have 60 graphemes', async () => {
       const { token } = await client.signIn();
-      const putName = (name) => getFailure(client.putRoute(token, buildVersion(routeId, 1, { name })));
+      const putName = (name) =>
+        getFailure(client.putRoute(token, buildVersion(routeId, 1, { name })));
 
       for (const grapheme of ['e\u0301', '👩🏽‍🦯', '🇫🇮', 'क्षि']) {
         expect(await putName(grapheme.repeat(60))).toBeNull();
@@ -119,7 +121,11 @@ for (const [name, createBackend] of Object.entries(BACKENDS)) {
       const route = await client.putRoute(owner.token, buildVersion(routeId, 1));
       expect((await client.getChanges(stranger.token, null)).routes).toEqual([]);
 
-      await client.putRoute(stranger.token, { ...route, name: 'Taken', updatedAt: formatSecond(9) });
+      await client.putRoute(stranger.token, {
+        ...route,
+        name: 'Taken',
+        updatedAt: formatSecond(9),
+      });
 
       expect((await client.getChanges(owner.token, null)).routes).toEqual([route]);
     });
@@ -131,7 +137,9 @@ for (const [name, createBackend] of Object.entries(BACKENDS)) {
       await client.deleteAccount(token);
 
       expect(await getFailure(client.getChanges(token, null))).toBe('401 unauthorized');
-      expect((await client.getChanges((await client.signIn(email)).token, null)).routes).toEqual([]);
+      expect((await client.getChanges((await client.signIn(email)).token, null)).routes).toEqual(
+        [],
+      );
     });
   });
 }

@@ -77,10 +77,16 @@ export async function createPhone(backend, adapterOverrides = {}) {
       phone.device.isOnline.setState(isOnline);
       await flushPromises();
     },
-    saveRoute: (name = LIBRARY.name) => phone.routeBook.savePlan({ ...LIBRARY, name }, LIBRARY_PLAN),
+    saveRoute: (name = LIBRARY.name) =>
+      phone.routeBook.savePlan({ ...LIBRARY, name }, LIBRARY_PLAN),
     addHazard: (routeId, note) => {
       const position = toCoordinate([0, 50]);
-      return phone.routeBook.addHazard(routeId, { type: 'steps', temporary: false, note, position });
+      return phone.routeBook.addHazard(routeId, {
+        type: 'steps',
+        temporary: false,
+        note,
+        position,
+      });
     },
     listRoutes: () => phone.routeRepository.store.getState().visibleRoutes,
     listNames: () =>

@@ -109,7 +109,10 @@ export async function runSyncSimulation(backend, email, seed, stepCount) {
   const expectedHazardIds = [...history.routeIdsByHazardId]
     .filter((ids) => !ids.some((id) => deletedIds.has(id)))
     .map(([hazardId]) => hazardId);
-  const expectedIds = [...history.routeIds.filter((id) => !deletedIds.has(id)), ...expectedHazardIds];
+  const expectedIds = [
+    ...history.routeIds.filter((id) => !deletedIds.has(id)),
+    ...expectedHazardIds,
+  ];
   const liveIds = [...newPhone.listRoutes(), ...newPhone.listHazards()].map(({ id }) => id);
   return {
     lostIds: expectedIds.filter((id) => !liveIds.includes(id)),

@@ -19,7 +19,11 @@ test.each([
 
 test('each hazard keeps its own newest version', () => {
   const remote = buildVersion(9, { hazards: [buildNote('a', 2, 'New'), buildNote('b', 1, 'Old')] });
-  const localHazards = [buildNote('a', 1, 'Old'), buildNote('b', 2, 'New'), buildNote('c', 1, 'Own')];
+  const localHazards = [
+    buildNote('a', 1, 'Old'),
+    buildNote('b', 2, 'New'),
+    buildNote('c', 1, 'Own'),
+  ];
 
   const { hazards } = mergeRoute(remote, buildVersion(1, { hazards: localHazards }));
 
@@ -27,7 +31,9 @@ test('each hazard keeps its own newest version', () => {
 });
 
 test('a newer remote tombstone removes the record', () => {
-  expect(applyRemoteRoute({ route: buildVersion(1), isSynced: false }, buildTombstone(2))).toBeNull();
+  expect(
+    applyRemoteRoute({ route: buildVersion(1), isSynced: false }, buildTombstone(2)),
+  ).toBeNull();
 });
 
 test('a hazard marked after the deletion keeps the route and queues it', () => {

@@ -1,6 +1,11 @@
 import { createMemoryStorage } from '@dev/simulation/memoryStorage';
 import { flushPromises } from '@dev/simulation/simulatedClock';
-import { createPhone, createSignedInPhone, createTestBackend, EMAIL } from '@test/support/syncPhone';
+import {
+  createPhone,
+  createSignedInPhone,
+  createTestBackend,
+  EMAIL,
+} from '@test/support/syncPhone';
 
 const OTHER_EMAIL = 'other@example.org';
 let backend, phone, secureStorage;

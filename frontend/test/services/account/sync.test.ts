@@ -2,7 +2,12 @@ import { FIRST_RETRY_DELAY_MS, POLL_INTERVAL_MS } from '@/services/account/syncS
 import { getSyncStatus } from '@/services/account/syncState';
 import { flushPromises } from '@dev/simulation/simulatedClock';
 import { buildRoute, storeRoute } from '@test/support/routeFixtures';
-import { createSignedInPhone, createTestBackend, EMAIL, SILENT_FEED } from '@test/support/syncPhone';
+import {
+  createSignedInPhone,
+  createTestBackend,
+  EMAIL,
+  SILENT_FEED,
+} from '@test/support/syncPhone';
 
 const DAY_MS = 86_400_000;
 let backend, walker, helper;
