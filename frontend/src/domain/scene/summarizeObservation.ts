@@ -1,7 +1,6 @@
 import type { ObjectLabel } from '@/domain/perception/objectClasses';
 import type { Detection, SceneObservation, Surface } from '@/domain/perception/types';
 
-const MIN_CONFIDENCE = 0.5;
 const MAX_GROUP_COUNT = 6;
 /** The middle third of a portrait frame. */
 const AHEAD_HALF_ANGLE_DEG = 9;
@@ -12,16 +11,14 @@ export type ObjectGroup = { label: ObjectLabel; side: FrameSide; count: number; 
 export type SurfaceArea = { surface: Surface; side: FrameSide | 'bothSides' };
 export type ObservationSummary = { groups: ObjectGroup[]; areas: SurfaceArea[] };
 
-function getFrameSide(bearingDeg: number): FrameSide {
+export function getFrameSide(bearingDeg: number): FrameSide {
   if (Math.abs(bearingDeg) <= AHEAD_HALF_ANGLE_DEG) return 'ahead';
   return bearingDeg < 0 ? 'left' : 'right';
 }
 
 function groupObjects(objects: Detection[]): ObjectGroup[] {
   const groups = new Map<string, ObjectGroup>();
-  const nearestFirst = objects
-    .filter(({ confidence }) => confidence >= MIN_CONFIDENCE)
-    .sort((first, second) => first.distanceM - second.distanceM);
+  const nearestFirst = [...objects].sort((first, second) => first.distanceM - second.distanceM);
   for (const { label, bearingDeg, distanceM } of nearestFirst) {
     const side = getFrameSide(bearingDeg);
     const group = groups.get(`${label} ${side}`) ?? { label, side, count: 0, nearestM: distanceM };

@@ -1,6 +1,8 @@
+import type { PlaceCategory } from '@/api/mapApi';
 import { getCompassPoint } from '@/domain/geo/compass';
 import type { Landmark } from '@/domain/scene/landmarks';
 import { type ObjectGroup, summarizeObservation } from '@/domain/scene/summarizeObservation';
+import { containsWords, splitWords } from '@/domain/voice/tokens';
 import type { Formatter } from '@/i18n/formatter';
 import type { FrameResult } from '@/services/scene/describeFrame';
 import type { SurroundingsReport } from '@/services/scene/surroundings';
@@ -15,9 +17,17 @@ export function formatHeading({ t }: Formatter, headingDeg: number | null): stri
 
 export function formatSpokenLandmark(
   { t, formatSpokenDistance }: Formatter,
-  { name, distanceM, side }: Landmark<unknown>,
+  { name, category, distanceM, side }: Landmark<PlaceCategory>,
 ): string {
-  return t(`scene.spokenLandmark.${side}`, { name, distance: formatSpokenDistance(distanceM) });
+  const kind = t(`plan.categories.${category}`);
+  // The icon tells a sighted user what a place is; most names do not.
+  const isSelfExplanatory =
+    category === 'other' || containsWords(splitWords(name), splitWords(kind));
+  const place = isSelfExplanatory ? name : t('scene.placeWithKind', { name, kind });
+  return t(`scene.spokenLandmark.${side}`, {
+    name: place,
+    distance: formatSpokenDistance(distanceM),
+  });
 }
 
 export function formatSpokenSurroundings(formatter: Formatter, report: SurroundingsReport): string {

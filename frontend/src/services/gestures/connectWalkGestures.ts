@@ -6,6 +6,9 @@ import type { GuidanceServices } from '@/services/guidance/createGuidanceService
 import type { RouteServices } from '@/services/routes/createRouteServices';
 import type { SceneDescription } from '@/services/scene/sceneDescription';
 
+/** A shake resolves a hazard, so it counts only this soon after the question. Buttons last longer. */
+const SHAKE_ANSWER_WINDOW_MS = 12_000;
+
 type Services = BaseServices &
   GuidanceServices &
   RouteServices & { headGestures: HeadGestures; sceneDescription: SceneDescription };
@@ -13,14 +16,17 @@ type Services = BaseServices &
 /** Gives nods and shakes their meaning during a walk, while the setting is on. */
 export function connectWalkGestures(services: Services): void {
   const { settings, navigationSession, hazardQuestion, sceneDescription, headGestures } = services;
+  const { clock } = services.adapters;
   let stopWatching: Unsubscribe | null = null;
+  let askedAtMs = -Infinity;
 
   function handleGesture(gesture: HeadGesture): void {
     if (sceneDescription.store.getState()) {
       // A shake at the description must never resolve a hazard.
       if (gesture === 'shake') sceneDescription.close();
     } else if (hazardQuestion.store.getState()) {
-      hazardQuestion.answer(gesture === 'nod');
+      const isInWindow = clock.getNowMs() - askedAtMs <= SHAKE_ANSWER_WINDOW_MS;
+      if (gesture === 'nod' || isInWindow) hazardQuestion.answer(gesture === 'nod');
     } else if (gesture === 'nod' && !isCrossing()) {
       sceneDescription.open();
     }
@@ -41,6 +47,7 @@ export function connectWalkGestures(services: Services): void {
     stopWatching = null;
   }
 
+  hazardQuestion.store.subscribe(() => (askedAtMs = clock.getNowMs()));
   settings.store.subscribe(updateWatching);
   navigationSession.store.subscribe(updateWatching);
 }

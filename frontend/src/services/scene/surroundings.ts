@@ -8,6 +8,7 @@ import type { GuidanceServices } from '@/services/guidance/createGuidanceService
 import { runWithTimeout } from '@/services/scene/abortable';
 
 const FIX_TIMEOUT_MS = 5000;
+const COMPASS_TIMEOUT_MS = 1000;
 /** Nothing is spoken until the map answers, so the wait is short. */
 const MAP_TIMEOUT_MS = 3000;
 
@@ -22,27 +23,35 @@ export type SurroundingsReport = {
 type Services = CoreServices & GuidanceServices;
 type Pose = { fix: LocationFix | null; headingDeg: number | null };
 
-function getWalkPose({ fix, headingDeg, gpsStatus }: Walk): Pose {
-  return { fix: gpsStatus === 'good' || gpsStatus === 'weak' ? fix : null, headingDeg };
+/** Resolves to the first value that `watch` delivers, or to null after the timeout. */
+async function readFirstValue<Value>(
+  options: Parameters<typeof runWithTimeout>[0],
+  watch: (listener: (value: Value | null) => void) => Unsubscribe,
+): Promise<Value | null> {
+  let unsubscribe: Unsubscribe | undefined;
+  const firstValue = new Promise<Value | null>((resolve) => (unsubscribe = watch(resolve)));
+  return runWithTimeout(options, () => firstValue)
+    .catch(() => null)
+    .finally(unsubscribe);
 }
 
-/** Outside a walk nothing tracks the position, so one fix is requested. */
-async function requestPose(
-  { adapters, permissions }: Services,
-  signal: AbortSignal,
-): Promise<Pose> {
-  if (permissions.store.getState().location !== 'granted') return { fix: null, headingDeg: null };
-  const { location, clock } = adapters;
-  let headingDeg: number | null = null;
-  const subscriptions: Unsubscribe[] = [location.watchHeading((value) => (headingDeg = value))];
-  const firstFix = new Promise<LocationFix | null>((resolve) => {
-    subscriptions.push(
-      location.watchPosition({ onFix: resolve, onUnavailable: () => resolve(null) }),
-    );
-  });
-  const options = { clock, signal, timeoutMs: FIX_TIMEOUT_MS };
-  const fix = await runWithTimeout(options, () => firstFix).catch(() => null);
-  subscriptions.forEach((unsubscribe) => unsubscribe());
+async function readPose(services: Services, walk: Walk | null, signal: AbortSignal): Promise<Pose> {
+  if (walk?.gpsStatus === 'good' || walk?.gpsStatus === 'weak') return walk;
+  if (services.permissions.store.getState().location !== 'granted')
+    return { fix: null, headingDeg: null };
+
+  // A walk without GPS keeps its last fix and course, which are no longer true.
+  const { location, clock } = services.adapters;
+  const [fix, headingDeg] = await Promise.all([
+    walk
+      ? null
+      : readFirstValue<LocationFix>({ clock, signal, timeoutMs: FIX_TIMEOUT_MS }, (onFix) =>
+          location.watchPosition({ onFix, onUnavailable: () => onFix(null) }),
+        ),
+    readFirstValue<number>({ clock, signal, timeoutMs: COMPASS_TIMEOUT_MS }, (onHeading) =>
+      location.watchHeading((value) => value !== null && onHeading(value)),
+    ),
+  ]);
   return { fix, headingDeg };
 }
 
@@ -53,7 +62,7 @@ export async function lookUpSurroundings(
 ): Promise<SurroundingsReport> {
   const { adapters, mapApi, navigationSession } = services;
   const { walk } = navigationSession.store.getState();
-  const { fix, headingDeg } = walk ? getWalkPose(walk) : await requestPose(services, signal);
+  const { fix, headingDeg } = await readPose(services, walk, signal);
   if (!fix) return { streetName: null, headingDeg, landmarks: [], missing: 'location' };
 
   const routeStreetName = walk?.status === 'offRoute' ? null : (walk?.streetName ?? null);

@@ -1,0 +1,134 @@
+import { connectEarbuds, performGesture, startSceneWalk } from '../e2e/support/scene';
+import { speakText } from '../e2e/support/voice';
+import { test } from './fixtures';
+
+/** Holds the speech, so that the description stays open for its picture. */
+async function openDescription(app) {
+  await app.page.evaluate(() => void window.preview.services.announcer.holdSpeech());
+  await app.press('scene.describe');
+}
+
+const waitForDescription = (page) =>
+  page.waitForFunction(() => {
+    const { surroundings, frame } = window.preview.services.sceneDescription.store.getState();
+    return surroundings && frame;
+  });
+
+async function scrollToText(app, key) {
+  const text = app.page.getByText(await app.translate(key), { exact: true }).last();
+  await text.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
+test('Describe @main', async ({ app, page, capture }) => {
+  await app.open();
+  await startSceneWalk(app);
+  await openDescription(app);
+  await waitForDescription(page);
+  await capture('describe');
+
+  await app.press('scene.backToGuidance');
+  await app.setOnline(false);
+  await openDescription(app);
+  await capture('describe-offline');
+});
+
+test('Describe while loading', async ({ app, page, capture }) => {
+  await app.open();
+  await startSceneWalk(app);
+  await page.route(/\/(places|describe)/, () => {});
+  await openDescription(app);
+  await capture('describe-loading');
+});
+
+test('Describe without location and camera', async ({ app, page, capture }) => {
+  await app.open({ permissions: { location: 'denied', camera: 'denied' } });
+  await app.press('walk.freeWalk');
+  await openDescription(app);
+  await waitForDescription(page);
+  await capture('describe-no-permissions');
+});
+
+test('Local model @main', async ({ app, page, capture }) => {
+  await app.open();
+  await app.press('common.tabs.settings', 'tab');
+  await scrollToText(app, 'scene.model.title');
+  await capture('local-model-none');
+
+  await page.evaluate(async () => {
+    window.preview.services.localModel.startDownload();
+    await window.preview.skipTime(1500);
+    window.preview.services.localModel.pauseDownload();
+  });
+  await scrollToText(app, 'scene.model.title');
+  await capture('local-model-paused');
+  await app.press('scene.model.actionName.resume');
+  await capture('local-model-downloading');
+  await app.skipTime(5000);
+  await capture('local-model-ready');
+  await app.press('scene.model.actionName.delete');
+  await capture('local-model-delete');
+});
+
+test('Local model failures', async ({ app, page, capture }) => {
+  await app.open({ settings: { describeSource: 'local' } });
+  await app.press('common.tabs.settings', 'tab');
+  await scrollToText(app, 'scene.model.title');
+  for (const fault of ['noSpace', 'connection', 'corrupt']) {
+    await page.evaluate((name) => {
+      window.preview.standIns.modelFiles.setFault(name);
+      window.preview.services.localModel.startDownload();
+    }, fault);
+    await app.skipTime(20_000);
+    await capture(`local-model-error-${fault}`);
+  }
+  await app.setOnline(false);
+  await app.press('scene.model.actionName.retry');
+  await capture('local-model-waiting');
+});
+
+test('Head gestures @main', async ({ app, capture }) => {
+  await app.open();
+  await app.press('common.tabs.settings', 'tab');
+  await scrollToText(app, 'gestures.toggle');
+  await capture('gestures-disconnected');
+  await connectEarbuds(app);
+  await app.press('gestures.toggle', 'switch');
+  await capture('gestures-connected');
+
+  await app.press('gestures.test.title');
+  await capture('gesture-test-nod');
+  await performGesture(app, 'nod');
+  await capture('gesture-test-shake');
+  await performGesture(app, 'shake');
+  await capture('gesture-test-done');
+  await connectEarbuds(app, false);
+  await capture('gesture-test-disconnected');
+});
+
+test('Voice commands @main', async ({ app, page, capture }) => {
+  await app.open();
+  await app.press('voice.button');
+  await capture('voice-listening');
+  await app.press('common.cancel');
+  await app.press('voice.button');
+  await app.press('voice.help.button');
+  await capture('voice-help');
+
+  await app.press('common.close');
+  await app.press('voice.dictate');
+  await app.skipUntil(() => window.preview.standIns.speechRecognizer.getRequest());
+  await page.evaluate(() =>
+    window.preview.standIns.speechRecognizer.emitPartialText('Central station'),
+  );
+  await capture('voice-dictation');
+});
+
+test('Voice command with several matches', async ({ app, capture }) => {
+  await app.open();
+  await app.search('hotel');
+  await app.page.getByRole('button', { name: 'hotel' }).first().waitFor();
+  await app.page.evaluate(() => window.preview.services.voiceCommands.listen());
+  await speakText(app, 'hotel');
+  await app.skipUntil(() => window.preview.standIns.speechRecognizer.getRequest());
+  await capture('voice-choice');
+});
