@@ -36,9 +36,22 @@ export async function createWalkFixture({ settings = {}, respond = () => null }:
       .getState()
       .filter(({ kind }) => (kinds.length ? kinds.includes(kind) : GUIDANCE_KINDS.test(kind)));
   const getTexts = (...kinds: string[]) => getLines(...kinds).map(({ text }) => text);
+  /** Returns how far a walker at `speedMps` has come at `timeMs`, counted from the walk's start. */
+  const getWalkedM = (timeMs: number, speedMps = 1.2) =>
+    ((timeMs - getWalk().startedAtMs) / 1000) * speedMps;
   const getWalk = () => session.store.getState().walk!;
   const getBanner = () => session.store.getState().banner!;
-  return { services, device, session, requests, getLines, getTexts, getWalk, getBanner };
+  return {
+    services,
+    device,
+    session,
+    requests,
+    getLines,
+    getTexts,
+    getWalkedM,
+    getWalk,
+    getBanner,
+  };
 }
 
 const GUIDANCE_KINDS =

@@ -30,3 +30,8 @@ export async function standAt(
     await device.clock.advance(1000);
   }
 }
+
+/** Lists vertices on one line: `line([0, 0], [0, 100])`. */
+export function line(...vertices: MeterPoint[]): MeterPoint[] {
+  return vertices;
+}

@@ -34,7 +34,7 @@ export function isInQuietZone(phase: FollowingPhase): boolean {
   return phase.warning === null && findCrossingAhead(phase, QUIET_ZONE_DISTANCE_M) !== null;
 }
 
-function getRouteCrossingMode(phase: FollowingPhase): CrossingMode | null {
+export function getRouteCrossingMode(phase: FollowingPhase): CrossingMode | null {
   if (phase.warning !== null) return null;
   const ahead = findCrossingAhead(phase, CROSSING_NOTICE_DISTANCE_M);
   const step = ahead ?? findCrossingBehind(phase);

@@ -1,7 +1,12 @@
-import { projectOntoLine } from '@/domain/geo/routeLine';
+import {
+  type LineProjection,
+  projectOntoLine,
+  projectOntoRange,
+  type RouteLine,
+} from '@/domain/geo/routeLine';
+import type { LocationFix } from '@/domain/geo/types';
 import { findArrival } from '@/domain/guidance/arrival';
 import {
-  BACK_ON_ROUTE_DISTANCE_M,
   getOffRouteDistanceM,
   hasMissedTurn,
   isBeforeCorner,
@@ -12,20 +17,23 @@ import {
 } from '@/domain/guidance/deviation';
 import type { FixContext, FollowingPhase, PhaseUpdate } from '@/domain/guidance/guidanceState';
 import { selectLegPrompts } from '@/domain/guidance/legPrompts';
-import { matchPosition } from '@/domain/guidance/matchPosition';
+import { matchPosition, SEARCH_WINDOW_M } from '@/domain/guidance/matchPosition';
 import { advancePassedIndex } from '@/domain/guidance/passedSteps';
 import { joinRoute, leaveRoute } from '@/domain/guidance/routeTransitions';
+
+function isAwayFromMatch(line: RouteLine, match: LineProjection, fix: LocationFix): boolean {
+  const limitM = getOffRouteDistanceM(fix);
+  if (match.distanceM <= limitM) return false;
+  // The match may favour a more distant segment for its direction.
+  const [fromM, toM] = [match.offsetM - SEARCH_WINDOW_M, match.offsetM + SEARCH_WINDOW_M];
+  return projectOntoRange(line, fix, fromM, toM).distanceM > limitM;
+}
 
 function trackWalker(phase: FollowingPhase, context: FixContext): FollowingPhase {
   const { route } = phase;
   const { fix, motion, nowMs } = context;
   const match = matchPosition(route.line, phase.match.offsetM, context);
-  const offRouteDistanceM = getOffRouteDistanceM(fix);
-  // The match may favour a more distant segment for its direction, so the line decides.
-  const isStraying =
-    match.distanceM > offRouteDistanceM &&
-    (match.distanceM > offRouteDistanceM + BACK_ON_ROUTE_DISTANCE_M ||
-      projectOntoLine(route.line, fix).distanceM > offRouteDistanceM);
+  const isStraying = isAwayFromMatch(route.line, match, fix);
   const passedIndex = isStraying
     ? phase.passedIndex
     : advancePassedIndex(route, phase.passedIndex, match.offsetM, motion);

@@ -1,5 +1,6 @@
-import { isInQuietZone } from '@/domain/guidance/crossingMode';
+import { getRouteCrossingMode } from '@/domain/guidance/crossingMode';
 import type { FixContext, FollowingPhase, PhaseUpdate } from '@/domain/guidance/guidanceState';
+import { getFixIntervalS } from '@/domain/guidance/motion';
 import {
   CROSSING_NOTICE_DISTANCE_M,
   findConfirmPrompt,
@@ -10,6 +11,10 @@ const MAX_SILENCE_MS = { full: 60_000, brief: 120_000 };
 /** A progress prompt is queued this long before the limit, and ranks as a turn prompt near it. */
 const PROGRESS_LEAD_MS = 12_000;
 const PROGRESS_OVERDUE_LEAD_MS = 3000;
+/** This close to a step, its own prompt will probably end the silence in time. */
+const STEP_NEAR_M = 65;
+/** A shorter stop is usually a slow walker's GPS noise. */
+const MIN_STOP_MS = 3000;
 /** An intersection this close to a step or to another intersection is part of the same junction. */
 const JUNCTION_SIZE_M = 30;
 
@@ -54,6 +59,8 @@ function findIntersectionUpdate(phase: FollowingPhase, { nowMs }: FixContext): U
 
 function findProgressUpdate(phase: FollowingPhase, context: FixContext): Update | null {
   const { nowMs, preferences } = context;
+  const { route, passedIndex, history, match } = phase;
+  if (history.instructedIndex > passedIndex) return null;
   const remainingMs = phase.promptedAtMs + MAX_SILENCE_MS[preferences.verbosity] - nowMs;
   if (remainingMs <= PROGRESS_OVERDUE_LEAD_MS) {
     return {
@@ -61,18 +68,28 @@ function findProgressUpdate(phase: FollowingPhase, context: FixContext): Update 
       prompts: [{ kind: 'progress', isOverdue: true }],
     };
   }
-  if (remainingMs > PROGRESS_LEAD_MS || phase.isProgressQueued) return null;
+  const isStepPromptNear = route.steps[passedIndex + 1]!.offsetM - match.offsetM <= STEP_NEAR_M;
+  if (remainingMs > PROGRESS_LEAD_MS || phase.isProgressQueued || isStepPromptNear) return null;
   return {
     phase: { ...phase, isProgressQueued: true },
     prompts: [{ kind: 'progress', isOverdue: false }],
   };
 }
 
+/** Only walking counts towards the limit on silence. */
+function pauseSilence(phase: FollowingPhase, { motion, nowMs }: FixContext): FollowingPhase {
+  const hasStopped = nowMs - (phase.standingSinceMs ?? nowMs) >= MIN_STOP_MS;
+  const pauseMs = hasStopped ? getFixIntervalS(motion) * 1000 : 0;
+  return { ...phase, promptedAtMs: Math.min(phase.promptedAtMs + pauseMs, nowMs) };
+}
+
 /** Returns at most one prompt for a walker who follows the route, the most important first. */
 export function selectLegPrompts(phase: FollowingPhase, context: FixContext): Update {
   const stepUpdate = findStepUpdate(phase, context);
   if (stepUpdate) return stepUpdate;
-  if (!context.motion.isWalking || isInQuietZone(phase)) return { phase, prompts: [] };
+  if (!context.motion.isWalking) return { phase: pauseSilence(phase, context), prompts: [] };
+  // With GPS error the walker may be in the road anywhere in crossing mode.
+  if (getRouteCrossingMode(phase)) return { phase, prompts: [] };
   const update = findIntersectionUpdate(phase, context) ?? findProgressUpdate(phase, context);
   return update ?? { phase, prompts: [] };
 }

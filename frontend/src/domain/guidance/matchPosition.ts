@@ -10,7 +10,7 @@ import { isWeakFix } from '@/domain/guidance/gpsSignal';
 import type { FixContext } from '@/domain/guidance/guidanceState';
 import { getFixIntervalS } from '@/domain/guidance/motion';
 
-const SEARCH_WINDOW_M = 60;
+export const SEARCH_WINDOW_M = 60;
 const MAX_WALKING_SPEED_MPS = 2;
 /** Added to the distance of a segment that is at right angles to the course, or beyond. */
 const DIRECTION_PENALTY_M = 10;

@@ -103,12 +103,17 @@ export function getCourseDeg({ coursesDeg }: Motion): number | null {
   return coursesDeg.at(-1) ?? null;
 }
 
+/** Returns true when the walker was moving at each of the last three fixes. */
+export function isWalkingSteadily({ coursesDeg }: Motion): boolean {
+  return coursesDeg.length === COURSE_COUNT;
+}
+
 /** Returns true when the course satisfied `predicate` at each of the last three fixes. */
 export function hasSteadyCourse(
-  { coursesDeg }: Motion,
+  motion: Motion,
   predicate: (courseDeg: number) => boolean,
 ): boolean {
-  return coursesDeg.length === COURSE_COUNT && coursesDeg.every(predicate);
+  return isWalkingSteadily(motion) && motion.coursesDeg.every(predicate);
 }
 
 /** Returns where the walker faces: the course, else the compass, else a recent course. */

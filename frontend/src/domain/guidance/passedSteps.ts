@@ -1,6 +1,6 @@
 import { getAngleBetweenDeg } from '@/domain/geo/geodesy';
 import type { GuidedRoute, GuidedStep } from '@/domain/guidance/guidedRoute';
-import { hasSteadyCourse, type Motion } from '@/domain/guidance/motion';
+import { hasSteadyCourse, isWalkingSteadily, type Motion } from '@/domain/guidance/motion';
 
 /** Course noise hides a smaller change of direction. */
 export const MIN_CORNER_ANGLE_DEG = 40;
@@ -10,6 +10,7 @@ const OFFSET_TOLERANCE_M = 1;
 const PASSED_BEND_M = 4;
 const PASSED_CORNER_M = 12;
 const PASSED_ANY_STEP_M = 25;
+const MIN_FIRST_LEG_M = 4;
 
 function isHeadingAlong(motion: Motion, step: GuidedStep, bearingDeg: number): boolean {
   const toleranceDeg = Math.min(step.turnAngleDeg / 2, MAX_COURSE_ERROR_DEG);
@@ -27,9 +28,9 @@ export function isKeepingStraight(motion: Motion, step: GuidedStep): boolean {
 function isStepPassed(step: GuidedStep, offsetM: number, motion: Motion): boolean {
   const beyondM = offsetM - step.endOffsetM;
   if (beyondM >= PASSED_ANY_STEP_M) return true;
-  // Position drifts by a road's width while the walker waits at the kerb.
   if (!motion.isWalking || beyondM < -OFFSET_TOLERANCE_M) return false;
-  if (step.maneuver === 'cross') return true;
+  // Position drifts by a road's width while the walker waits at the kerb.
+  if (step.maneuver === 'cross') return isWalkingSteadily(motion);
   if (step.turnAngleDeg < MIN_CORNER_ANGLE_DEG) return beyondM >= PASSED_BEND_M;
   // Position alone cannot tell a turn from walking past it with a sideways error.
   if (isHeadingAlong(motion, step, step.outgoingDeg)) return true;
@@ -47,7 +48,14 @@ export function advancePassedIndex(
   for (let index = passedIndex + 1; index < steps.length - 1; index += 1) {
     const step = steps[index]!;
     if (step.offsetM > offsetM + OFFSET_TOLERANCE_M) break;
-    if (isStepPassed(step, offsetM, motion)) result = index;
+    // After a left and a right the course is as it was, so it cannot show that both were made.
+    const pending = steps[result + 1]!;
+    const isAmbiguous =
+      pending !== step &&
+      pending.turnAngleDeg >= MIN_CORNER_ANGLE_DEG &&
+      isKeepingStraight(motion, pending) &&
+      offsetM < step.endOffsetM + PASSED_CORNER_M;
+    if (!isAmbiguous && isStepPassed(step, offsetM, motion)) result = index;
   }
   return result;
 }
@@ -56,4 +64,15 @@ export function advancePassedIndex(
 export function findPassedIndex({ steps }: GuidedRoute, offsetM: number): number {
   const aheadIndex = steps.findIndex((step) => step.index > 0 && step.endOffsetM >= offsetM);
   return Math.max(0, (aheadIndex === -1 ? steps.length - 1 : aheadIndex) - 1);
+}
+
+/**
+ * As `findPassedIndex`, but a turn just ahead counts as made: the walker cannot follow a leg that
+ * short, and is told to face along the next one.
+ */
+export function findJoinIndex(route: GuidedRoute, offsetM: number): number {
+  const passedIndex = findPassedIndex(route, offsetM);
+  const { maneuver, forkBranch, offsetM: stepOffsetM } = route.steps[passedIndex + 1]!;
+  const isPlainTurn = !['cross', 'stairs', 'arrive'].includes(maneuver) && forkBranch === null;
+  return isPlainTurn && stepOffsetM - offsetM < MIN_FIRST_LEG_M ? passedIndex + 1 : passedIndex;
 }

@@ -14,7 +14,7 @@ export type StepPrompt = {
 /** What to say, as data. Its text and distances are computed when it is spoken. */
 export type Prompt =
   | StepPrompt
-  | { kind: 'depart'; isNewRoute: boolean; hasSummary: boolean }
+  | { kind: 'depart'; isNewRoute: boolean; hasSummary: boolean; stepIndex: number }
   | { kind: 'progress'; isOverdue: boolean }
   | { kind: 'intersection'; intersection: Intersection }
   | { kind: 'nearbyCrossing'; crossing: NearbyCrossing }

@@ -55,7 +55,7 @@ function getStepDelivery(prompt: StepPrompt, route: GuidedRoute | null): Partial
 }
 
 function getStepIndexes(prompt: Prompt, route: GuidedRoute | null): number[] {
-  if (prompt.kind === 'depart') return [0];
+  if (prompt.kind === 'depart') return prompt.stepIndex === 1 ? [0, 1] : [prompt.stepIndex];
   const isLast = prompt.kind === 'arrival' || prompt.kind === 'pathEnd';
   return isLast && route ? [route.steps.length - 1] : [];
 }

@@ -9,7 +9,7 @@ import type {
 } from '@/domain/guidance/guidanceState';
 import type { GuidedRoute } from '@/domain/guidance/guidedRoute';
 import { locateOnLine } from '@/domain/guidance/matchPosition';
-import { findPassedIndex } from '@/domain/guidance/passedSteps';
+import { findJoinIndex } from '@/domain/guidance/passedSteps';
 import type { Prompt } from '@/domain/guidance/prompt';
 import { createPromptHistory, MIN_PREPARE_DISTANCE_M } from '@/domain/guidance/stepPrompts';
 
@@ -23,7 +23,7 @@ export function joinRoute(
   match: LineProjection,
   nowMs: number,
 ): FollowingPhase {
-  const passedIndex = findPassedIndex(route, match.offsetM);
+  const passedIndex = findJoinIndex(route, match.offsetM);
   return {
     name: 'following',
     route,
@@ -101,7 +101,9 @@ export function startRoute(
   const isNewRoute = start.origin === 'replanned';
   const nextStepM = route.steps[phase.passedIndex + 1]!.offsetM - nearest.offsetM;
   const hasSummary = !isNewRoute && nextStepM >= MIN_PREPARE_DISTANCE_M;
-  const prompts: Prompt[] = [{ kind: 'depart', isNewRoute, hasSummary }];
+  const prompts: Prompt[] = [
+    { kind: 'depart', isNewRoute, hasSummary, stepIndex: phase.passedIndex },
+  ];
   // With a step close ahead, the totals wait in the queue behind that step's prompt.
   return { phase, prompts: hasSummary || isNewRoute ? prompts : [...prompts, { kind: 'summary' }] };
 }

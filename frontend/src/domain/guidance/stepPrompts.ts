@@ -17,8 +17,10 @@ const EARCON_DURATION_S = 0.5;
 const PLAIN_PROMPT_DURATION_S = 1.7;
 const LONG_PROMPT_DURATION_S = 3.3;
 /** A prompt this close to the execute distance makes a separate execute prompt redundant. */
-const EXECUTE_MERGE_DISTANCE_M = 6;
-/** A step this close behind a far kerb cannot wait until the walker has crossed. */
+const EXECUTE_MERGE_DISTANCE_M = 5;
+/** Starts a prompt before a crossing earlier, so that it ends before the quiet zone. */
+const QUIET_ZONE_LEAD_M = 3;
+/** A third step this close to the first cannot wait until the walker has completed the first. */
 const FOLLOW_UP_DISTANCE_M = 12;
 const CONFIRM_AFTER_CROSSING_M = 8;
 
@@ -41,7 +43,7 @@ function getExecuteDistanceM(steps: GuidedStep[], { motion, preferences }: Timin
   const isPlain = steps.length === 1 && steps[0]!.anchor === null;
   const speechS = isPlain ? PLAIN_PROMPT_DURATION_S : LONG_PROMPT_DURATION_S;
   const travelM = motion.paceMps * (EARCON_DURATION_S + speechS / preferences.speechRate);
-  const quietZoneM = steps.some(isCrossingStep) ? QUIET_ZONE_DISTANCE_M : 0;
+  const quietZoneM = steps.some(isCrossingStep) ? QUIET_ZONE_LEAD_M : 0;
   const distanceM = EXECUTE_BASE_DISTANCE_M + EXECUTE_TRAVEL_FACTOR * travelM + quietZoneM;
   return Math.min(distanceM, MAX_EXECUTE_DISTANCE_M);
 }
@@ -105,8 +107,19 @@ function findChainedPrompt(
     step.index > phase.history.preparedIndex &&
     step.maneuver !== 'arrive' &&
     step.offsetM - beforePrevious.endOffsetM < FOLLOW_UP_DISTANCE_M &&
-    isEnteringCrossing(phase, beforePrevious, timing);
+    (!isCrossingStep(beforePrevious) || isEnteringCrossing(phase, beforePrevious, timing));
   return needsFollowUp ? buildInstruction(phase, [step], false) : null;
+}
+
+/** However many steps crowd before it, a crossing is described before the walker reaches it. */
+function findOverdueCrossingPrompt(phase: FollowingPhase, timing: Timing): DuePrompt | null {
+  const { route, passedIndex, history } = phase;
+  const step = route.steps.find((step) => step.index > passedIndex && isCrossingStep(step));
+  const isOverdue =
+    step && step.index > history.describedCrossingIndex && isEnteringCrossing(phase, step, timing);
+  if (!isOverdue || step.index <= history.instructedIndex + 1) return null;
+  const prompt: StepPrompt = { kind: 'crossing', stepIndexes: [step.index] };
+  return { prompt, covered: { describedCrossingIndex: step.index } };
 }
 
 /** Schedules `step`, which is the next step. */
@@ -124,8 +137,8 @@ function findApproachPrompt(
   const executeDistanceM = getExecuteDistanceM(steps, timing);
   const isShortLeg = step.index > 1 && step.approachM < SHORT_LEG_M;
   const isAfterTurn = !isCrossingStep(phase.route.steps[step.index - 1]!);
-  const isExecuteDue = step.maneuver !== 'arrive' && distanceM <= executeDistanceM;
-  if (isExecuteDue || (isShortLeg && isAfterTurn)) return buildInstruction(phase, steps, true);
+  const isExecuteDue = distanceM <= executeDistanceM || (isShortLeg && isAfterTurn);
+  if (isExecuteDue && step.maneuver !== 'arrive') return buildInstruction(phase, steps, true);
 
   const newCrossing = findNewCrossing(phase, steps);
   if (newCrossing && getDistanceToM(phase, newCrossing) <= CROSSING_NOTICE_DISTANCE_M) {
@@ -150,7 +163,8 @@ export function findInstructionPrompt(phase: FollowingPhase, timing: Timing): Du
   const step = route.steps[Math.max(history.instructedIndex, passedIndex) + 1];
   if (!step) return null;
   if (step.index === passedIndex + 1) return findApproachPrompt(phase, step, timing);
-  return step.isChained ? findChainedPrompt(phase, step, timing) : null;
+  const chainedPrompt = step.isChained ? findChainedPrompt(phase, step, timing) : null;
+  return chainedPrompt ?? findOverdueCrossingPrompt(phase, timing);
 }
 
 /** Returns the confirmation of the step just completed, without step indexes. */

@@ -41,17 +41,34 @@ function formatLaterClause(context: Context, step: GuidedStep): string {
   return context.formatter.t('guidance.action.afterDistance', { distance, action });
 }
 
+/** Shortens "turn left, then turn right" to "turn left, then right". */
+function formatSecondClause(context: Context, step: GuidedStep, next: GuidedStep): string {
+  const [key, nextKey] = [getActionKey(step), getActionKey(next)];
+  const isShortened =
+    (key === 'left' || key === 'right') &&
+    next.approachM < MIN_SPOKEN_GAP_M &&
+    !context.style.namesStreet;
+  return isShortened && (nextKey === 'left' || nextKey === 'right')
+    ? context.formatter.t(`guidance.secondTurn.${nextKey}`)
+    : formatLaterClause(context, next);
+}
+
 function formatWithDistance(context: Context, step: GuidedStep, next?: GuidedStep): string {
   const { formatter, phase, style } = context;
   const { t } = formatter;
   const distanceM = step.offsetM - phase.match.offsetM;
   const distance = formatter.formatSpokenDistance(distanceM);
   const isAtStep = distanceM < MIN_SPOKEN_DISTANCE_M;
+  // The crossing has been described, so the turn into it needs no second description.
+  const isTurnToCross = next?.maneuver === 'cross' && next.approachM < MIN_SPOKEN_GAP_M;
+  if (isTurnToCross && style.isImminent && style.crossingDetail === 'none' && !isAtStep) {
+    return t('guidance.instruction.toCross', { distance, action: formatAction(formatter, step) });
+  }
   if (next) {
     return t(`guidance.instruction.${isAtStep ? 'justAheadThen' : 'inDistanceThen'}`, {
       distance,
       action: formatAction(formatter, step),
-      nextAction: formatLaterClause(context, next),
+      nextAction: formatSecondClause(context, step, next),
     });
   }
   const action = formatClause(context, step);
@@ -68,21 +85,41 @@ function formatWithDistance(context: Context, step: GuidedStep, next?: GuidedSte
     : t('guidance.instruction.inDistance', { distance, action });
 }
 
+/** Describes `step` from the far kerb: whatever GPS says, the walker may still be in the road. */
+function formatAfterCrossing(context: Context, step: GuidedStep, next?: GuidedStep): string {
+  const { formatter } = context;
+  const key = step.approachM < MIN_SPOKEN_GAP_M ? 'afterCrossing' : 'beyondCrossing';
+  const distance = formatter.formatSpokenDistance(step.approachM);
+  const action = formatClause(context, step);
+  if (!next) return formatter.t(`guidance.instruction.${key}`, { distance, action });
+  const nextAction = formatLaterClause(context, next);
+  return formatter.t(`guidance.instruction.${key}Then`, { distance, action, nextAction });
+}
+
+/** Describes `step` from the one that the previous prompt ended with. */
+function formatFollowUp(context: Context, step: GuidedStep): string {
+  const { formatter } = context;
+  const key = step.approachM < MIN_SPOKEN_GAP_M ? 'afterThat' : 'beyondThat';
+  const distance = formatter.formatSpokenDistance(step.approachM);
+  return formatter.t(`guidance.instruction.${key}`, {
+    distance,
+    action: formatClause(context, step),
+  });
+}
+
 function formatCrossingFirst(context: Context, step: GuidedStep, next?: GuidedStep): string {
   const { formatter, phase } = context;
   const { t } = formatter;
   const distanceM = step.offsetM - phase.match.offsetM;
-  const isNextStep = step.index === phase.passedIndex + 1;
   if (next) {
-    const nextAction = formatLaterClause(context, next);
-    if (!isNextStep) return t('guidance.instruction.afterCrossing', { action: nextAction });
+    if (step.index > phase.passedIndex + 1) return formatAfterCrossing(context, next);
     if (distanceM > AT_CROSSING_DISTANCE_M) return formatWithDistance(context, step, next);
     const action = formatAction(formatter, step);
+    const nextAction = formatLaterClause(context, next);
     return capitalize(formatter, t('guidance.instruction.then', { action, nextAction }));
   }
-  if (!isNextStep) {
-    return t('guidance.instruction.afterThat', { action: formatLaterClause(context, step) });
-  }
+  const isAfterPrompt = step.index === phase.history.instructedIndex + 1;
+  if (step.index > phase.passedIndex + 1 && isAfterPrompt) return formatFollowUp(context, step);
   const crossing = getStepCrossing(step);
   const group = distanceM < MIN_SPOKEN_DISTANCE_M ? 'crossingHere' : 'crossingIn';
   return t(`guidance.${group}.${getCrossingKey(crossing)}`, {
@@ -93,15 +130,10 @@ function formatCrossingFirst(context: Context, step: GuidedStep, next?: GuidedSt
 
 function formatTurnFirst(context: Context, step: GuidedStep, next?: GuidedStep): string {
   const { route, passedIndex } = context.phase;
-  const { t } = context.formatter;
-  const action = formatLaterClause(context, step);
-  // The walker may still be in the road, whatever GPS says, so the far kerb is the reference.
   if (step.isChained && route.steps[step.index - 1]!.maneuver === 'cross') {
-    if (!next) return t('guidance.instruction.afterCrossing', { action });
-    const nextAction = formatLaterClause(context, next);
-    return t('guidance.instruction.afterCrossingThen', { action, nextAction });
+    return formatAfterCrossing(context, step, next);
   }
-  if (step.index > passedIndex + 1 && !next) return t('guidance.instruction.afterThat', { action });
+  if (step.index > passedIndex + 1 && !next) return formatFollowUp(context, step);
   return formatWithDistance(context, step, next);
 }
 

@@ -42,6 +42,12 @@ function isApproachingLine({ match }: FollowingPhase, motion: Motion): boolean {
   return getAngleBetweenDeg(courseDeg, getBearingDeg(fix, match.point)) <= MAX_SLIGHT_DEG;
 }
 
+function getLegBearingDeg({ route, match, passedIndex }: FollowingPhase): number {
+  const fromM = Math.max(match.offsetM, route.steps[passedIndex]!.offsetM);
+  const toM = Math.min(fromM + ORIENTATION_CHORD_M, findLegEnd(route, passedIndex).offsetM);
+  return getChordBearingDeg(route.line, Math.min(fromM, toM - 1), toM);
+}
+
 /** Returns the leg, led by the turn that faces the walker along it. */
 export function formatOrientedLeg(
   formatter: Formatter,
@@ -49,30 +55,25 @@ export function formatOrientedLeg(
   motion: Motion,
 ): string {
   const { t } = formatter;
-  const { route, match, passedIndex } = phase;
-  const chordEndM = Math.min(
-    match.offsetM + ORIENTATION_CHORD_M,
-    findLegEnd(route, passedIndex).offsetM,
-  );
-  const bearingDeg = getChordBearingDeg(
-    route.line,
-    Math.min(match.offsetM, chordEndM - 1),
-    chordEndM,
-  );
+  const bearingDeg = getLegBearingDeg(phase);
   const headingDeg = getHeadingDeg(motion);
   const follow = formatFollowClause(formatter, phase);
   const formatAfter = (action: string): string =>
     capitalize(formatter, t('guidance.leg.afterTurn', { action, follow }));
-  if (headingDeg === null) return formatAfter(t(`guidance.head.${getCompassPoint(bearingDeg)}`));
+  if (headingDeg === null) {
+    const head = t(`guidance.head.${getCompassPoint(bearingDeg)}`);
+    return capitalize(formatter, t('guidance.leg.byCompass', { head, follow }));
+  }
 
   const angleDeg = getTurnAngleDeg(headingDeg, bearingDeg);
   if (Math.abs(angleDeg) <= MAX_SLIGHT_DEG) return formatLeg(formatter, phase);
   if (Math.abs(angleDeg) > MAX_TURN_DEG) {
-    const caution = motion.isWalking && t('guidance.finishCrossingFirst');
+    // A walker who has not moved since the start is not in a road.
+    const caution = motion.lastCourse !== null && t('guidance.finishCrossingFirst');
     return joinSentences([caution, formatAfter(t('guidance.action.uTurn'))]);
   }
   const action = t(`guidance.action.${angleDeg > 0 ? 'right' : 'left'}`);
   if (!isApproachingLine(phase, motion)) return formatAfter(action);
-  const distance = formatter.formatSpokenDistance(match.distanceM);
+  const distance = formatter.formatSpokenDistance(phase.match.distanceM);
   return t('guidance.leg.afterApproach', { distance, action, follow });
 }

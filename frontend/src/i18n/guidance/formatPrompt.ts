@@ -39,11 +39,10 @@ function formatAwayPrompt(
   const { t } = formatter;
   const { distanceM, direction, isBehind } = describeTarget(formatter, motion, phase.target.point);
   const distance = formatter.formatSpokenDistance(distanceM);
-  if (prompt.kind === 'offRoute') return t('guidance.offRoute');
   if (prompt.kind === 'findingRoute') return t('guidance.findingRoute', { distance });
   if (prompt.kind !== 'guideBack' && prompt.kind !== 'repeat') return null;
   return joinSentences([
-    isBehind && motion.isWalking && t('guidance.finishCrossingFirst'),
+    isBehind && t('guidance.finishCrossingFirst'),
     t('guidance.routeDirection', { distance, direction }),
     (prompt.kind === 'repeat' || prompt.isFirst) && t('guidance.straightLine'),
   ]);
@@ -117,6 +116,8 @@ export function formatPrompt(
     return isCurrent ? formatArrival(formatter, phase.route) : null;
   }
   if (prompt.kind === 'freeWalk') return formatter.t('guidance.freeWalk.started');
+  // It explains the new route, also when that arrives before this is spoken.
+  if (prompt.kind === 'offRoute') return formatter.t('guidance.offRoute');
   if (prompt.kind === 'summary') return formatSummary(formatter, state);
   if (prompt.kind === GPS_PROMPT_KINDS[signal.status]) return formatGpsStatus(formatter, state);
   // Without fixes, any distance would be out of date.

@@ -36,7 +36,7 @@ export function startActiveWalk(
   const mapUpdater = createMapUpdater(services, identity.routeId ? phase.route : null, dispatch);
   const notifier = createWalkNotifier(services, {
     repeat: () => dispatch({ type: 'repeat', isRequested: true }),
-    refresh: () => dispatch({ type: 'tick' }),
+    refresh: () => publishState(runner.getState()),
     end: listener.onEndRequest,
   });
 

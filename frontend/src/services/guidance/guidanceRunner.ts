@@ -1,4 +1,5 @@
 import { advanceGuidance, createGuidanceState, type GuidanceEvent } from '@/domain/guidance/engine';
+import { hasPosition } from '@/domain/guidance/gpsSignal';
 import type { GuidanceState, Phase } from '@/domain/guidance/guidanceState';
 import { getBeacon } from '@/domain/guidance/beacon';
 import { getCrossingMode } from '@/domain/guidance/crossingMode';
@@ -46,6 +47,8 @@ export function createGuidanceRunner(
     const previous = state;
     const update = advanceGuidance(previous, event, clock.getNowMs());
     state = update.state;
+    // While fixes arrive, a tick changes nothing that is heard or shown.
+    if (event.type === 'tick' && hasPosition(state.signal)) return;
     // A warning must not wait behind the remaining sentences of advice that it overrules.
     if (state.phase.name === 'away' && previous.phase.name === 'following') {
       announcer.cancel(KEY_PREFIX);

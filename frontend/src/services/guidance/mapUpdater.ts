@@ -55,7 +55,7 @@ export function createMapUpdater(
   function replan(phase: AwayPhase, headingDeg: number | null): void {
     const origin = position;
     request.attempt(
-      (signal) => (isOnline.getState() ? fetchRoute(phase, headingDeg, signal) : rejectOffline()),
+      async (signal) => (isOnline.getState() ? fetchRoute(phase, headingDeg, signal) : null),
       (route) => {
         const isCurrent = route && getDistanceM(origin, position) <= MAX_REPLAN_DRIFT_M;
         dispatch(isCurrent ? { type: 'replanned', route } : { type: 'replanFailed' });
@@ -66,7 +66,7 @@ export function createMapUpdater(
   function loadSurroundings(): void {
     const origin = position;
     request.attempt(
-      (signal) => (isOnline.getState() ? mapApi.getSurroundings(origin, signal) : rejectOffline()),
+      async (signal) => (isOnline.getState() ? mapApi.getSurroundings(origin, signal) : null),
       (surroundings) => {
         if (!surroundings) return dispatch({ type: 'surroundingsFailed' });
         surroundingsOrigin = origin;
@@ -94,8 +94,4 @@ export function createMapUpdater(
       request.abort();
     },
   };
-}
-
-function rejectOffline(): Promise<never> {
-  return Promise.reject(new Error('The device is offline'));
 }

@@ -4,17 +4,24 @@ const TIMEOUT_MS = 15_000;
 const MIN_INTERVAL_MS = 5000;
 const MAX_INTERVAL_MS = 60_000;
 
+type Send<Result> = (signal: AbortSignal) => Promise<Result | null>;
+
 /** One request at a time, with exponential back-off. It is polled, so it needs no timer. */
 export interface SingleRequest {
   /** Starts `send` unless a request is pending or the back-off lasts. */
-  attempt<Result>(
-    send: (signal: AbortSignal) => Promise<Result | null>,
-    onSettle: (result: Result | null) => void,
-  ): void;
+  attempt<Result>(send: Send<Result>, onSettle: (result: Result | null) => void): void;
   isPending(): boolean;
   /** Discards the pending request's reply. */
   abort(): void;
   resetBackOff(): void;
+}
+
+/** Every failure resolves to null, because all have one remedy: carry on, and try again later. */
+function sendUntilAborted<Result>(send: Send<Result>, signal: AbortSignal): Promise<Result | null> {
+  return new Promise((resolve) => {
+    signal.addEventListener('abort', () => resolve(null));
+    send(signal).then(resolve, () => resolve(null));
+  });
 }
 
 export function createSingleRequest(clock: Clock): SingleRequest {
@@ -36,24 +43,17 @@ export function createSingleRequest(clock: Clock): SingleRequest {
   return {
     attempt: (send, onSettle) => {
       const nowMs = clock.getNowMs();
-      if (pending && nowMs - pending.startedAtMs >= TIMEOUT_MS) {
-        // The abort rejects the request, which then settles as a failure.
-        pending.controller.abort();
-      }
+      if (pending && nowMs - pending.startedAtMs >= TIMEOUT_MS) pending.controller.abort();
       if (pending || nowMs < nextAttemptAtMs) return;
 
-      const controller = new AbortController();
-      const request = { controller, startedAtMs: nowMs };
+      const request = { controller: new AbortController(), startedAtMs: nowMs };
       pending = request;
-      // Every failure has the same remedy: carry on without the server and try again later.
-      void send(controller.signal)
-        .catch(() => null)
-        .then((result) => {
-          if (pending !== request) return;
-          pending = null;
-          scheduleNextAttempt(result === null);
-          onSettle(result);
-        });
+      void sendUntilAborted(send, request.controller.signal).then((result) => {
+        if (pending !== request) return;
+        pending = null;
+        scheduleNextAttempt(result === null);
+        onSettle(result);
+      });
     },
     isPending: () => pending !== null,
     abort,

@@ -34,7 +34,7 @@ export function createWalkNotifier(
   actions: Actions,
 ): WalkNotifier {
   let endAskedAtMs = -Infinity;
-  let shownText = '';
+  let shownKey = '';
 
   function isConfirmingEnd(): boolean {
     return clock.getNowMs() - endAskedAtMs <= END_CONFIRMATION_MS;
@@ -69,16 +69,16 @@ export function createWalkNotifier(
     update: (walk, banner) => {
       const formatter = getFormatter();
       const { t } = formatter;
+      // Android drops frequent updates, so the totals only change along with the instruction.
+      const key = JSON.stringify([banner, isConfirmingEnd()]);
+      if (key === shownKey) return;
+      shownKey = key;
       const content = formatContent(formatter, walk, banner);
       if (isConfirmingEnd()) content.body = t('guidance.notification.endQuestion');
-      const labels = {
+      walkNotification.show(content, {
         repeat: t('guidance.notification.repeat'),
         end: t(`guidance.notification.${isConfirmingEnd() ? 'confirmEnd' : 'end'}`),
-      };
-      // Android drops updates beyond a few a second.
-      const text = JSON.stringify([content, labels]);
-      if (text !== shownText) walkNotification.show(content, labels);
-      shownText = text;
+      });
     },
     stop: () => {
       unsubscribe();
