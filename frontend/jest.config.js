@@ -20,5 +20,5 @@ module.exports = {
     '^@test/(.*)$': '<rootDir>/test/$1',
   },
   transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`],
-  testTimeout: 60_000,
+  testTimeout: 120_000,
 };

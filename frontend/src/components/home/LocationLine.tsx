@@ -3,26 +3,21 @@ import { StyleSheet, View } from 'react-native';
 
 import Icon from '@/components/common/Icon';
 import Text from '@/components/common/Text';
-import { useSurroundings } from '@/hooks/queries/placeQueries';
 import { useCompassPoint } from '@/hooks/useCompassPoint';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useIsScreenFocused } from '@/hooks/useIsScreenFocused';
 import type { PositionStatus } from '@/hooks/usePositionStatus';
 import { spacing } from '@/styles/theme';
 
-type Props = { status: PositionStatus };
+type Props = { status: PositionStatus; street: string | null };
 
-export default function LocationLine({ status }: Props): ReactNode {
+export default function LocationLine({ status, street }: Props): ReactNode {
   const { t } = useFormatter();
-  const isFocused = useIsScreenFocused();
-  const { data, isError } = useSurroundings(status === 'ready' && isFocused);
   const compassPoint = useCompassPoint();
   const isOff = status === 'denied' || status === 'unavailable';
 
   function formatLocation(): string {
     if (isOff) return t('home.locationOff');
     if (status === 'waiting') return t('home.locating');
-    const street = isError ? null : data?.streetName;
     const parts = [
       street && t('home.onStreet', { street }),
       compassPoint && t(`common.facing.${compassPoint}`),

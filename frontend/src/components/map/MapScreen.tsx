@@ -32,12 +32,11 @@ export default function MapScreen({ map, onBack, controls, footer, children }: P
 
   return (
     <ScreenFrame background="sheet" footer={footer} onEscape={onBack}>
-      <View style={{ height: insets.top, backgroundColor: colors.mapGround }} />
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        <View aria-hidden style={styles.map}>
+        <View aria-hidden style={[styles.map, { height: MAP_HEIGHT + insets.top }]}>
           <MapView {...map} />
         </View>
-        <View style={styles.toolbar}>
+        <View style={[styles.toolbar, { marginTop: insets.top }]}>
           <IconButton
             icon="arrow-left"
             label={t('common.back')}
@@ -51,13 +50,16 @@ export default function MapScreen({ map, onBack, controls, footer, children }: P
         </View>
         <Sheet style={styles.sheet}>{children}</Sheet>
       </ScrollView>
+      <View
+        style={[styles.statusBarScrim, { height: insets.top, backgroundColor: colors.mapGround }]}
+      />
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  map: { height: MAP_HEIGHT, pointerEvents: 'none' },
+  map: { pointerEvents: 'none' },
   toolbar: {
     position: 'absolute',
     top: spacing.md,
@@ -66,6 +68,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     justifyContent: 'space-between',
   },
+  statusBarScrim: { position: 'absolute', top: 0, width: '100%', opacity: 0.75 },
   back: { boxShadow: shadows.raised },
   controls: { flexDirection: 'row', gap: spacing.sm },
   sheet: { flexGrow: 1, marginTop: -radii.sheet },

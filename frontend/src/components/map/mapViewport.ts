@@ -3,7 +3,7 @@ import CheapRuler from 'cheap-ruler';
 import type { Coordinate } from '@/domain/geo/types';
 
 const MIN_SPAN_M = 120;
-const PADDING_FACTOR = 1.5;
+const PADDING_FACTOR = 1.9;
 
 export type MapViewport = { center: Coordinate; widthM: number; heightM: number };
 export type Size = { width: number; height: number };

@@ -3,12 +3,11 @@ import { type ReactNode, useState } from 'react';
 import Chip from '@/components/common/Chip';
 import Metrics from '@/components/common/Metrics';
 import WrapRow from '@/components/common/WrapRow';
+import { DEFAULT_SPEED_MPS } from '@/domain/guidance/motion';
 import type { RoutePlan } from '@/domain/guidance/routePlan';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
 import { useSpokenMessage } from '@/hooks/useSpokenMessage';
-
-const DEFAULT_SPEED_MPS = 1;
 
 type Props = { plan: RoutePlan };
 
@@ -31,7 +30,10 @@ export default function RouteOverview({ plan }: Props): ReactNode {
   const crossings =
     plan.crossings.length === 0
       ? t('plan.preview.noCrossings')
-      : t('plan.preview.crossings', { count: plan.crossings.length, soundCount });
+      : t(soundCount > 0 ? 'plan.preview.crossings' : 'plan.preview.silentCrossings', {
+          count: plan.crossings.length,
+          soundCount,
+        });
   const stairs = plan.steps.some(({ maneuver }) => maneuver === 'stairs')
     ? t('plan.preview.stairs')
     : null;

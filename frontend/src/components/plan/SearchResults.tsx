@@ -1,20 +1,18 @@
 import type { ReactNode } from 'react';
 
-import type { Place } from '@/api/mapApi';
-import Card from '@/components/common/Card';
-import Section from '@/components/common/Section';
 import StatusView from '@/components/common/StatusView';
-import PlaceRow from '@/components/plan/PlaceRow';
+import PlaceList from '@/components/plan/PlaceList';
 import RequestErrorView from '@/components/plan/RequestErrorView';
+import VoiceCommandButton from '@/components/voice/VoiceCommandButton';
 import { usePlaceSearch } from '@/hooks/queries/placeQueries';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useSpokenMessage } from '@/hooks/useSpokenMessage';
 
 const MAX_QUERY_LENGTH = 200;
 
-type Props = { query: string; onSelect: (place: Place) => void };
+type Props = { query: string };
 
-export default function SearchResults({ query, onSelect }: Props): ReactNode {
+export default function SearchResults({ query }: Props): ReactNode {
   const { t } = useFormatter();
   const isTooLong = [...query].length > MAX_QUERY_LENGTH;
   const { data: places, error, isFetching, refetch } = usePlaceSearch(query, !isTooLong);
@@ -43,17 +41,5 @@ export default function SearchResults({ query, onSelect }: Props): ReactNode {
       />
     );
   }
-  return (
-    <Section title={title}>
-      <Card>
-        {places.map((place) => (
-          <PlaceRow
-            key={`${place.name} ${place.lat} ${place.lon}`}
-            place={place}
-            onPress={() => onSelect(place)}
-          />
-        ))}
-      </Card>
-    </Section>
-  );
+  return <PlaceList title={title} places={places} control={<VoiceCommandButton />} />;
 }

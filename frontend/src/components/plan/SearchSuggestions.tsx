@@ -5,6 +5,7 @@ import Card from '@/components/common/Card';
 import ListRow from '@/components/common/ListRow';
 import Section from '@/components/common/Section';
 import { CATEGORY_ICONS } from '@/components/plan/categoryIcons';
+import VoiceCommandButton from '@/components/voice/VoiceCommandButton';
 import { useFormatter } from '@/hooks/useFormatter';
 
 const SUGGESTED_CATEGORIES: PlaceCategory[] = [
@@ -20,7 +21,7 @@ type Props = { onSelect: (query: string) => void };
 export default function SearchSuggestions({ onSelect }: Props): ReactNode {
   const { t } = useFormatter();
   return (
-    <Section title={t('plan.search.suggestions')}>
+    <Section title={t('plan.search.suggestions')} control={<VoiceCommandButton />}>
       <Card>
         {SUGGESTED_CATEGORIES.map((category) => {
           const name = t(`plan.categories.${category}`);

@@ -15,9 +15,6 @@ const ICONS = {
   freeWalk: 'radar',
 } satisfies Record<string, IconName>;
 
-/** A longer headline is a phrase, which the distance size would break across lines. */
-const MAX_DISTANCE_HEADLINE_LENGTH = 8;
-
 type Props = Omit<InstructionBanner, 'icon' | 'canFinish'> & { icon: keyof typeof ICONS };
 
 export default function InstructionHeader({
@@ -27,6 +24,7 @@ export default function InstructionHeader({
   detail,
 }: Props): ReactNode {
   const viewRef = useEntryFocus();
+  const isDistance = /\p{Nd}/u.test(headline);
   const isOffRoute = icon === 'offRoute';
   return (
     <View ref={viewRef} accessible role="heading" style={styles.header}>
@@ -34,7 +32,7 @@ export default function InstructionHeader({
         <Icon name={ICONS[icon]} size={76} color={isOffRoute ? 'danger' : 'accent'} />
         <View style={styles.texts}>
           <Text
-            variant={headline.length > MAX_DISTANCE_HEADLINE_LENGTH ? 'title' : 'distance'}
+            variant={isDistance ? 'distance' : 'title'}
             color={isOffRoute ? 'danger' : 'text'}
             maxFontSizeMultiplier={1.4}
           >

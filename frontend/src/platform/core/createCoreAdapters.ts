@@ -48,11 +48,7 @@ async function createScreenReader(): Promise<ScreenReader> {
 
 export async function createCoreAdapters(): Promise<CoreAdapters> {
   return {
-    apiUrl: getApiUrl({
-      configuredUrl: process.env.EXPO_PUBLIC_API_URL,
-      metroHost: Constants.expoConfig?.hostUri,
-      isRelease: !__DEV__,
-    }),
+    apiUrl: getApiUrl(process.env.EXPO_PUBLIC_API_URL, Constants.expoConfig?.hostUri),
     clock: systemClock,
     storage: AsyncStorage,
     createUuid: randomUUID,

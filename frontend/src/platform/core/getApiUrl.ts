@@ -1,19 +1,13 @@
 const DEV_API_PORT = 8000;
 
-type BuildInfo = {
-  configuredUrl: string | undefined;
-  /** The address that Metro served the bundle from, such as `192.0.2.7:8081`. */
-  metroHost: string | undefined;
-  isRelease: boolean;
-};
-
-/** Returns the server's address. A development build finds it on the machine that runs Metro. */
-export function getApiUrl({ configuredUrl, metroHost, isRelease }: BuildInfo): string {
-  if (isRelease && !configuredUrl?.startsWith('https://')) {
-    throw new Error(
-      `A release build needs an https:// EXPO_PUBLIC_API_URL, got "${configuredUrl}"`,
-    );
-  }
+/**
+ * Returns `configuredUrl`. Without one, a development build finds the server on `metroHost`, the
+ * address that served its bundle, such as `192.0.2.7:8081`.
+ */
+export function getApiUrl(
+  configuredUrl: string | undefined,
+  metroHost: string | undefined,
+): string {
   if (configuredUrl) return configuredUrl;
   if (!metroHost) throw new Error('EXPO_PUBLIC_API_URL is not set and the Metro host is unknown');
   return `http://${metroHost.replace(/:\d+$/, '')}:${DEV_API_PORT}`;

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -13,10 +13,12 @@ import Text from '@/components/common/Text';
 import WrapRow from '@/components/common/WrapRow';
 import HomeTile from '@/components/home/HomeTile';
 import LocationLine from '@/components/home/LocationLine';
+import NearbyPlaces from '@/components/home/NearbyPlaces';
 import SearchLauncher, { SEARCH_OVERLAP } from '@/components/home/SearchLauncher';
 import WalkCard from '@/components/home/WalkCard';
 import RecentRoutes from '@/components/routes/RecentRoutes';
 import VoiceCommandButton from '@/components/voice/VoiceCommandButton';
+import { useSurroundings } from '@/hooks/queries/placeQueries';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePositionStatus } from '@/hooks/usePositionStatus';
 import { useServices } from '@/hooks/useServices';
@@ -29,6 +31,9 @@ export default function HomeScreen(): ReactNode {
   const positionStatus = usePositionStatus();
   const isWalking = useStore(navigationSession.store, ({ walk }) => walk !== null);
   const routeCount = useStore(routeRepository.store, ({ visibleRoutes }) => visibleRoutes.length);
+  const isFocused = useIsFocused();
+  const { data, isError } = useSurroundings(positionStatus === 'ready' && isFocused);
+  const surroundings = isError || positionStatus !== 'ready' ? undefined : data;
   const canNavigate = positionStatus !== 'denied';
 
   const hero = (
@@ -49,7 +54,7 @@ export default function HomeScreen(): ReactNode {
       </View>
       <Heading color="onHero">{t('home.title')}</Heading>
       <View style={canNavigate && styles.location}>
-        <LocationLine status={positionStatus} />
+        <LocationLine status={positionStatus} street={surroundings?.streetName ?? null} />
       </View>
     </>
   );
@@ -93,6 +98,7 @@ export default function HomeScreen(): ReactNode {
         )}
       </WrapRow>
       {canNavigate && <RecentRoutes />}
+      <NearbyPlaces places={surroundings?.places ?? []} />
     </HeroScreen>
   );
 }

@@ -1,8 +1,7 @@
 import { type ReactNode, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Place } from '@/api/mapApi';
 import ScreenFrame from '@/components/common/ScreenFrame';
 import ScrollBody from '@/components/common/ScrollBody';
 import PositionStatusView from '@/components/plan/PositionStatusView';
@@ -29,15 +28,10 @@ export default function SearchScreen({ navigation, route }: ScreenProps<'Search'
     setText(route.params?.query ?? '');
   }
 
-  function openPreview({ name, lat, lon }: Place): void {
-    Keyboard.dismiss();
-    navigation.navigate('Preview', { destination: { name, lat, lon } });
-  }
-
   function renderContent(): ReactNode {
     if (positionStatus !== 'ready') return <PositionStatusView status={positionStatus} />;
     if (query === '') return <SearchSuggestions onSelect={setText} />;
-    return <SearchResults query={query} onSelect={openPreview} />;
+    return <SearchResults query={query} />;
   }
 
   return (
