@@ -87,7 +87,7 @@ export function applyFirstWalk(draft: SavedRoute, walk: FirstWalk, nowMs: number
     name: parseRouteName(walk.name),
     destination: walk.destination,
     source: 'recorded',
-    walkCount: 1,
+    walkCount: draft.walkCount + 1,
     lastWalkedAt: formatTimestamp(walk.walkedAtMs),
   };
   return changeRoute(draft, changes, nowMs);

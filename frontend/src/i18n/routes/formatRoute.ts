@@ -34,7 +34,7 @@ export function formatRecordingName(formatter: Formatter, recording: Recording):
   );
 }
 
-export function formatLastWalked(
+function formatLastWalked(
   formatter: Formatter,
   lastWalkedAt: Timestamp | null,
   nowMs: number,
@@ -49,15 +49,29 @@ export function formatLastWalked(
   return t('routes.lastWalked.onDate', { date: formatDate(formatter, walkedAtMs) });
 }
 
-/** Returns the length and hazard count of `route`, with the length in `formatDistance`'s form. */
-export function listRouteFacts(
-  { t }: Formatter,
-  { isWalkable, lengthM, activeHazards }: RouteSummary,
-  formatDistance: (distanceM: number) => string,
-): string[] {
-  const count = activeHazards.length;
-  return [
-    isWalkable ? formatDistance(lengthM) : t('routes.facts.hazardsOnly'),
-    count === 0 ? t('routes.facts.noHazards') : t('routes.facts.hazardCount', { count }),
-  ];
+export type RouteDescription = {
+  /** Length and hazard count, as shown. */
+  facts: string;
+  lastWalked: string;
+  /** Both of them, for the screen reader. */
+  spoken: string;
+};
+
+export function describeRoute(
+  formatter: Formatter,
+  route: RouteSummary,
+  nowMs: number,
+): RouteDescription {
+  const { t, formatShortDistance, formatSpokenDistance } = formatter;
+  const count = route.activeHazards.length;
+  const hazards =
+    count === 0 ? t('routes.facts.noHazards') : t('routes.facts.hazardCount', { count });
+  const lastWalked = formatLastWalked(formatter, route.lastWalkedAt, nowMs);
+  const formatLength = (formatDistance: (distanceM: number) => string): string =>
+    route.isWalkable ? formatDistance(route.lengthM) : t('routes.facts.hazardsOnly');
+  return {
+    facts: [formatLength(formatShortDistance), hazards].join(' · '),
+    lastWalked,
+    spoken: [formatLength(formatSpokenDistance), hazards, lastWalked].join(', '),
+  };
 }

@@ -1,4 +1,4 @@
-import { RouteError } from '@/domain/routes/routeError';
+import { RouteError, type RouteErrorCode } from '@/domain/routes/routeError';
 import { MAX_HAZARD_COUNT } from '@/domain/routes/savedRoute';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/domain/routes/userText';
 import type { Formatter } from '@/i18n/formatter';
@@ -9,8 +9,12 @@ const LIMITS = {
   hazardLimit: MAX_HAZARD_COUNT,
 };
 
+export function formatErrorCode({ t }: Formatter, code: RouteErrorCode): string {
+  return t(`routes.errors.${code}`, LIMITS);
+}
+
 /** Returns the text for a refused change; any other `error` is a storage failure. */
-export function formatRouteError({ t }: Formatter, error: unknown): string {
-  if (error instanceof RouteError) return t(`routes.errors.${error.code}`, LIMITS);
-  return t('common.saveFailed');
+export function formatRouteError(formatter: Formatter, error: unknown): string {
+  if (error instanceof RouteError) return formatErrorCode(formatter, error.code);
+  return formatter.t('common.saveFailed');
 }

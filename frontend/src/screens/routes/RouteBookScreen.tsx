@@ -1,5 +1,60 @@
 import type { ReactNode } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import Button from '@/components/common/Button';
+import Screen from '@/components/common/Screen';
+import StatusView from '@/components/common/StatusView';
+import EmptyRouteBook from '@/components/routes/EmptyRouteBook';
+import RouteBookNotices from '@/components/routes/RouteBookNotices';
+import RouteCard from '@/components/routes/RouteCard';
+import { useRouteActions } from '@/hooks/routes/useRouteActions';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useServices } from '@/hooks/useServices';
+import { spacing } from '@/styles/theme';
 
 export default function RouteBookScreen(): ReactNode {
-  return null;
+  const { t } = useFormatter();
+  const { routeRepository } = useServices();
+  const { status, visibleRoutes } = useStore(routeRepository.store);
+  const routeActions = useRouteActions();
+  const hasRoutes = status === 'ready' && visibleRoutes.length > 0;
+
+  return (
+    <Screen title={t('common.tabs.routeBook')} isScrollable={!hasRoutes}>
+      {status === 'loading' && <StatusView title={t('routes.book.loading')} />}
+      {status === 'failed' && (
+        <StatusView
+          isSpoken
+          icon="file-alert-outline"
+          tone="warning"
+          title={t('routes.book.failed.title')}
+          message={t('routes.book.failed.message')}
+        >
+          <Button label={t('common.tryAgain')} onPress={routeRepository.load} />
+        </StatusView>
+      )}
+      {status === 'ready' && !hasRoutes && (
+        <>
+          <RouteBookNotices />
+          <EmptyRouteBook canWalk={routeActions.canWalk} />
+        </>
+      )}
+      {hasRoutes && (
+        <FlatList
+          data={visibleRoutes}
+          renderItem={({ item }) => <RouteCard route={item} routeActions={routeActions} />}
+          ListHeaderComponent={RouteBookNotices}
+          ListHeaderComponentStyle={styles.notices}
+          contentContainerStyle={styles.list}
+        />
+      )}
+      {routeActions.dialog}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  notices: { gap: spacing.md },
+});

@@ -113,8 +113,11 @@ export function createRouteBook(
       editRoute(routeId, (route, nowMs) => applyCompletedWalk(route, breadcrumbs, nowMs)),
     addHazard: (routeId, input) =>
       editRoute(routeId, (route, nowMs) => addHazard(route, createUuid(), input, nowMs)),
-    editHazard: async (hazard, { type, note, temporary }) =>
-      updateHazard(hazard, { type, temporary, note: parseHazardNote(note) }),
+    editHazard: async (hazard, { type, note, temporary }) => {
+      // The 14 days until "still there?" count from when the hazard became temporary.
+      const confirmation = temporary && !hazard.temporary ? { confirmedAt: getNow() } : {};
+      await updateHazard(hazard, { type, temporary, note: parseHazardNote(note), ...confirmation });
+    },
     resolveHazard: (hazard) => updateHazard(hazard, { status: 'resolved' }),
     confirmHazard: (hazard) => updateHazard(hazard, { status: 'active', confirmedAt: getNow() }),
     deleteHazard: (hazard) => updateHazard(hazard, { note: null, deletedAt: getNow() }),

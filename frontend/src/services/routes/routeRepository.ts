@@ -5,7 +5,8 @@ import { type RouteSummary, selectVisibleRoutes } from '@/domain/routes/routeSum
 import type { RouteRecord } from '@/domain/routes/savedRoute';
 import type { KeyValueStorage, Observable } from '@/ports/core';
 import {
-  countUnreadableRecords,
+  acknowledgeUnreadableRecords,
+  countUnacknowledgedRecords,
   readRouteRecord,
   readRouteSummaries,
   removeRouteRecord,
@@ -19,7 +20,7 @@ export type RouteRepositoryState = {
   summaries: RouteSummary[];
   /** The undeleted routes of `ownerId` and of no owner, the most recently used first. */
   visibleRoutes: RouteSummary[];
-  /** The number of records that were set aside because they could not be parsed. */
+  /** The number of records set aside as unreadable that the user has not acknowledged. */
   unreadableCount: number;
 };
 
@@ -39,6 +40,8 @@ export interface RouteRepository {
   listSummaries(): RouteSummary[];
   /** Sets whose routes are shown and who owns new routes. */
   setOwner(ownerId: string | null): void;
+  /** Resets `unreadableCount`. The records stay set aside. */
+  acknowledgeUnreadable(): Promise<void>;
 }
 
 export function createRouteRepository(storage: KeyValueStorage): RouteRepository {
@@ -64,7 +67,10 @@ export function createRouteRepository(storage: KeyValueStorage): RouteRepository
     store.setState({ status: 'loading' });
     try {
       publishSummaries(await readRouteSummaries(storage));
-      store.setState({ status: 'ready', unreadableCount: await countUnreadableRecords(storage) });
+      store.setState({
+        status: 'ready',
+        unreadableCount: await countUnacknowledgedRecords(storage),
+      });
     } catch {
       store.setState({ status: 'failed' });
     }
@@ -76,7 +82,7 @@ export function createRouteRepository(storage: KeyValueStorage): RouteRepository
     if (wasSetAside) {
       await removeRouteRecord(storage, routeId);
       replaceSummary(routeId, null);
-      store.setState({ unreadableCount: await countUnreadableRecords(storage) });
+      store.setState({ unreadableCount: await countUnacknowledgedRecords(storage) });
     }
     return record;
   }
@@ -96,5 +102,9 @@ export function createRouteRepository(storage: KeyValueStorage): RouteRepository
     updateRecord: (routeId, update) => mutex.runExclusive(() => updateRecord(routeId, update)),
     listSummaries: () => store.getState().summaries,
     setOwner: (ownerId) => publishSummaries(store.getState().summaries, ownerId),
+    acknowledgeUnreadable: async () => {
+      await acknowledgeUnreadableRecords(storage);
+      store.setState({ unreadableCount: 0 });
+    },
   };
 }

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { routeRecordSchema } from '@/domain/routes/routeSchemas';
 import {
   type RouteSummary,
@@ -16,6 +18,7 @@ import {
 const RECORD_KEY_PREFIX = 'routes/record/';
 /** A summary is a cache of its record: it is either current or absent. */
 const SUMMARY_KEY_PREFIX = 'routes/summary/';
+const ACKNOWLEDGED_COUNT_KEY = 'routes/acknowledgedUnreadableCount';
 
 export async function readRouteRecord(
   storage: KeyValueStorage,
@@ -66,7 +69,16 @@ export async function readRouteSummaries(storage: KeyValueStorage): Promise<Rout
   return summaries;
 }
 
-export async function countUnreadableRecords(storage: KeyValueStorage): Promise<number> {
+async function countUnreadableRecords(storage: KeyValueStorage): Promise<number> {
   const keyPrefix = UNREADABLE_KEY_PREFIX + RECORD_KEY_PREFIX;
   return (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix)).length;
+}
+
+export async function countUnacknowledgedRecords(storage: KeyValueStorage): Promise<number> {
+  const acknowledgedCount = await readStoredValue(storage, ACKNOWLEDGED_COUNT_KEY, z.number());
+  return (await countUnreadableRecords(storage)) - (acknowledgedCount ?? 0);
+}
+
+export async function acknowledgeUnreadableRecords(storage: KeyValueStorage): Promise<void> {
+  await writeStoredValue(storage, ACKNOWLEDGED_COUNT_KEY, await countUnreadableRecords(storage));
 }

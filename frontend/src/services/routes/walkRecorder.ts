@@ -39,7 +39,7 @@ export async function createWalkRecorder(
   repository: RouteRepository,
   draftRoutes: DraftRoutes,
 ): Promise<WalkRecorder> {
-  const { adapters, messages, navigationSession, getFormatter } = services;
+  const { adapters, announcer, messages, navigationSession, getFormatter } = services;
   const storage = createRecordingStorage(adapters.storage);
   const storedRecordings = await storage.readAll();
   const store = createStore<RecorderState>(() => ({
@@ -109,7 +109,15 @@ export async function createWalkRecorder(
           if (isFull && destination) reportOnce('limitReached');
           return breadcrumb && !isFull ? appendBreadcrumb(recording, breadcrumb) : null;
         }),
-      onArrival: () => extend((recording) => ({ ...recording, hasArrived: true })),
+      onArrival: () => {
+        extend((recording) => ({ ...recording, hasArrived: true }));
+        announcer.announce({
+          key: 'saveOffer',
+          kind: 'saveOffer',
+          priority: 'information',
+          getText: () => (findRecording(id) ? getFormatter().t('routes.save.offer') : null),
+        });
+      },
       onEnd: () => {
         const recording = findRecording(id);
         if (!recording) return;
@@ -132,6 +140,9 @@ export async function createWalkRecorder(
   // Without the route book, a Free walk's hazards are unknown and it would look worthless.
   if (repository.store.getState().status === 'ready') pruneRecordings();
   observeWalks(navigationSession, recordWalk);
+  navigationSession.store.subscribe(({ interruptedWalk }, previous) => {
+    if (previous.interruptedWalk && !interruptedWalk) pruneRecordings();
+  });
 
   return {
     store,

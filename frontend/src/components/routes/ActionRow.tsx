@@ -1,0 +1,24 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import ListRow from '@/components/common/ListRow';
+import ActionButtons, { type Action } from '@/components/routes/ActionButtons';
+import { spacing } from '@/styles/theme';
+
+type Props = Omit<ComponentProps<typeof ListRow>, 'actions'> & { actions: Action[] };
+
+/** A list row whose `actions` are both screen-reader actions and visible buttons. */
+export default function ActionRow({ actions, ...rowProps }: Props): ReactNode {
+  return (
+    <View>
+      <ListRow {...rowProps} actions={actions} />
+      <View style={styles.buttons}>
+        <ActionButtons actions={actions} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

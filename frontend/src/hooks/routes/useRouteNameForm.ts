@@ -1,0 +1,61 @@
+import { type ComponentProps, useState } from 'react';
+
+import type LimitedTextField from '@/components/routes/LimitedTextField';
+import { useRouteChange } from '@/hooks/routes/useRouteChange';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useServices } from '@/hooks/useServices';
+
+type Options = {
+  initialName: string;
+  saveName: (name: string) => Promise<void>;
+  successKey: 'routes.name.renamed' | 'routes.save.done';
+  onSuccess: () => void;
+};
+
+type RouteNameForm = {
+  fieldProps: ComponentProps<typeof LimitedTextField>;
+  isBusy: boolean;
+  submit: () => void;
+};
+
+/** A failed save keeps the typed name and shows its error under the field. */
+export function useRouteNameForm({
+  initialName,
+  saveName,
+  successKey,
+  onSuccess,
+}: Options): RouteNameForm {
+  const { t } = useFormatter();
+  const { messages } = useServices();
+  const { isBusy, runChange } = useRouteChange();
+  const [name, setName] = useState(initialName);
+  const [error, setError] = useState<string | null>(null);
+
+  function showError(errorText: string): void {
+    // The field speaks an error when it appears, so only a repeated one is spoken here.
+    if (errorText === error) messages.speak(errorText);
+    setError(errorText);
+  }
+
+  function submit(): void {
+    const successText = t(successKey, { name: name.trim() });
+    void runChange(() => saveName(name), { successText, onSuccess, onError: showError });
+  }
+
+  function changeName(text: string): void {
+    setName(text);
+    setError(null);
+  }
+
+  return {
+    fieldProps: {
+      field: 'name',
+      value: name,
+      error,
+      onChangeText: changeName,
+      onSubmitEditing: submit,
+    },
+    isBusy,
+    submit,
+  };
+}
