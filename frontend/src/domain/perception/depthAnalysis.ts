@@ -2,6 +2,7 @@ import {
   ASSUMED_DISTANCE_M,
   getAngularExtent,
   getCoveredFraction,
+  getGroundDistanceM,
   getHeightAtM,
   getHeightBand,
   RADIANS_PER_DEGREE,
@@ -20,6 +21,7 @@ import {
   selectConfidentBoxes,
 } from '@/domain/perception/namedObjects';
 import { OBJECT_CLASSES } from '@/domain/perception/objectClasses';
+import { getSideBand } from '@/domain/perception/surfaces';
 import type { Box, CameraView, LabeledBox, Sighting, SquareMap } from '@/domain/perception/types';
 import {
   BAND_DISTANCE_M,
@@ -31,6 +33,8 @@ import {
 const SAME_OBJECT_COVERAGE = 0.6;
 /** A lower object cannot be what is seen at chest height: the detector calls some boards benches. */
 const MIN_TALL_OBJECT_HEIGHT_M = 1;
+/** A camera that is tilted up so far that its ground begins beyond this shows too little to fit. */
+const MAX_HIDDEN_GROUND_DISTANCE_M = 5;
 
 export type DepthAnalysis = {
   /** The obstacles that the detector has no name for. */
@@ -61,6 +65,13 @@ function describeGroundObstacle(view: CameraView, obstacle: GroundObstacle): Sig
   };
 }
 
+/** Where the nearest ground should show and does not, something stands in front of it. */
+function explainHiddenGround(view: CameraView): GroundObstacle[] {
+  const forwardDistanceM = getGroundDistanceM(view, 1);
+  if (forwardDistanceM > MAX_HIDDEN_GROUND_DISTANCE_M) return [];
+  return [{ ...getSideBand('center', 0.5), forwardDistanceM, lowestEdgeM: 0 }];
+}
+
 /** Finds unnamed obstacles and the free ground in one depth map. `boxes` are the detector's. */
 export function analyzeDepth(
   view: CameraView,
@@ -69,7 +80,7 @@ export function analyzeDepth(
 ): DepthAnalysis {
   const grid = createDepthGrid(view, inverseDepth);
   const cloud = grid.groundFit && createPointCloud(grid, grid.groundFit);
-  const groundObstacles = cloud ? findGroundObstacles(cloud) : [];
+  const groundObstacles = cloud ? findGroundObstacles(cloud) : explainHiddenGround(view);
   const namedBoxes = selectConfidentBoxes(boxes).filter(isStanding);
   const tallBoxes = namedBoxes.filter(
     ({ label }) => OBJECT_CLASSES[label].heightM >= MIN_TALL_OBJECT_HEIGHT_M,

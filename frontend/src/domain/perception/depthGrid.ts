@@ -4,11 +4,12 @@ import type { Box, CameraView, SquareMap } from '@/domain/perception/types';
 
 /** About one degree a cell: fine enough for a pole at 5 m, and cheap without a JIT compiler. */
 export const GRID_SIZE = 64;
-/** Rows whose ground is farther than this mostly show buildings. */
-const MAX_FITTED_GROUND_DISTANCE_M = 14;
+/** How far the fitted ground reaches, in the order tried. Farther rows mostly show buildings. */
+const FITTED_DISTANCES_M = [14, 8, 5.5, 4, 3.3, 2.8];
 const MIN_FITTED_ROW_COUNT = 6;
 /** Obstacles are nearer than the ground behind them, so a row's far cells are its ground. */
 const GROUND_QUANTILE = 0.25;
+const STRAIGHT_CORRELATION = 0.99;
 const MIN_GROUND_CORRELATION = 0.9;
 
 /** Relative inverse depth is `offset + scale / depthM`. */
@@ -37,25 +38,39 @@ function downsampleMap({ size, values }: SquareMap<Float32Array>): Float32Array 
   return grid;
 }
 
-/** Fits the scale and offset that put each row's far cells on level ground, by least squares. */
-function fitGround(values: Float32Array, rowRays: Ray[]): GroundFit | null {
-  const samples = rowRays
-    .map(({ up }, row) => ({ row, expected: -up / CAMERA_HEIGHT_M }))
-    .filter(({ expected }) => expected > 1 / MAX_FITTED_GROUND_DISTANCE_M)
-    .map(({ row, expected }) => {
-      const rowValues = values.subarray(row * GRID_SIZE, (row + 1) * GRID_SIZE);
-      return { x: expected, y: getQuantile(rowValues, GROUND_QUANTILE) };
-    });
-  if (samples.length < MIN_FITTED_ROW_COUNT) return null;
+type Sample = { x: number; y: number };
 
+function fitLine(samples: Sample[]): GroundFit & { correlation: number } {
   const meanX = getMean(samples.map(({ x }) => x));
   const meanY = getMean(samples.map(({ y }) => y));
   const varianceX = getMean(samples.map(({ x }) => (x - meanX) ** 2));
   const varianceY = getMean(samples.map(({ y }) => (y - meanY) ** 2));
   const covariance = getMean(samples.map(({ x, y }) => (x - meanX) * (y - meanY)));
-  const isReceding = covariance / Math.sqrt(varianceX * varianceY) >= MIN_GROUND_CORRELATION;
   const scale = covariance / varianceX;
-  return isReceding ? { scale, offset: meanY - scale * meanX } : null;
+  return {
+    scale,
+    offset: meanY - scale * meanX,
+    correlation: covariance / Math.sqrt(varianceX * varianceY),
+  };
+}
+
+/**
+ * Fits the scale and offset that put each row's far cells on level ground. A wall across the path
+ * hides the far ground, so shorter stretches are tried until one is straight.
+ */
+function fitGround(values: Float32Array, rowRays: Ray[]): GroundFit | null {
+  const samples = rowRays.flatMap(({ up }, row) => {
+    const expected = -up / CAMERA_HEIGHT_M;
+    if (expected < 1 / FITTED_DISTANCES_M[0]!) return [];
+    const rowValues = values.subarray(row * GRID_SIZE, (row + 1) * GRID_SIZE);
+    return { x: expected, y: getQuantile(rowValues, GROUND_QUANTILE) };
+  });
+  const fits = FITTED_DISTANCES_M.map((distanceM) => samples.filter(({ x }) => x >= 1 / distanceM))
+    .filter((stretch) => stretch.length >= MIN_FITTED_ROW_COUNT)
+    .map(fitLine);
+  const findFit = (minCorrelation: number): GroundFit | undefined =>
+    fits.find(({ correlation }) => correlation >= minCorrelation);
+  return findFit(STRAIGHT_CORRELATION) ?? findFit(MIN_GROUND_CORRELATION) ?? null;
 }
 
 /** `inverseDepth.size` must be a multiple of `GRID_SIZE`. */

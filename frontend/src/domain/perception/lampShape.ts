@@ -2,8 +2,8 @@ import type { Lamp } from '@/domain/perception/lamps';
 import { clamp, createRange, getMean } from '@/domain/perception/statistics';
 import type { LightColor } from '@/domain/perception/types';
 
-/** A smaller figure cannot be told from an arrow. */
-const MIN_FIGURE_PIXEL_HEIGHT = 10;
+/** A smaller green figure cannot be told from an arrow. A wrong red does less harm. */
+const MIN_PIXEL_HEIGHTS: Record<LightColor, number> = { red: 10, green: 14 };
 /** Any red of this size, relative to a green figure in the same housing, rules green out. */
 const MAX_RED_AREA_RATIO = 0.25;
 
@@ -131,7 +131,7 @@ export function classifyLamps(lamps: Lamp[]): Figure | null {
   const redLamps = lamps.filter(({ color }) => color === 'red');
   const redArea = Math.max(0, ...redLamps.map(({ litPixelCount }) => litPixelCount));
   const [figure] = lamps
-    .filter((lamp) => lamp.height >= MIN_FIGURE_PIXEL_HEIGHT)
+    .filter((lamp) => lamp.height >= MIN_PIXEL_HEIGHTS[lamp.color])
     .filter((lamp) => lamp.color === 'red' || redArea < MAX_RED_AREA_RATIO * lamp.litPixelCount)
     .map((lamp) => ({
       color: lamp.color,

@@ -27,7 +27,7 @@ const MAX_CANDIDATE_COUNT = 3;
 const SAME_HOUSING_OVERLAP = 0.5;
 /** The detector is surest of a housing that fills this fraction of its input's height. */
 const HOUSING_CROP_FRACTION = 1 / 3;
-const MIN_HOUSING_SCORE = 0.4;
+const MIN_HOUSING_SCORE = 0.25;
 /** Housings are read at their own resolution, up to this height in pixels. */
 const MAX_HOUSING_PIXEL_HEIGHT = 96;
 /** The figure on a 200 mm lens is about 17 cm high, and on a 300 mm lens about 25 cm. */

@@ -14,6 +14,7 @@ import type { CameraView, LabeledBox, Sighting } from '@/domain/perception/types
 export const MIN_CONFIDENCE = 0.5;
 /** A box that ends below this row is cut off by the frame. */
 const CUT_OFF_ROW = 0.97;
+const MAX_BENCH_WIDTH = 0.9;
 /** The range of real heights around the typical one; the lower end is a child or a seated person. */
 const MIN_HEIGHT_RATIO = 0.5;
 const MAX_HEIGHT_RATIO = 1.2;
@@ -47,12 +48,18 @@ export function locateObject(view: CameraView, box: LabeledBox): NamedSighting {
     confidence: box.score,
     distanceM: forwardDistanceM / Math.cos(extent.bearingDeg * RADIANS_PER_DEGREE),
     heightBand: getHeightBand(lowestEdgeM),
-    isOverhead: lowestEdgeM > HEADROOM_M,
+    // Signals are mounted above head height, and vary too much in size to be placed by it.
+    isOverhead: box.label === 'trafficLight' || lowestEdgeM > HEADROOM_M,
   };
 }
 
+/** The detector takes some zebra crossings for a bench. Depth still finds a real one this wide. */
+function isGroundPattern({ label, left, right }: LabeledBox): boolean {
+  return label === 'bench' && right - left > MAX_BENCH_WIDTH;
+}
+
 export function selectConfidentBoxes(boxes: LabeledBox[]): LabeledBox[] {
-  return boxes.filter(({ score }) => score >= MIN_CONFIDENCE);
+  return boxes.filter((box) => box.score >= MIN_CONFIDENCE && !isGroundPattern(box));
 }
 
 /** Returns the bearing, distance and height band of each confident box. */

@@ -1,3 +1,4 @@
+import { getQuantile } from '@/domain/perception/statistics';
 import type { Sighting } from '@/domain/perception/types';
 
 /** Long enough to bridge a missed depth frame. */
@@ -13,6 +14,8 @@ const COMPANION_BASELINE_M = 1.5;
 const MIN_WALKING_SPEED_MPS = 0.3;
 /** A shorter baseline changes an object's width by less than the width's own error. */
 const MIN_GROWTH_BASELINE_M = 0.3;
+/** Just below the median, so that the nearer of two estimates counts. */
+const GROWTH_QUANTILE = 0.4;
 
 /** `odometerM` is the distance that the walker had covered at `timeMs`. */
 export type Motion = { timeMs: number; odometerM: number; speedMps: number };
@@ -55,11 +58,15 @@ function canContinue(track: Track, sighting: Sighting): boolean {
 }
 
 /** A fixed object's width is inversely proportional to its distance. Null without a baseline. */
-function estimateDistanceFromGrowthM(first: Sample, last: Sample): number | null {
-  const baselineM = last.odometerM - first.odometerM;
-  if (baselineM < MIN_GROWTH_BASELINE_M) return null;
-  const growthDeg = last.widthDeg - first.widthDeg;
-  return growthDeg > 0 ? (baselineM * first.widthDeg) / growthDeg : Infinity;
+function estimateDistanceFromGrowthM(history: Sample[], latest: Sample): number | null {
+  const estimatesM = history.flatMap(({ odometerM, widthDeg }) => {
+    const baselineM = latest.odometerM - odometerM;
+    if (baselineM < MIN_GROWTH_BASELINE_M) return [];
+    const growthDeg = latest.widthDeg - widthDeg;
+    return growthDeg > 0 ? (baselineM * widthDeg) / growthDeg : Infinity;
+  });
+  // One frame can merge the object with its background, so no single estimate decides.
+  return estimatesM.length > 0 ? getQuantile(estimatesM, GROWTH_QUANTILE) : null;
 }
 
 /** Returns null when the walker has not covered enough ground in `history` to tell. */
@@ -86,7 +93,7 @@ function extendTrack(
     id,
     history,
     seenAtMs: motion.timeMs,
-    distanceM: sighting.distanceM ?? estimateDistanceFromGrowthM(history[0]!, sample),
+    distanceM: sighting.distanceM ?? estimateDistanceFromGrowthM(history, sample),
     isCompanion: isKeepingDistance(history) ?? previous?.isCompanion ?? false,
   };
 }

@@ -48,6 +48,7 @@ export function createPathAdvisor({
     };
     const advice = getAdvice();
     if (!advice || advice === announcedAdvice) return;
+    announcedAdvice = advice;
     announcer.announce({
       key: KEY,
       kind: 'pathAdvice',
@@ -57,7 +58,7 @@ export function createPathAdvisor({
       getText: () =>
         getAdvice() === advice ? getFormatter().t(`perception.path.${advice}`) : null,
       onFinish: (outcome) => {
-        if (outcome === 'spoken' && blockage) announcedAdvice = advice;
+        if (outcome === 'dropped' && announcedAdvice === advice) announcedAdvice = null;
       },
     });
   }
