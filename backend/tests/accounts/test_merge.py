@@ -102,3 +102,11 @@ def test_hazard_marked_after_the_deletion_restores_the_route(device):
 
     assert (merged["deletedAt"], merged["points"]) == (None, route["points"])
     assert len(merged["hazards"]) == 1
+
+
+def test_street_name_with_any_json_escape_is_returned_as_uploaded(device):
+    intersections = [{"lat": 0, "lon": 0, "offsetM": 0, "streetName": "a\x00\ud800"}]
+
+    device.upload(build_route(intersections=intersections))
+
+    assert device.pull()["routes"][0]["intersections"] == intersections

@@ -17,24 +17,24 @@ MAX_YEAR = 9000
 _GRAPHEME = regex.compile(r"\X")
 
 
-def truncate_to_milliseconds(time: datetime) -> datetime:
+def normalize_timestamp(time: datetime) -> datetime:
     """Devices compare timestamps in milliseconds, so the server must not see finer differences."""
-    return time.replace(microsecond=time.microsecond // 1000 * 1000)
+    if not MIN_YEAR <= time.year <= MAX_YEAR:
+        raise ValidationError(f"The year must be from {MIN_YEAR} to {MAX_YEAR}.")
+    return time.astimezone(UTC).replace(microsecond=time.microsecond // 1000 * 1000)
+
+
+def format_timestamp(time: datetime) -> str:
+    """Return the format of JavaScript's toISOString()."""
+    return time.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
 
 
 class Timestamp(fields.AwareDateTime):
-    """Reads any UTC offset and writes the format of JavaScript's toISOString()."""
-
     def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> datetime:
-        time = super()._deserialize(value, attr, data, **kwargs)
-        if not MIN_YEAR <= time.year <= MAX_YEAR:
-            raise ValidationError(f"The year must be from {MIN_YEAR} to {MAX_YEAR}.")
-        return truncate_to_milliseconds(time.astimezone(UTC))
+        return normalize_timestamp(super()._deserialize(value, attr, data, **kwargs))
 
     def _serialize(self, value: datetime | None, attr: str | None, obj: Any, **kwargs: Any) -> Any:
-        if value is None:
-            return None
-        return value.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
+        return value and format_timestamp(value)
 
 
 class GraphemeText(Text):

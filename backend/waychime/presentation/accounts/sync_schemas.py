@@ -10,11 +10,12 @@ from waychime.domain.sync.model import (
     MAX_HAZARD_COUNT_WITH_TOMBSTONES,
     MAX_NAME_GRAPHEME_COUNT,
     MAX_NOTE_GRAPHEME_COUNT,
-    MAX_POINT_COUNT,
+    MAX_STEP_COUNT,
     ROUTE_SOURCES,
     Hazard,
 )
 from waychime.presentation.accounts.fields import BoundedList, GraphemeText, StoredList, Timestamp
+from waychime.presentation.accounts.point_list import PointList
 from waychime.presentation.directions.schemas import CrossingSchema, IntersectionSchema, StepSchema
 from waychime.presentation.schemas import CamelCaseSchema, Latitude, Longitude, Text
 
@@ -28,11 +29,6 @@ class CoordinateSchema(CamelCaseSchema):
 
 class DestinationSchema(CoordinateSchema):
     name = Text(required=True)
-
-
-class RoutePointSchema(CoordinateSchema):
-    t = Timestamp(required=True)
-    accuracy_m = fields.Float(required=True, validate=validate.Range(min=0))
 
 
 class VersionedSchema(CamelCaseSchema):
@@ -69,10 +65,10 @@ class SavedRouteSchema(VersionedSchema):
     walk_count = fields.Integer(
         required=True, strict=True, validate=validate.Range(0, MAX_WALK_COUNT)
     )
-    points = StoredList(RoutePointSchema, MAX_POINT_COUNT)
-    steps = StoredList(StepSchema, MAX_POINT_COUNT)
-    crossings = StoredList(CrossingSchema, MAX_POINT_COUNT)
-    intersections = StoredList(IntersectionSchema, MAX_POINT_COUNT)
+    points = PointList()
+    steps = StoredList(StepSchema, MAX_STEP_COUNT)
+    crossings = StoredList(CrossingSchema, MAX_STEP_COUNT)
+    intersections = StoredList(IntersectionSchema, MAX_STEP_COUNT)
     hazards = BoundedList(HazardSchema, MAX_HAZARD_COUNT_WITH_TOMBSTONES)
 
     @validates_schema

@@ -14,7 +14,7 @@ from waychime.domain.errors import InvalidRequestError
 from waychime.domain.sync.model import Route
 from waychime.persistence.database import db
 from waychime.presentation.accounts.authentication import SECURITY_REQUIREMENT, require_identity
-from waychime.presentation.accounts.fields import truncate_to_milliseconds
+from waychime.presentation.accounts.fields import normalize_timestamp
 from waychime.presentation.accounts.live_updates import notify_sessions
 from waychime.presentation.accounts.sync_schemas import (
     SavedRouteSchema,
@@ -64,7 +64,7 @@ def put_route(body: dict[str, Any], id: UUID) -> Route:
         raise InvalidRequestError("json.id: Must equal the id in the path.")
     identity = require_identity()
     uploaded = Route(**{**body, "owner_id": identity.user_id})
-    result = upload_route(db.session(), uploaded, truncate_to_milliseconds(datetime.now(UTC)))
+    result = upload_route(db.session(), uploaded, normalize_timestamp(datetime.now(UTC)))
     if result.is_changed:
         notify_sessions(list_other_session_ids(db.session(), identity))
     return result.route
