@@ -1,7 +1,6 @@
 export type MailDraft = {
   recipient: string;
   subject: string;
-  body: string;
   diagnostics: string | null;
 };
 

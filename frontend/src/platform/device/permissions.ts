@@ -30,18 +30,26 @@ const location: Source = {
   request: () => Location.requestForegroundPermissionsAsync().then(toLocationStatus),
 };
 
-const camera: Source = {
-  getStatus: async () => {
+function createCameraSource(): Source {
+  // After a first refusal Android can ask again, which VisionCamera calls not determined.
+  let wasRequested = false;
+
+  async function getStatus(): Promise<PermissionStatus> {
     const status = VisionCamera.cameraPermissionStatus;
     if (status === 'authorized') return 'granted';
-    return status === 'not-determined' ? 'undetermined' : 'blocked';
-  },
-  request: async () => {
-    if (await VisionCamera.requestCameraPermission()) return 'granted';
-    // After a first refusal Android can ask again, which VisionCamera calls not determined.
-    return VisionCamera.cameraPermissionStatus === 'not-determined' ? 'denied' : 'blocked';
-  },
-};
+    if (status !== 'not-determined') return 'blocked';
+    return wasRequested ? 'denied' : 'undetermined';
+  }
+
+  return {
+    getStatus,
+    request: async () => {
+      await VisionCamera.requestCameraPermission();
+      wasRequested = true;
+      return getStatus();
+    },
+  };
+}
 
 const motion: Source = {
   getStatus: () => DeviceMotion.getPermissionsAsync().then(toStatus),
@@ -77,6 +85,7 @@ function createAndroidNotificationSource(): Source {
 }
 
 export function createPermissionProvider(): PermissionProvider {
+  const camera = createCameraSource();
   // Android's orientation sensors need no permission, and on iOS the app posts no notification.
   const sources: Partial<Record<Permission, Source>> =
     Platform.OS === 'ios'

@@ -12,14 +12,14 @@ function writeAttachment(diagnostics: string): string {
   return file.uri;
 }
 
-async function composeMail({ recipient, subject, body, diagnostics }: MailDraft): Promise<void> {
+async function composeMail({ recipient, subject, diagnostics }: MailDraft): Promise<void> {
   if (await isAvailableAsync()) {
     const attachments = diagnostics === null ? [] : [writeAttachment(diagnostics)];
-    await composeAsync({ recipients: [recipient], subject, body, attachments });
+    await composeAsync({ recipients: [recipient], subject, attachments });
     return;
   }
   // The iOS composer needs Apple Mail. A link reaches any other mail app, without attachments.
-  const text = encodeURIComponent(body + (diagnostics ?? ''));
+  const text = encodeURIComponent(diagnostics ?? '');
   await Linking.openURL(`mailto:${recipient}?subject=${encodeURIComponent(subject)}&body=${text}`);
 }
 

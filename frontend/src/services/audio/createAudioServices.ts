@@ -1,8 +1,9 @@
 import type { Announcer } from '@/services/audio/announcer';
 import { createAnnouncer } from '@/services/audio/createAnnouncer';
+import { createSoundSamples, type SoundSamples } from '@/services/audio/soundSamples';
 import type { CoreServices } from '@/services/core/createCoreServices';
 
-export type AudioServices = { announcer: Announcer };
+export type AudioServices = { announcer: Announcer; soundSamples: SoundSamples };
 
 export function createAudioServices(services: CoreServices): AudioServices {
   const { adapters, settings, getFormatter } = services;
@@ -13,5 +14,6 @@ export function createAudioServices(services: CoreServices): AudioServices {
 
   updateSystemTexts();
   settings.store.subscribe(updateSystemTexts);
-  return { announcer: createAnnouncer(services) };
+  const announcer = createAnnouncer(services);
+  return { announcer, soundSamples: createSoundSamples(services, announcer) };
 }

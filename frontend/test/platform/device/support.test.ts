@@ -15,7 +15,6 @@ jest.mock('expo-file-system', () => ({
 const DRAFT = {
   recipient: 'help@example.com',
   subject: 'A & B',
-  body: '',
   diagnostics: 'units: feet',
 };
 

@@ -1,0 +1,13 @@
+import type { ComponentProps, ReactNode } from 'react';
+
+import Icon from '@/components/common/Icon';
+import ListRow from '@/components/common/ListRow';
+
+type Props = Pick<ComponentProps<typeof ListRow>, 'title' | 'subtitle' | 'value' | 'icon'> & {
+  onPress: () => void;
+};
+
+/** A row that opens another screen. */
+export default function LinkRow(rowProps: Props): ReactNode {
+  return <ListRow {...rowProps} accessory={<Icon name="chevron-right" color="secondaryText" />} />;
+}
