@@ -1,17 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import Button from '@/components/common/Button';
 import StepLayout from '@/components/onboarding/StepLayout';
 import PointList from '@/components/settings/PointList';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useServices } from '@/hooks/useServices';
 import { useUpdateSettings } from '@/hooks/useSettings';
 
 export default function AccountStep(): ReactNode {
   const { t } = useFormatter();
   const navigation = useNavigation();
   const updateSettings = useUpdateSettings();
-  const email = null;
+  const email = useStore(useServices().account.store, ({ status, user }) =>
+    status === 'signedIn' ? user?.email : undefined,
+  );
   const texts = t('onboarding.account', { returnObjects: true, email });
   const finishOnboarding = (): void => updateSettings({ isOnboarded: true });
   const { title, text } = email ? texts.signedIn : texts;

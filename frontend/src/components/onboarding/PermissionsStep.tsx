@@ -38,6 +38,7 @@ export default function PermissionsStep({ navigation }: StepProps): ReactNode {
       );
     },
     networkMode: 'always',
+    gcTime: 0,
   });
 
   const footer = (

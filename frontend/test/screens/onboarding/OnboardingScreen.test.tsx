@@ -1,12 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createSimulatedDevice } from '@dev/simulation/createSimulatedDevice';
+import { pressLabel } from '@test/support/pressLabel';
 import { renderApp } from '@test/support/renderApp';
-
-async function press(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 async function renderOnboarding(statuses = {}) {
   const device = createSimulatedDevice();
@@ -18,18 +14,18 @@ async function renderOnboarding(statuses = {}) {
 
 async function openPermissionsStep(statuses) {
   const context = await renderOnboarding(statuses);
-  await press('Continue');
-  await press('I understand');
+  await pressLabel('Continue');
+  await pressLabel('I understand');
   return context;
 }
 
 test('the safety notice can be passed only by confirming it, which is recorded', async () => {
   const { services, device } = await renderOnboarding();
-  await press('Continue');
-  expect(screen.queryByRole('button', { name: 'Continue' })).toBeNull();
+  await pressLabel('Continue');
+  expect(screen.queryByLabelText('Continue')).toBeNull();
   expect(services.settings.store.getState().noticeAcceptedAt).toBeNull();
 
-  await press('I understand');
+  await pressLabel('I understand');
   const acceptedAt = new Date(device.clock.getNowMs()).toISOString();
   expect(services.settings.store.getState().noticeAcceptedAt).toBe(acceptedAt);
 });
@@ -38,7 +34,7 @@ test('each unasked permission is requested, except the microphone', async () => 
   const statuses = { location: 'undetermined', motion: 'undetermined', microphone: 'undetermined' };
   const { device } = await openPermissionsStep(statuses);
   const request = jest.spyOn(device.permissions, 'request');
-  await press('Continue');
+  await pressLabel('Continue');
 
   expect(await screen.findByText('Wearing your phone')).toBeOnTheScreen();
   expect(request.mock.calls).toEqual([['location'], ['motion']]);
@@ -47,19 +43,19 @@ test('each unasked permission is requested, except the microphone', async () => 
 test('a refusal is explained aloud, and onboarding can go on', async () => {
   const { device, getSpokenTexts } = await openPermissionsStep({ location: 'undetermined' });
   device.permissions.promptResult = 'denied';
-  await press('Continue');
-  await screen.findByRole('button', { name: 'Allow location' });
+  await pressLabel('Continue');
+  await screen.findByLabelText('Allow location');
   await act(() => device.clock.advance(1000));
   expect(getSpokenTexts()).toEqual(['Without precise location, only Free walk is available.']);
 
-  await press('Continue');
+  await pressLabel('Continue');
   expect(await screen.findByText('Wearing your phone')).toBeOnTheScreen();
 });
 
 test('a blocked permission leads to the system settings', async () => {
   const { device } = await openPermissionsStep({ camera: 'blocked' });
   const openSystemSettings = jest.spyOn(device.permissions, 'openSystemSettings');
-  await press('Open system settings for the camera');
+  await pressLabel('Open system settings for the camera');
 
   expect(openSystemSettings).toHaveBeenCalledTimes(1);
 });

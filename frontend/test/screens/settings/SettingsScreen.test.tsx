@@ -1,30 +1,26 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createServices } from '@/services/createServices';
 import { createSimulatedDevice } from '@dev/simulation/createSimulatedDevice';
+import { pressLabel } from '@test/support/pressLabel';
 import { renderApp } from '@test/support/renderApp';
-
-async function press(name, role = 'button') {
-  const [control] = await screen.findAllByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
 
 async function renderSettings(device = createSimulatedDevice()) {
   const context = await renderApp(device);
-  await press('Settings');
+  await pressLabel('Settings');
   return context;
 }
 
 test.each([
-  ['Brief', 'radio', { verbosity: 'brief' }],
-  ['Feet', 'radio', { units: 'feet' }],
-  ['High', 'radio', { sensitivity: 'high' }],
-  [/^Spatial audio/, 'switch', { spatialAudio: false }],
-  [/^Hanging-obstacle alerts/, 'switch', { hangingAlerts: false }],
-  ['Speak faster', 'button', { speechRate: 1.1 }],
-])('%s survives a restart', async (name, role, expectedSettings) => {
+  ['Brief', { verbosity: 'brief' }],
+  ['Feet', { units: 'feet' }],
+  ['High', { sensitivity: 'high' }],
+  [/^Spatial audio/, { spatialAudio: false }],
+  [/^Hanging-obstacle alerts/, { hangingAlerts: false }],
+  ['Speak faster', { speechRate: 1.1 }],
+])('%s survives a restart', async (name, expectedSettings) => {
   const { device } = await renderSettings();
-  await press(name, role);
+  await pressLabel(name);
 
   const restarted = await createServices(createSimulatedDevice({ storage: device.storage }));
   expect(restarted.settings.store.getState()).toMatchObject(expectedSettings);
@@ -32,7 +28,7 @@ test.each([
 
 test('the speech rate stops at exactly 0.5', async () => {
   const { services } = await renderSettings();
-  for (let pressCount = 0; pressCount < 7; pressCount++) await press('Speak slower');
+  for (let pressCount = 0; pressCount < 7; pressCount++) await pressLabel('Speak slower');
 
   expect(services.settings.store.getState().speechRate).toBe(0.5);
 });
@@ -40,8 +36,8 @@ test('the speech rate stops at exactly 0.5', async () => {
 test('quick changes of the rate play one sample, at the last rate', async () => {
   const { device } = await renderSettings();
   const speak = jest.spyOn(device.speech, 'speak');
-  await press('Speak faster');
-  await press('Speak faster');
+  await pressLabel('Speak faster');
+  await pressLabel('Speak faster');
   await act(() => device.clock.advance(10_000));
 
   expect(speak.mock.calls).toMatchObject([
@@ -52,7 +48,7 @@ test('quick changes of the rate play one sample, at the last rate', async () => 
 test('a setting that cannot be stored is reported', async () => {
   const { device } = await renderSettings();
   device.storage.isFull = true;
-  await press('Feet', 'radio');
+  await pressLabel('Feet');
 
   expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
 });
@@ -60,8 +56,8 @@ test('a setting that cannot be stored is reported', async () => {
 test('choosing a language without a voice explains how to get one', async () => {
   const { device, services } = await renderSettings();
   device.speech.missingVoices.push('hi');
-  await press(/^Language/);
-  await press(/Hindi/, 'radio');
+  await pressLabel(/^Language/);
+  await pressLabel(/Hindi/);
 
   const title = services.getFormatter().t('settings.missingVoice.title');
   expect(services.settings.store.getState().language).toBe('hi');
@@ -70,8 +66,8 @@ test('choosing a language without a voice explains how to get one', async () => 
 
 test('a sound plays with its vibration', async () => {
   const { device } = await renderSettings();
-  await press(/^Sounds/);
-  await press(/^Turn left/);
+  await pressLabel(/^Sounds/);
+  await pressLabel(/^Turn left/);
 
   expect(device.earcons.getState()).toMatchObject([{ earcon: 'turnLeft' }]);
   expect(device.haptics.vibrations).toEqual(['turnLeft']);
@@ -79,8 +75,8 @@ test('a sound plays with its vibration', async () => {
 
 test("the beacon's sample moves from left to right and then releases the output", async () => {
   const { device } = await renderSettings();
-  await press(/^Sounds/);
-  await press(/^Direction pulse/);
+  await pressLabel(/^Sounds/);
+  await pressLabel(/^Direction pulse/);
   await act(() => device.clock.advance(10_000));
 
   expect(device.beaconPulses.getState().map(({ pan }) => pan)).toEqual([
@@ -91,16 +87,16 @@ test("the beacon's sample moves from left to right and then releases the output"
 
 test("the full safety notice opens on the app's server", async () => {
   const { device } = await renderSettings();
-  await press('Safety notice');
-  await press('Read the full notice');
+  await pressLabel('Safety notice');
+  await pressLabel('Read the full notice');
 
   expect(device.support.openedUrls).toEqual(['http://localhost/safety-notice?language=en']);
 });
 
 test('a support email has no diagnostics by default', async () => {
   const { device } = await renderSettings();
-  await press('Contact support');
-  await press('Write an email');
+  await pressLabel('Contact support');
+  await pressLabel('Write an email');
 
   expect(device.support.drafts).toEqual([
     { recipient: 'support@example.com', subject: 'Waychime support', diagnostics: null },
@@ -109,9 +105,9 @@ test('a support email has no diagnostics by default', async () => {
 
 test('diagnostics hold only what the switch says', async () => {
   const { device } = await renderSettings();
-  await press('Contact support');
-  await press(/^Attach diagnostics/, 'switch');
-  await press('Write an email');
+  await pressLabel('Contact support');
+  await pressLabel(/^Attach diagnostics/);
+  await pressLabel('Write an email');
 
   expect(Object.keys(JSON.parse(device.support.drafts[0].diagnostics))).toEqual([
     'appVersion',
@@ -126,8 +122,8 @@ test('diagnostics hold only what the switch says', async () => {
 test('without a mail app the address is given', async () => {
   const { device } = await renderSettings();
   device.support.hasMailApp = false;
-  await press('Contact support');
-  await press('Write an email');
+  await pressLabel('Contact support');
+  await pressLabel('Write an email');
 
   expect(await screen.findByText(/write to support@example.com/)).toBeOnTheScreen();
 });
