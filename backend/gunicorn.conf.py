@@ -11,7 +11,7 @@ from waychime.log_format import LOGGING_CONFIG
 
 load_dotenv()
 
-wsgi_app = "waychime.app:create_app()"
+wsgi_app = "waychime.wsgi:app"
 bind = f"{os.environ.get('HOST') or '0.0.0.0'}:{os.environ.get('PORT') or 8000}"
 
 # Each open Socket.IO connection would hold a thread of the threaded worker.

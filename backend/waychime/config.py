@@ -9,8 +9,11 @@ from sqlalchemy.exc import ArgumentError
 MIN_SECRET_KEY_LENGTH = 32
 MAX_JSON_BODY_BYTES = 2 * 1024 * 1024
 DATABASE_CONNECT_TIMEOUT_S = 3
+# A database host that stops acknowledging packets would otherwise hold requests for 15 minutes.
+DATABASE_NETWORK_TIMEOUT_MS = 30_000
 DATABASE_POOL_SIZE = 10
 DATABASE_POOL_TIMEOUT_S = 10
+RATE_LIMIT_STORAGE_TIMEOUT_S = 1
 DEFAULT_MAIL_PORT = 587
 MAIL_SECURITY_MODES = ("starttls", "tls", "none")
 
@@ -30,6 +33,7 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "REDIS_URL": redis_url,
         "RATELIMIT_ENABLED": True,
         "RATELIMIT_STORAGE_URI": redis_url or "memory://",
+        "RATELIMIT_STORAGE_OPTIONS": {"socket_timeout": RATE_LIMIT_STORAGE_TIMEOUT_S},
         # None admits the server's own origin only.
         "SOCKETIO_ALLOWED_ORIGINS": None,
         **_read_database_config(variables),
@@ -54,7 +58,10 @@ def _read_database_config(variables: Mapping[str, str]) -> dict[str, Any]:
     return {
         "SQLALCHEMY_DATABASE_URI": url.render_as_string(hide_password=False),
         "SQLALCHEMY_ENGINE_OPTIONS": {
-            "connect_args": {"connect_timeout": DATABASE_CONNECT_TIMEOUT_S},
+            "connect_args": {
+                "connect_timeout": DATABASE_CONNECT_TIMEOUT_S,
+                "tcp_user_timeout": DATABASE_NETWORK_TIMEOUT_MS,
+            },
             "hide_parameters": True,
             "pool_pre_ping": True,
             "pool_size": DATABASE_POOL_SIZE,

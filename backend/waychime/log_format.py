@@ -43,5 +43,8 @@ LOGGING_CONFIG: dict[str, Any] = {
     "loggers": {
         "gunicorn.access": {"level": "INFO", "propagate": True},
         "gunicorn.error": {"level": "INFO", "propagate": True},
+        # Without a level, these two add a handler of their own, which does not redact.
+        "engineio.server": {"level": "ERROR"},
+        "socketio.server": {"level": "ERROR"},
     },
 }

@@ -45,7 +45,7 @@ def select_signs(lines: Iterable[TextLine]) -> list[str]:
         text = " ".join(line.text.strip() for line in sign).strip(" .,;:")
         # Whole or not at all: without its first line, "NO ENTRY" says the opposite.
         is_legible = all(line.confidence >= MIN_CONFIDENCE for line in sign)
-        is_repeated = any(compact_text(text) in compact_text(other) for other in texts)
+        is_repeated = compact_text(text) in map(compact_text, texts)
         if is_legible and not is_repeated and _is_speakable(text):
             texts.append(text)
     return texts[:MAX_SIGN_COUNT]

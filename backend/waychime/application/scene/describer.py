@@ -22,7 +22,8 @@ class SceneDescriber:
         self._vision_model = vision_model
         self._slots = BoundedSemaphore(MAX_PENDING_PHOTO_COUNT)
         # In the request's own greenlet, this work would block every other request of the process.
-        self._executor = ThreadPoolExecutor(max_workers=1)
+        self._executor = ThreadPoolExecutor(MAX_PENDING_PHOTO_COUNT)
+        self._text_reader_lock = BoundedSemaphore(1)
 
     def describe_photo(self, jpeg: bytes, language: str) -> str:
         """Return sentences in `language`, or "" if there is nothing to say."""
@@ -32,7 +33,8 @@ class SceneDescriber:
                 caption := self._vision_model.request_caption(encode_photo(image), language)
             ):
                 return caption
-            signs = select_signs(self._executor.submit(read_text_lines, image).result())
+            with self._text_reader_lock:
+                signs = select_signs(self._executor.submit(read_text_lines, image).result())
         return LOCALES[language].signs_sentence.format(signs="; ".join(signs)) if signs else ""
 
     @contextmanager

@@ -1,0 +1,12 @@
+"""The production entry point, which gunicorn loads in each of its processes."""
+
+from gunicorn.errors import AppImportError
+
+from waychime.app import create_app
+from waychime.config import ConfigurationError
+
+try:
+    app = create_app()
+except ConfigurationError as error:
+    # After any other kind of exit, gunicorn would restart the process forever.
+    raise AppImportError(str(error)) from error
