@@ -7,9 +7,6 @@ import type { Formatter } from '@/i18n/formatter';
 import type { FrameResult } from '@/services/scene/describeFrame';
 import type { SurroundingsReport } from '@/services/scene/surroundings';
 
-/** A camera's distance estimate is too coarse to say beyond this. */
-const MAX_STATED_DISTANCE_M = 5;
-
 export function formatHeading({ t }: Formatter, headingDeg: number | null): string {
   if (headingDeg === null) return t('scene.headingUnknown');
   return t(`common.facing.${getCompassPoint(headingDeg)}`);
@@ -47,7 +44,7 @@ export function formatSpokenSurroundings(formatter: Formatter, report: Surroundi
 function formatGroup({ t, formatSpokenDistance }: Formatter, group: ObjectGroup): string {
   const { label, side, count, nearestM } = group;
   const objects = t(`perception.objectCount.${label}`, { count });
-  if (nearestM > MAX_STATED_DISTANCE_M) return t(`scene.objects.${side}`, { objects });
+  if (nearestM === null) return t(`scene.objects.${side}`, { objects });
   return t(`scene.nearObjects.${side}`, { objects, distance: formatSpokenDistance(nearestM) });
 }
 

@@ -70,6 +70,30 @@ test('a frame without recognised objects does not sound like a clear path', () =
   );
 });
 
+test('a traffic light is given without a distance', () => {
+  expect(formatObservation({ objects: [createObject('trafficLight', 0, 4)] })).toBe(
+    'A traffic light ahead.',
+  );
+});
+
+test('a sidewalk is never announced, because a road can look like one', () => {
+  const objects = [createObject('bus', 0, 20)];
+  const surfaces = { left: 'sidewalk', center: 'sidewalk', right: 'road' };
+
+  expect(formatObservation({ objects, surfaces })).toBe(
+    'A bus ahead. Looks like road on the right.',
+  );
+});
+
+test('one surface across the frame is one sentence', () => {
+  const objects = [createObject('bus', 0, 20)];
+  const surfaces = { left: 'road', center: 'road', right: 'road' };
+
+  expect(formatObservation({ objects, surfaces })).toBe(
+    'A bus ahead. Looks like road ahead and on both sides.',
+  );
+});
+
 test('surfaces follow the objects, and the caption comes last', () => {
   const observation = {
     objects: [createObject('car', 15, 20)],
@@ -77,6 +101,6 @@ test('surfaces follow the objects, and the caption comes last', () => {
   };
 
   expect(formatObservation(observation, 'A sign reads “Pharmacy”.')).toBe(
-    'A car on the right. Looks like road ahead. Buildings on both sides. A sign reads “Pharmacy”.',
+    'A car on the right. Looks like road ahead. Looks like buildings on both sides. A sign reads “Pharmacy”.',
   );
 });

@@ -10,7 +10,7 @@ const REPLIES = {
   '/describe': { text: 'A sign reads “Pharmacy”.' },
 };
 const SURROUNDINGS = 'You are on Mill Street. Facing north. Corner Café, 25 metres, on your left.';
-const FRAME = 'A bench on the left. Looks like pavement ahead. Looks like pavement on both sides.';
+const FRAME = 'A bench on the left. Looks like road on the right.';
 const FRAME_WITH_SIGN = `${FRAME} A sign reads “Pharmacy”.`;
 const OFFLINE_MESSAGE = 'Scene description offline; download the local model in Settings';
 
@@ -20,7 +20,7 @@ async function startWalk(replies = {}) {
   const fixture = await startTestWalk(buildWalkRequest(ROUTE_L), { respond });
   const { device, services, getTexts } = fixture;
   await walkPath(device, parsePath('0,0 0,30'));
-  device.frameSource.scene.setState({ objects: [SCRIPTED_OBJECTS.bench] });
+  device.frameSource.scene.setState({ objects: [SCRIPTED_OBJECTS.bench], roadSides: ['right'] });
   return {
     ...fixture,
     description: services.sceneDescription,

@@ -110,3 +110,39 @@ test('"repeat" outside a walk says the latest message again', async () => {
 
   expect(getSpokenTexts()).toEqual(['Route saved', 'Route saved']);
 });
+
+test('no command leaves an open dialog behind', async () => {
+  const { services, sayCommand, navigator, getToastText } = await createVoiceScreen();
+  services.controls.register({ label: 'Keep walking', layer: 1, press: () => {} });
+
+  await sayCommand('settings');
+
+  expect(navigator.openTab).not.toHaveBeenCalled();
+  expect(getToastText()).toMatch(/^Answer the question on the screen first/);
+});
+
+test('without a screen reader, the answers of a dialog that a command opened are spoken', async () => {
+  const { services, device, sayCommand, getSpokenTexts } = await createVoiceScreen();
+  const openDialog = () =>
+    ['Delete', 'Cancel'].forEach((label) =>
+      services.controls.register({ label, layer: 1, press: () => {} }),
+    );
+  services.controls.register({ label: 'Delete route', layer: 0, press: openDialog });
+
+  await sayCommand('delete route');
+  await device.clock.advance(2000);
+
+  expect(getSpokenTexts()).toEqual(['To answer, give one of these commands: Delete; Cancel.']);
+});
+
+test('"back" closes the description and stays on the walk', async () => {
+  const { services, sayCommand, navigator } = await createVoiceScreen();
+  await sayCommand('free walk');
+  await sayCommand('describe');
+  expect(services.sceneDescription.store.getState()).not.toBeNull();
+
+  await sayCommand('go back');
+
+  expect(services.sceneDescription.store.getState()).toBeNull();
+  expect(navigator.goBack).not.toHaveBeenCalled();
+});
