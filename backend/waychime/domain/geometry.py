@@ -3,7 +3,7 @@
 import math
 from bisect import bisect_right
 from collections.abc import Iterable, Sequence
-from itertools import accumulate, pairwise
+from itertools import pairwise
 
 Point = tuple[float, float]
 Position = tuple[float, float]
@@ -11,6 +11,7 @@ Position = tuple[float, float]
 # The mean radius, which the app's Turf uses too, so that both measure the same offsets.
 EARTH_RADIUS_M = 6_371_008.8
 METRES_PER_DEGREE = math.radians(EARTH_RADIUS_M)
+_RADIANS_PER_HALF_DEGREE = math.pi / 360
 
 
 class Projection:
@@ -35,7 +36,7 @@ class Projection:
 
 
 def measure_displacement(start: Point, end: Point) -> Position:
-    lon_scale = METRES_PER_DEGREE * math.cos(math.radians((start[1] + end[1]) / 2))
+    lon_scale = METRES_PER_DEGREE * math.cos((start[1] + end[1]) * _RADIANS_PER_HALF_DEGREE)
     return (end[0] - start[0]) * lon_scale, (end[1] - start[1]) * METRES_PER_DEGREE
 
 
@@ -54,7 +55,14 @@ def measure_turn(from_bearing_deg: float, to_bearing_deg: float) -> float:
 
 def measure_offsets(points: Sequence[Point]) -> list[float]:
     """Return each point's distance along the line."""
-    return list(accumulate((measure_distance(*pair) for pair in pairwise(points)), initial=0.0))
+    offsets_m = [0.0]
+    offset_m = 0.0
+    # This is measure_distance() inlined: it runs for every point of every route.
+    for (lon, lat), (next_lon, next_lat) in pairwise(points):
+        east_deg = (next_lon - lon) * math.cos((lat + next_lat) * _RADIANS_PER_HALF_DEGREE)
+        offset_m += math.hypot(east_deg, next_lat - lat) * METRES_PER_DEGREE
+        offsets_m.append(offset_m)
+    return offsets_m
 
 
 def interpolate_point(start: Point, end: Point, fraction: float) -> Point:

@@ -81,7 +81,7 @@ class GraphStaging:
 
     def get_label_lengths(self) -> dict[int, float]:
         query = text("SELECT label, sum(length_m) FROM graph_edges GROUP BY label ORDER BY label")
-        return dict(self._session.execute(query).tuples().all())
+        return {label: length_m for label, length_m in self._session.execute(query)}  # noqa: C416
 
     def list_joined_labels(self) -> list[tuple[int, int]]:
         """Return the pairs of labels, from different blocks, whose edges share a node."""
@@ -94,7 +94,7 @@ class GraphStaging:
             ) AS labels WHERE first_label <> label ORDER BY 1, 2
             """
         )
-        return list(self._session.execute(query).tuples())
+        return [(first, second) for first, second in self._session.execute(query)]
 
     def index_edges(self, components_by_label: dict[int, int]) -> list[int]:
         """Number the edges of the given components within their tiles; return the tile keys."""

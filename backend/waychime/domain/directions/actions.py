@@ -3,7 +3,11 @@
 from collections.abc import Iterator
 from typing import NamedTuple
 
-from waychime.domain.directions.corners import BEARING_DISTANCE_M, MAX_STRAIGHT_ANGLE_DEG
+from waychime.domain.directions.corners import (
+    BEARING_DISTANCE_M,
+    END_DISTANCE_M,
+    MAX_STRAIGHT_ANGLE_DEG,
+)
 from waychime.domain.directions.crossings import RouteCrossing
 from waychime.domain.directions.model import ForkBranch, Maneuver, StairsDirection
 from waychime.domain.directions.route import Route, Section
@@ -35,7 +39,7 @@ class Action(NamedTuple):
 def list_actions(route: Route, crossings: list[RouteCrossing]) -> list[Action]:
     line = route.line
     turns = _move_turns_off_crossings(find_turns(route, crossings), crossings)
-    stairs = list(_find_stairs(route, turns))
+    stairs = list(_find_stairs(route, turns, crossings))
     actions = [
         Action(
             _move_before_stairs(turn.offset_m, stairs),
@@ -53,8 +57,10 @@ def list_actions(route: Route, crossings: list[RouteCrossing]) -> list[Action]:
     # The sort is stable: at one offset, a turn precedes the stairs or crossing that it faces.
     actions.sort(key=lambda action: action.offset_m)
 
+    # A corner within END_DISTANCE_M is no step, so the departure has to point past it.
     first_turn_m = max(turns[0].offset_m, 1) if turns else line.length_m
-    departure_deg = line.get_bearing(0, min(BEARING_DISTANCE_M, first_turn_m))
+    end_m = min(END_DISTANCE_M + BEARING_DISTANCE_M, first_turn_m)
+    departure_deg = line.get_bearing(min(END_DISTANCE_M, end_m / 2), end_m)
     arrival_deg = line.get_bearing(line.length_m - BEARING_DISTANCE_M, line.length_m)
     return [
         Action(0, Maneuver.DEPART, departure_deg),
@@ -67,10 +73,7 @@ def _move_turns_off_crossings(turns: list[Turn], crossings: list[RouteCrossing])
     """Move a turn between the kerbs to the kerb. One on an island is the second stage's."""
     moved: list[Turn] = []
     for turn in turns:
-        crossing = next(
-            (item for item in crossings if item.near_m < turn.offset_m < item.far_m), None
-        )
-        if crossing:
+        if crossing := _find_crossing_at(crossings, turn.offset_m):
             if turn.offset_m < crossing.stages[0].offset_m - ON_CENTER_TOLERANCE_M:
                 turn = turn._replace(offset_m=crossing.near_m)
             elif turn.offset_m >= crossing.main_stages[-1].offset_m - ON_CENTER_TOLERANCE_M:
@@ -85,14 +88,24 @@ def _move_turns_off_crossings(turns: list[Turn], crossings: list[RouteCrossing])
     return moved
 
 
-def _find_stairs(route: Route, turns: list[Turn]) -> Iterator[Action]:
+def _find_crossing_at(crossings: list[RouteCrossing], offset_m: float) -> RouteCrossing | None:
+    return next((item for item in crossings if item.near_m < offset_m < item.far_m), None)
+
+
+def _find_stairs(
+    route: Route, turns: list[Turn], crossings: list[RouteCrossing]
+) -> Iterator[Action]:
     previous: Section | None = None
     for section in route.sections:
         if section.edge.path_type is not PathType.STAIRS:
             continue
         direction = _get_stairs_direction(section)
+        # Stairs that are drawn up to a road's centre line begin at its far kerb.
+        crossing = _find_crossing_at(crossings, section.start_m)
+        start_m = crossing.far_m if crossing else section.start_m
         continues_staircase = (
             previous is not None
+            and not any(previous.end_m <= item.far_m <= start_m for item in crossings)
             and section.start_m - previous.end_m <= MAX_LANDING_LENGTH_M
             and direction == _get_stairs_direction(previous)
             and not any(previous.end_m < turn.offset_m <= section.start_m for turn in turns)
@@ -101,7 +114,7 @@ def _find_stairs(route: Route, turns: list[Turn]) -> Iterator[Action]:
             end_m = min(section.end_m, section.start_m + BEARING_DISTANCE_M)
             bearing_deg = route.line.get_bearing(section.start_m, end_m)
             yield Action(
-                section.start_m,
+                start_m,
                 Maneuver.STAIRS,
                 bearing_deg,
                 stairs_direction=direction,
@@ -113,7 +126,7 @@ def _find_stairs(route: Route, turns: list[Turn]) -> Iterator[Action]:
 def _get_stairs_direction(section: Section) -> StairsDirection | None:
     if section.edge.is_ascending is None:
         return None
-    is_up = section.edge.is_ascending == section.directed.is_forward
+    is_up = section.edge.is_ascending == section.is_forward
     return StairsDirection.UP if is_up else StairsDirection.DOWN
 
 

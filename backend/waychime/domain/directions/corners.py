@@ -4,9 +4,10 @@ import math
 from itertools import pairwise
 from typing import NamedTuple
 
+import numpy as np
 import shapely
 
-from waychime.domain.geometry import Line, Projection, measure_turn
+from waychime.domain.geometry import METRES_PER_DEGREE, Line, Projection, measure_turn
 
 MAX_STRAIGHT_ANGLE_DEG = 20
 BEARING_DISTANCE_M = 10
@@ -19,7 +20,7 @@ MAX_ROUNDING_GAP_M = 7
 MAX_ROUNDED_ANGLE_DEG = 135
 MAX_CORNER_LENGTH_M = 15
 # Within this distance of the route's ends, a bend is an effect of snapping.
-END_DISTANCE_M = 3
+END_DISTANCE_M = 5
 
 
 class Corner(NamedTuple):
@@ -50,12 +51,15 @@ def find_corners(line: Line) -> list[Corner]:
 
 
 def _find_bends(line: Line) -> list[Corner]:
-    positions = Projection(line.points[0]).to_positions(line.points)
+    lons, lats = zip(*line.points, strict=True)
+    east_m = np.multiply(lons, Projection(line.points[0]).metres_per_lon_degree)
     # Simplification ignores z and keeps it, so z carries each vertex's offset.
-    shape = shapely.linestrings([(*xy, z) for xy, z in zip(positions, line.offsets_m, strict=True)])
+    shape = shapely.linestrings(east_m, np.multiply(lats, METRES_PER_DEGREE), line.offsets_m)
     simplified = shapely.simplify(shape, SIMPLIFY_TOLERANCE_M, preserve_topology=False)
-    offsets_m = shapely.get_coordinates(simplified, include_z=True)[:, 2].tolist()
-    bearings_deg = [line.get_bearing(*pair) for pair in pairwise(offsets_m)]
+    vertices = shapely.get_coordinates(simplified, include_z=True)
+    east_steps_m, north_steps_m, _ = (vertices[1:] - vertices[:-1]).T
+    bearings_deg = np.degrees(np.arctan2(east_steps_m, north_steps_m)).tolist()
+    offsets_m = vertices[:, 2].tolist()
     return [
         Corner(offset_m, offset_m, offset_m, measure_turn(*pair))
         for offset_m, pair in zip(offsets_m[1:-1], pairwise(bearings_deg), strict=True)
@@ -70,6 +74,8 @@ def _merge_bends(bends: list[Corner]) -> list[Corner]:
     # A merged run is stored under the index of its first and of its last bend.
     runs = {index: (index, index, bend) for index, bend in enumerate(bends)}
     for index in sorted(gaps_m, key=gaps_m.__getitem__):
+        if gaps_m[index] > MAX_JOG_LENGTH_M:
+            break
         (first_index, _, first), (_, last_index, second) = runs[index], runs[index + 1]
         if _is_one_corner(first, second):
             apex_m = max(first, second, key=lambda bend: abs(bend.turn_deg)).apex_m
@@ -90,6 +96,4 @@ def _is_one_corner(first: Corner, second: Corner) -> bool:
     # A bend that has cancelled out, such as a merged jog, shifts nothing further.
     if angle_deg <= MAX_STRAIGHT_ANGLE_DEG / 2:
         return False
-    return (
-        gap_m <= MAX_JOG_LENGTH_M and gap_m * math.sin(math.radians(angle_deg)) <= MAX_JOG_SHIFT_M
-    )
+    return gap_m * math.sin(math.radians(angle_deg)) <= MAX_JOG_SHIFT_M

@@ -3,10 +3,10 @@
 from waychime.domain.geometry import METRES_PER_DEGREE, Line, Point
 from waychime.domain.graph.grid import TILE_GRID, expand_bounds, get_bounds
 
-MIN_MARGIN_M = 400
+MIN_MARGIN_M = 300
 MAX_FIRST_MARGIN_M = 1500
 MAX_MARGIN_M = 5000
-MARGIN_SHARE = 0.3
+MARGIN_SHARE = 0.25
 MARGIN_GROWTH = 3
 
 _TILE_SIZE_M = TILE_GRID.cell_size_deg * METRES_PER_DEGREE

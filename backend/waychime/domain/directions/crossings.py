@@ -1,17 +1,12 @@
 """Joins stages into crossings and locates their kerbs."""
 
-from dataclasses import dataclass
-
 from waychime.domain.directions.model import StageDirection
 from waychime.domain.directions.route import Route
 from waychime.domain.directions.stages import Stage, combine_facilities, find_stages
 from waychime.domain.geometry import measure_turn
 from waychime.domain.graph.model import (
-    Carriageway,
-    CrossingFacilities,
     CrossingKind,
     PathType,
-    Side,
 )
 from waychime.domain.graph.passages import is_street
 
@@ -26,40 +21,22 @@ KERB_SEARCH_M = 6
 MIN_STAGGER_ANGLE_DEG = 25
 
 
-@dataclass(slots=True)
 class RouteCrossing:
-    stages: list[Stage]
-    near_m: float
-    far_m: float
-
-    @property
-    def main_stages(self) -> list[Stage]:
-        """The streets, or else all stages. They decide the crossing's name and facilities."""
-        return [stage for stage in self.stages if _is_road(stage)] or self.stages
-
-    @property
-    def carriageway(self) -> Carriageway:
-        carriageways = (stage.carriageway for stage in self.main_stages)
-        return max(carriageways, key=lambda item: (bool(item.name), is_street(item)))
-
-    @property
-    def is_divided(self) -> bool:
-        first, last = self.main_stages[0], self.main_stages[-1]
-        return _is_road(first) and last.offset_m - first.offset_m >= MIN_ISLAND_GAP_M
-
-    @property
-    def has_tracks(self) -> bool:
-        return not all(map(_is_road, self.stages))
-
-    @property
-    def only_on_side(self) -> Side | None:
+    def __init__(self, stages: list[Stage], near_m: float, far_m: float) -> None:
+        self.stages, self.near_m, self.far_m = stages, near_m, far_m
+        roads = [stage for stage in stages if stage.carriageway.kind is CrossingKind.ROAD]
+        # The roads, or else the tracks, decide the crossing's name and facilities.
+        self.main_stages = roads or stages
+        self.carriageway = max(
+            (stage.carriageway for stage in self.main_stages),
+            key=lambda item: (bool(item.name), is_street(item)),
+        )
+        self.has_tracks = len(roads) < len(stages)
+        self.is_divided = bool(roads) and roads[-1].offset_m - roads[0].offset_m >= MIN_ISLAND_GAP_M
+        facilities = combine_facilities([stage.facilities for stage in self.main_stages])
+        self.facilities = facilities._replace(has_island=True) if self.is_divided else facilities
         sides = {stage.only_on_side for stage in self.main_stages}
-        return sides.pop() if len(sides) == 1 else None
-
-    @property
-    def facilities(self) -> CrossingFacilities:
-        facilities = combine_facilities(stage.facilities for stage in self.main_stages)
-        return facilities._replace(has_island=True) if self.is_divided else facilities
+        self.only_on_side = sides.pop() if len(sides) == 1 else None
 
 
 def find_crossings(route: Route) -> list[RouteCrossing]:
@@ -101,10 +78,6 @@ def get_second_stage_direction(route: Route, crossing: RouteCrossing) -> StageDi
     return StageDirection.RIGHT if turn_deg > 0 else StageDirection.LEFT
 
 
-def _is_road(stage: Stage) -> bool:
-    return stage.carriageway.kind is CrossingKind.ROAD
-
-
 def _belongs_to(group: list[Stage], stage: Stage) -> bool:
     name = stage.carriageway.name
     named_stages = [other for other in group if other.carriageway.name]
@@ -124,7 +97,7 @@ def _find_kerb(route: Route, stage: Stage, direction: int) -> float:
     start_m, end_m = sorted((stage.offset_m, limit_m))
     kerbs_m = [
         section.to_route_offset(kerb_m)
-        for section, _ in route.find_sections(start_m, end_m)
+        for section in route.find_sections(start_m, end_m)
         for kerb_m in section.edge.kerb_offsets_m
     ]
     way_ends_m = [

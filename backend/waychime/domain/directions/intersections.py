@@ -19,11 +19,11 @@ class RouteIntersection(NamedTuple):
 def find_intersections(route: Route, crossings: list[RouteCrossing]) -> list[RouteIntersection]:
     nearest: dict[Point, tuple[float, float, tuple[str, ...]]] = {}
     for section in route.sections:
-        for point, edge_offset_m, distance_m, street_names in section.edge.intersections:
-            offset_m = section.to_route_offset(edge_offset_m)
-            is_nearer = point not in nearest or distance_m < nearest[point][0]
-            if is_nearer and -1 <= offset_m <= route.line.length_m + 1:
-                nearest[point] = distance_m, offset_m, street_names
+        for item in section.edge.intersections:
+            if item.point not in nearest or item.distance_m < nearest[item.point][0]:
+                offset_m = section.to_route_offset(item.offset_m)
+                if -1 <= offset_m <= route.line.length_m + 1:
+                    nearest[item.point] = item.distance_m, offset_m, item.street_names
 
     intersections: list[RouteIntersection] = []
     for point, (_, offset_m, street_names) in sorted(nearest.items(), key=lambda item: item[1][1]):

@@ -36,9 +36,9 @@ def describe_leg(route: Route, actions: list[Action], index: int) -> Leg:
 
 
 def _describe_span(route: Route, start_m: float, end_m: float) -> Leg:
-    parts = list(route.find_sections(start_m, min(end_m, start_m + DESCRIBED_LENGTH_M)))
-    # The route's start lies within a section even where the span has no length.
-    parts = [(section, max(length_m, 1e-6)) for section, length_m in parts]
+    end_m = min(end_m, start_m + DESCRIBED_LENGTH_M)
+    sections = route.find_sections(start_m, end_m)
+    parts = [(section, section.measure_overlap(start_m, end_m)) for section in sections]
     paths = [part for part in parts if part[0].edge.path_type is not PathType.CROSSING]
     named = [part for part in paths if part[0].edge.name]
     if sum(length_m for _, length_m in named) < MIN_NAMED_SHARE * sum(
@@ -67,5 +67,5 @@ def _find_next_name(route: Route, actions: list[Action], index: int) -> str | No
         ),
         (route.line.length_m, None),
     )
-    names = (section.edge.name for section, _ in route.find_sections(start_m, crossed_m))
+    names = (section.edge.name for section in route.find_sections(start_m, crossed_m))
     return next(filter(None, names), crossed_name)

@@ -2,9 +2,10 @@
 
 from bisect import bisect_left, bisect_right
 from collections import defaultdict
-from collections.abc import Iterator
 from itertools import pairwise
 from typing import NamedTuple
+
+from msgspec import Struct
 
 from waychime.domain.geometry import Line, Point
 from waychime.domain.graph.model import Edge
@@ -14,23 +15,23 @@ from waychime.domain.graph.passages import DirectedEdge, Passage
 MIN_END_SECTION_LENGTH_M = 0.5
 
 
-class Section(NamedTuple):
+class Section(Struct, frozen=True):
     """The part of the route that lies on one edge."""
 
-    directed: DirectedEdge
+    edge: Edge
+    is_forward: bool
     start_m: float
     end_m: float
     # The offset on the edge at which the section starts.
     edge_start_m: float
 
-    @property
-    def edge(self) -> Edge:
-        return self.directed.edge
+    def measure_overlap(self, start_m: float, end_m: float) -> float:
+        return min(self.end_m, end_m) - max(self.start_m, start_m)
 
     def to_route_offset(self, edge_offset_m: float) -> float:
         """The result lies outside the section if the route omits that part of the edge."""
         distance_m = edge_offset_m - self.edge_start_m
-        return self.start_m + (distance_m if self.directed.is_forward else -distance_m)
+        return self.start_m + (distance_m if self.is_forward else -distance_m)
 
 
 class RouteJunction(NamedTuple):
@@ -58,13 +59,15 @@ class Route:
         offset_m = 0.0
         for directed, (from_m, to_m) in parts:
             end_m = offset_m + abs(to_m - from_m)
-            self.sections.append(Section(directed, offset_m, end_m, from_m))
+            self.sections.append(Section(*directed, offset_m, end_m, from_m))
             points[-1:] = _cut_edge(directed, from_m, to_m)
             offset_m = end_m
         self.line = Line(points)
         self.junctions = [
-            RouteJunction(before.end_m, Passage(before.directed, after.directed))
-            for before, after in pairwise(self.sections)
+            RouteJunction(section.end_m, Passage(before, after))
+            for section, ((before, _), (after, _)) in zip(
+                self.sections, pairwise(parts), strict=False
+            )
         ]
         self._junction_offsets_m = [junction.offset_m for junction in self.junctions]
 
@@ -75,19 +78,18 @@ class Route:
         offsets_m = self._junction_offsets_m
         return self.junctions[bisect_left(offsets_m, start_m) : bisect_right(offsets_m, end_m)]
 
-    def find_sections(self, start_m: float, end_m: float) -> Iterator[tuple[Section, float]]:
-        """Yield each section between the offsets, with the length that lies between them."""
+    def find_sections(self, start_m: float, end_m: float) -> list[Section]:
+        """Return at least the section at start_m."""
         first = bisect_right(self._junction_offsets_m, start_m)
         last = bisect_left(self._junction_offsets_m, end_m)
-        for section in self.sections[first : max(first, last) + 1]:
-            yield section, min(section.end_m, end_m) - max(section.start_m, start_m)
+        return self.sections[first : max(first, last) + 1]
 
     def get_main_name(self, start_m: float, end_m: float) -> str | None:
         """Return the name that covers most of the named length between the offsets."""
         lengths_m: dict[str | None, float] = defaultdict(float)
-        for section, length_m in self.find_sections(start_m, end_m):
+        for section in self.find_sections(start_m, end_m):
             if section.edge.name:
-                lengths_m[section.edge.name] += length_m
+                lengths_m[section.edge.name] += section.measure_overlap(start_m, end_m)
         return max(lengths_m, key=lengths_m.__getitem__, default=None)
 
 

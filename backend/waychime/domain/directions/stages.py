@@ -1,6 +1,6 @@
 """Finds each carriageway that a route crosses."""
 
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterator
 from typing import NamedTuple
 
 from waychime.domain.directions.route import Route, RouteJunction
@@ -9,6 +9,7 @@ from waychime.domain.graph.model import (
     Carriageway,
     ControlType,
     CrossingFacilities,
+    CrossingKind,
     Side,
 )
 from waychime.domain.graph.passages import Passage, is_street, is_worth_announcing
@@ -29,13 +30,19 @@ class Stage(NamedTuple):
 def find_stages(route: Route) -> list[Stage]:
     stages = [*_find_unjoined_stages(route), *_find_side_changes(route)]
     for junction in route.junctions:
-        if any(arm.carriageway for arm in junction.passage.other_arms):
-            stages += filter(None, (_find_stage(junction, is_road) for is_road in (True, False)))
+        arms = junction.passage.other_arms
+        for is_road in {
+            arm.carriageway.kind is CrossingKind.ROAD for arm in arms if arm.carriageway
+        }:
+            if stage := _find_stage(junction, is_road):
+                stages.append(stage)
     return sorted(stages, key=lambda stage: stage.offset_m)
 
 
-def combine_facilities(items: Iterable[CrossingFacilities | None]) -> CrossingFacilities:
+def combine_facilities(items: list[CrossingFacilities | None]) -> CrossingFacilities:
     """Return what holds for all items: a walker must not rely on more than the weakest offers."""
+    if len(items) == 1:
+        return items[0] or CrossingFacilities()
     controls, sounds, pavings, islands, _ = zip(
         *(item or CrossingFacilities() for item in items), strict=True
     )
@@ -49,8 +56,8 @@ def combine_facilities(items: Iterable[CrossingFacilities | None]) -> CrossingFa
 def _find_unjoined_stages(route: Route) -> Iterator[Stage]:
     for section in route.sections:
         edge = section.edge
-        for edge_offset_m, carriageway in edge.unjoined_crossings:
-            offset_m = section.to_route_offset(edge_offset_m)
+        for crossing in edge.unjoined_crossings:
+            offset_m, carriageway = section.to_route_offset(crossing.offset_m), crossing.carriageway
             is_announced = is_worth_announcing(carriageway, (edge,), edge.facilities is not None)
             if is_announced and section.start_m <= offset_m <= section.end_m:
                 yield Stage(offset_m, carriageway, edge.facilities)
@@ -65,7 +72,7 @@ def _find_stage(junction: RouteJunction, is_road: bool) -> Stage | None:
     facilities = passage.facilities
     if passage.arrives_on_street and passage.leaves_on_street and is_road:
         arms = [arm for arms in arms_by_side.values() for arm in arms]
-        facilities = combine_facilities(arm.facilities or facilities for arm in arms)
+        facilities = combine_facilities([arm.facilities or facilities for arm in arms])
     if len(arms_by_side) == 2:
         return Stage(offset_m, carriageway, facilities)
 
@@ -109,7 +116,11 @@ def _find_side_changes(route: Route) -> Iterator[Stage]:
                 entered_street = entry.passage.outgoing.edge.carriageway or street
                 yield Stage(entry.offset_m, entered_street, entry.passage.facilities)
             else:
-                yield Stage(middle_m, street, passage.facilities or passage.entry_arm.facilities)
+                # Only at a road junction is a crosswalk set back from the corner the way over.
+                corner_facilities = (
+                    passage.entry_arm.facilities if passage.leaves_on_street else None
+                )
+                yield Stage(middle_m, street, passage.facilities or corner_facilities)
         elif blocked_side and not side and not passage.leaves_on_street and passage.facilities:
             yield Stage(middle_m, street, passage.facilities, blocked_side)
         side, entry = side and blocked_side and blocked_side.opposite, None

@@ -59,26 +59,30 @@ def find_turns(route: Route, crossings: list[RouteCrossing]) -> list[Turn]:
     all_corners = find_corners(route.line)
     turns = [
         turn
-        for corner in _drop_center_line_links(route, all_corners)
+        for corner in _drop_center_line_links(route, all_corners, crossings)
         if (turn := _decide_turn(route, corner, crossings))
     ]
     turns += _find_straight_forks(route, all_corners, crossings)
     return sorted(turns, key=lambda turn: turn.offset_m)
 
 
-def _drop_center_line_links(route: Route, corners: list[Corner]) -> Iterator[Corner]:
+def _drop_center_line_links(
+    route: Route, corners: list[Corner], crossings: list[RouteCrossing]
+) -> Iterator[Corner]:
     """Where a mapped sidewalk begins or ends, the real one runs straight on."""
     index = 0
     while index < len(corners):
         pair = corners[index : index + 2]
-        if len(pair) == 2 and _is_center_line_link(route, *pair):
+        if len(pair) == 2 and _is_center_line_link(route, pair[0], pair[1], crossings):
             index += 2
         else:
             yield corners[index]
             index += 1
 
 
-def _is_center_line_link(route: Route, first: Corner, second: Corner) -> bool:
+def _is_center_line_link(
+    route: Route, first: Corner, second: Corner, crossings: list[RouteCrossing]
+) -> bool:
     if (
         second.start_m - first.end_m > MAX_CENTER_LINE_LINK_M
         or abs(first.turn_deg + second.turn_deg) > MIN_KERB_TURN_ANGLE_DEG
@@ -87,7 +91,15 @@ def _is_center_line_link(route: Route, first: Corner, second: Corner) -> bool:
     before = route.get_section(first.start_m - BEARING_DISTANCE_M).edge
     after = route.get_section(second.end_m + BEARING_DISTANCE_M).edge
     is_link = {before.path_type, after.path_type} == {PathType.SIDEWALK, PathType.ROAD}
-    return is_link and before.name == after.name
+    names = {before.name, after.name} - {None}
+    # To cross the street that they follow, the walker does have to turn.
+    changes_side = any(
+        crossing.carriageway.name in (before.name, after.name)
+        and crossing.near_m <= second.end_m
+        and first.start_m <= crossing.far_m
+        for crossing in crossings
+    )
+    return is_link and len(names) <= 1 and not changes_side
 
 
 def _decide_turn(route: Route, corner: Corner, crossings: list[RouteCrossing]) -> Turn | None:
@@ -102,9 +114,6 @@ def _decide_turn(route: Route, corner: Corner, crossings: list[RouteCrossing]) -
         corner.exit_bearing_deg,
     )
 
-    name_before = route.get_main_name(start_m - NAME_DISTANCE_M, start_m)
-    name_after = route.get_main_name(end_m, end_m + NAME_DISTANCE_M)
-    keeps_name = name_before is not None and name_before == name_after
     is_slight = angle_deg <= MAX_SLIGHT_ANGLE_DEG
     is_at_kerb = any(
         crossing.near_m - KERB_DISTANCE_M <= end_m and start_m <= crossing.far_m + KERB_DISTANCE_M
@@ -118,8 +127,14 @@ def _decide_turn(route: Route, corner: Corner, crossings: list[RouteCrossing]) -
 
     nearby_types = {
         section.edge.path_type
-        for section, _ in route.find_sections(start_m - 1, end_m + JUNCTION_DISTANCE_M)
+        for section in route.find_sections(start_m - 1, end_m + JUNCTION_DISTANCE_M)
     }
+    is_on_square = PathType.SQUARE in nearby_types
+    if is_slight and not choices and not is_on_square:
+        return None
+    name_before = route.get_main_name(start_m - NAME_DISTANCE_M, start_m)
+    name_after = route.get_main_name(end_m, end_m + NAME_DISTANCE_M)
+    keeps_name = name_before is not None and name_before == name_after
     starts_stairs = PathType.STAIRS in nearby_types and len(nearby_types) > 1
     changes_street = bool(name_before and name_after) and not keeps_name
     has_rival = any(
@@ -130,7 +145,7 @@ def _decide_turn(route: Route, corner: Corner, crossings: list[RouteCrossing]) -
     )
     is_decision = (
         has_rival
-        or (PathType.SQUARE in nearby_types and angle_deg >= MIN_KERB_TURN_ANGLE_DEG)
+        or (is_on_square and angle_deg >= MIN_KERB_TURN_ANGLE_DEG)
         or (changes_street and (bool(choices) or not is_slight))
         or (not is_slight and (starts_stairs or (bool(choices) and not keeps_name)))
         or angle_deg > MAX_SHARP_ANGLE_DEG
@@ -145,7 +160,7 @@ def _find_straight_forks(
     spans_m = [(corner.start_m, corner.end_m) for corner in corners]
     spans_m += [(crossing.near_m, crossing.far_m) for crossing in crossings]
     for offset_m, passage in route.junctions:
-        fork_branch = _find_fork_branch(passage)
+        fork_branch = _find_fork_branch(passage) if passage.other_arms else None
         if fork_branch and not any(
             start_m - JUNCTION_DISTANCE_M <= offset_m <= end_m + JUNCTION_DISTANCE_M
             for start_m, end_m in spans_m
@@ -156,8 +171,12 @@ def _find_straight_forks(
 
 
 def _find_fork_branch(passage: Passage) -> ForkBranch | None:
-    alternatives = _list_alternatives(passage)
-    if not alternatives or passage.outgoing.edge.path_type is PathType.SQUARE:
+    turns_deg = [
+        (arm, turn_deg)
+        for arm in _list_alternatives(passage)
+        if abs(turn_deg := passage.measure_turn_to(arm)) <= MAX_FORK_ANGLE_DEG
+    ]
+    if not turns_deg or passage.outgoing.edge.path_type is PathType.SQUARE:
         return None
     own_deg = passage.turn_deg
     name = passage.outgoing.edge.name
@@ -166,9 +185,8 @@ def _find_fork_branch(passage: Passage) -> ForkBranch | None:
     max_spread_deg = OBVIOUS_MARGIN_DEG if is_straight else MAX_FORK_SPREAD_DEG
     rivals_deg = [
         turn_deg
-        for arm in alternatives
-        if abs(turn_deg := passage.measure_turn_to(arm)) <= MAX_FORK_ANGLE_DEG
-        and abs(turn_deg - own_deg) <= max_spread_deg
+        for arm, turn_deg in turns_deg
+        if abs(turn_deg - own_deg) <= max_spread_deg
         # A walker who follows a street stays on it past a branch that bends more.
         and not (keeps_name and (abs(turn_deg) > abs(own_deg) or _is_minor(arm)))
         # Both carriageways of a divided street have the same sidewalks.

@@ -58,3 +58,12 @@ def expand_bounds(bounds: Bounds, margin_m: float) -> Bounds:
         min(max_lon + lon_margin, 180),
         min(max_lat + lat_margin, 90),
     )
+
+
+def do_bounds_overlap(first: Bounds, second: Bounds) -> bool:
+    return (
+        first[0] <= second[2]
+        and second[0] <= first[2]
+        and first[1] <= second[3]
+        and second[1] <= first[3]
+    )

@@ -1,10 +1,12 @@
 """The records of the walking graph.
 
-Tiles store these tuples by position. Changing a field requires a new GRAPH_SCHEMA_VERSION.
+Tiles store these records by position. Changing a field requires a new GRAPH_SCHEMA_VERSION.
 """
 
 from enum import StrEnum
 from typing import NamedTuple
+
+from msgspec import Struct
 
 from waychime.domain.geometry import Point
 
@@ -56,13 +58,18 @@ class TrafficClass(StrEnum):
     MAJOR = "major"
 
 
-class Carriageway(NamedTuple):
+class Record(Struct, array_like=True, frozen=True, gc=False):
+    """Decodes several times faster than a NamedTuple. It forms no cycles, so it needs no GC."""
+
+
+class Carriageway(Record):
     """A road or track: anything that vehicles use and that a walker may have to cross."""
 
     kind: CrossingKind
     traffic_class: TrafficClass
     name: str | None
     width_m: float
+    is_roundabout: bool = False
 
 
 class CrossingFacilities(NamedTuple):
@@ -75,7 +82,7 @@ class CrossingFacilities(NamedTuple):
     is_prohibited: bool = False
 
 
-class Arm(NamedTuple):
+class Arm(Record):
     """A way that leaves a junction."""
 
     next_node_id: int
@@ -90,7 +97,7 @@ class Arm(NamedTuple):
     facilities: CrossingFacilities | None
 
 
-class Junction(NamedTuple):
+class Junction(Record):
     """The end of an edge. It lists all arms, the edge's own included."""
 
     node_id: int
@@ -100,14 +107,14 @@ class Junction(NamedTuple):
     is_elevator: bool
 
 
-class UnjoinedCrossing(NamedTuple):
+class UnjoinedCrossing(Record):
     """A carriageway that intersects an edge on the same level without a shared node."""
 
     offset_m: float
     carriageway: Carriageway
 
 
-class NearbyIntersection(NamedTuple):
+class NearbyIntersection(Record):
     """A road intersection beside an edge; offset_m is the edge's nearest point."""
 
     point: Point
@@ -116,14 +123,14 @@ class NearbyIntersection(NamedTuple):
     street_names: tuple[str, ...]
 
 
-class Edge(NamedTuple):
+class Edge(Record):
     """A walkable line between two junctions. Sides and offsets follow the order of `points`."""
 
     points: tuple[Point, ...]
     length_m: float
     source: Junction
     target: Junction
-    # The arms of source and target that this edge is.
+    # This edge as an arm of source and of target. Junction.arms omits the chords of a square.
     source_arm: Arm
     target_arm: Arm
     path_type: PathType

@@ -11,7 +11,7 @@ from waychime.domain.graph.ways import Node, TaggedNode, Way
 
 BEARING_DISTANCE_M = 10
 # A crossing further into a side street than this does not belong to the junction.
-MAX_CROSSING_SETBACK_M = 20
+MAX_CROSSING_SETBACK_M = 16
 
 
 class Link(NamedTuple):

@@ -66,19 +66,13 @@ class Passage:
     def __init__(self, incoming: DirectedEdge, outgoing: DirectedEdge) -> None:
         self.incoming, self.outgoing = incoming, outgoing
         before, after = incoming.edge, outgoing.edge
-        self.junction = incoming.end
+        self.junction = before.target if incoming.is_forward else before.source
+        self.arrives_on_street = is_street(before.carriageway)
+        self.leaves_on_street = is_street(after.carriageway)
         self.entry_arm = before.target_arm if incoming.is_forward else before.source_arm
         self.exit_arm = after.source_arm if outgoing.is_forward else after.target_arm
         own_ids = (self.entry_arm.next_node_id, self.exit_arm.next_node_id)
         self.other_arms = [arm for arm in self.junction.arms if arm.next_node_id not in own_ids]
-
-    @property
-    def arrives_on_street(self) -> bool:
-        return is_street(self.incoming.edge.carriageway)
-
-    @property
-    def leaves_on_street(self) -> bool:
-        return is_street(self.outgoing.edge.carriageway)
 
     @property
     def turn_deg(self) -> float:
@@ -86,15 +80,14 @@ class Passage:
 
     @property
     def continues_along_street(self) -> bool:
-        name = self.entry_arm.name
-        return (
-            self.arrives_on_street
-            and self.leaves_on_street
-            and (
-                abs(self.turn_deg) <= MAX_CONTINUATION_ANGLE_DEG
-                or (name is not None and name == self.exit_arm.name)
-            )
-        )
+        before, after = self.entry_arm.carriageway, self.exit_arm.carriageway
+        if not (before and after and self.arrives_on_street and self.leaves_on_street):
+            return False
+        # A walker goes around a roundabout on its outside, whichever side they came on.
+        if before.is_roundabout != after.is_roundabout:
+            return False
+        keeps_name = before.name is not None and before.name == after.name
+        return keeps_name or abs(self.turn_deg) <= MAX_CONTINUATION_ANGLE_DEG
 
     @property
     def facilities(self) -> CrossingFacilities | None:
@@ -118,15 +111,20 @@ class Passage:
         exit_deg = self.exit_arm.bearing_deg
         right_sector_deg = (self.entry_arm.bearing_deg - exit_deg) % 360
         for arm in self.other_arms:
-            if arm.carriageway and self._is_relevant(arm, arm.carriageway, is_road):
+            carriageway = arm.carriageway
+            if (
+                carriageway
+                and (carriageway.kind is CrossingKind.ROAD) == is_road
+                and (not is_road or self._is_relevant_road(arm, carriageway))
+            ):
                 is_right = (arm.bearing_deg - exit_deg) % 360 < right_sector_deg
                 arms_by_side.setdefault(Side.RIGHT if is_right else Side.LEFT, []).append(arm)
         return arms_by_side
 
-    def _is_relevant(self, arm: Arm, carriageway: Carriageway, is_road: bool) -> bool:
-        if (carriageway.kind is CrossingKind.ROAD) != is_road:
-            return False
+    def _is_relevant_road(self, arm: Arm, carriageway: Carriageway) -> bool:
         if not (self.arrives_on_street and self.leaves_on_street):
+            if is_street(carriageway):
+                return True
             edges = (self.incoming.edge, self.outgoing.edge)
             # A mapped crossing over a street says nothing about a driveway at the same node.
             has_street = any(is_street(other.carriageway) for other in self.junction.arms)
@@ -139,4 +137,4 @@ class Passage:
             for own in (self.entry_arm, self.exit_arm)
             if own.name
         )
-        return not is_road or (is_street(carriageway) and not is_divided_street)
+        return is_street(carriageway) and not is_divided_street

@@ -63,7 +63,10 @@ def pack_tile(key: int, edges: list[IndexedEdge]) -> PackedTile:
                     cost = get_passage_cost(passage) + get_edge_cost(outgoing.edge)
                     transitions.append((source, tile_key, target, max(cost, MIN_COST)))
 
-    summaries = [(get_bounds(edge.points), item.component) for item, edge in own_edges]
+    summaries = [
+        (get_bounds(edge.points), item.component)
+        for item, edge in own_edges
+    ]
     return PackedTile(
         key,
         np.array(summaries, SUMMARY_DTYPE).tobytes(),
@@ -86,6 +89,7 @@ class Tile:
         self.byte_count = sum(map(len, (packed.summaries, packed.transitions, *packed.records)))
         summaries = np.frombuffer(packed.summaries, SUMMARY_DTYPE)
         self.edge_bounds = np.ascontiguousarray(summaries["bounds"].T)
+        self.bounds = get_bounds(summaries["bounds"].reshape(-1, 2).tolist())
         self.components = summaries["component"].copy()
 
         transitions = np.frombuffer(packed.transitions, TRANSITION_DTYPE)

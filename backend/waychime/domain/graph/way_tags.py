@@ -133,7 +133,8 @@ def _read_carriageway(tags: Tags, name: str | None) -> Carriageway | None:
     is_narrow = tags["highway"] == "service" or tags["highway"].endswith("_link")
     lane_count = _parse_integer(tags.get("lanes", "")) or (1 if is_narrow else 2)
     width_m = min(max(lane_count, 1), MAX_LANE_COUNT) * LANE_WIDTH_M
-    return Carriageway(CrossingKind.ROAD, traffic_class, name, width_m)
+    is_roundabout = tags.get("junction") in ("roundabout", "circular")
+    return Carriageway(CrossingKind.ROAD, traffic_class, name, width_m, is_roundabout)
 
 
 def _read_path_type(tags: Tags, carriageway: Carriageway | None) -> PathType | None:

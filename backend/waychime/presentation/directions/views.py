@@ -19,6 +19,8 @@ blueprint = Blueprint("directions", __name__, description="Walking directions")
 @blueprint.response(HTTPStatus.OK, DirectionsSchema)
 def get_directions(arguments: dict[str, Any]) -> Response:
     """Plan a walk, with its steps and every road and track that it crosses."""
+    # Without a transaction, each request saves the round trips of BEGIN and ROLLBACK.
+    db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
     directions = plan_route(
         db.session(), arguments["origin"], arguments["destination"], arguments.get("heading")
     )

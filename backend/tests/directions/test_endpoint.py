@@ -1,0 +1,76 @@
+import pytest
+
+from tests.directions.ascii_map import FOOTWAY
+
+
+@pytest.fixture
+def city(import_map):
+    return import_map({"A": (0, 0), "B": (200, 0)}, {"AB": FOOTWAY})
+
+
+def get_error(response):
+    return response.status_code, response.json["code"]
+
+
+@pytest.mark.parametrize(
+    "query",
+    [
+        "to=60,24",
+        "from=60,24",
+        "from=60&to=60,24",
+        "from=60,24,1&to=60,24",
+        "from=north,east&to=60,24",
+        "from=91,24&to=60,24",
+        "from=60,181&to=60,24",
+        "from=nan,24&to=60,24",
+        "from=60,inf&to=60,24",
+        "from=60,24&to=60,24&heading=361",
+        "from=60,24&to=60,24&heading=nan",
+    ],
+)
+def test_a_malformed_query_is_an_invalid_request(client, query):
+    assert get_error(client.get(f"/directions?{query}")) == (422, "invalid_request")
+
+
+def test_spaces_around_the_numbers_are_accepted(city):
+    query = {"from": " 60.17, 24.94", "to": "60.17 ,24.941 "}
+
+    assert city.client.get("/directions", query_string=query).status_code == 200
+
+
+@pytest.mark.parametrize("point", ["0,0", "90,0", "-90,180", "0,-180", "89.999,179.999"])
+def test_a_point_far_from_every_region_is_outside_the_map(city, point):
+    for destination in (point, "60.17,24.94"):
+        response = city.client.get("/directions", query_string={"from": point, "to": destination})
+
+        assert get_error(response) == (422, "outside_map")
+
+
+def test_an_end_may_lie_up_to_500_metres_from_a_path(city):
+    assert city.request_route("A", (100, 490)).status_code == 200
+    assert get_error(city.request_route("A", (100, 510))) == (422, "too_far_from_path")
+
+
+def test_the_route_starts_and_ends_on_the_path(city):
+    assert city.plan_route((50, 50), (150, -30))["distanceM"] == pytest.approx(100, abs=1)
+
+
+def test_a_route_to_its_own_start_has_no_length(city):
+    route = city.plan_route((50, 0), (50, 0))
+
+    assert route["distanceM"] == 0
+    assert [step["maneuver"] for step in route["steps"]] == ["depart", "arrive"]
+
+
+def test_a_route_may_be_up_to_30_km_long(import_map):
+    city = import_map({"A": (0, 0), "B": (0, 31_000)}, {"AB": FOOTWAY})
+
+    assert city.plan_route("A", (0, 29_900))["distanceM"] == pytest.approx(29_900, abs=2)
+    assert get_error(city.request_route("A", (0, 30_100))) == (422, "route_too_long")
+
+
+def test_the_limit_applies_to_the_route_and_not_to_the_straight_line(import_map):
+    positions = {"A": (0, 0), "B": (4000, 0), "C": (4000, 25_000), "D": (0, 25_000)}
+    city = import_map(positions, {"ABCD": FOOTWAY})
+
+    assert get_error(city.request_route("A", "D")) == (422, "route_too_long")
