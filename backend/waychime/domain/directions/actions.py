@@ -11,12 +11,10 @@ from waychime.domain.directions.corners import (
 from waychime.domain.directions.crossings import RouteCrossing
 from waychime.domain.directions.model import ForkBranch, Maneuver, StairsDirection
 from waychime.domain.directions.route import Route, Section
-from waychime.domain.directions.turns import Turn, find_turns
+from waychime.domain.directions.turns import MAX_LANDING_LENGTH_M, Turn, find_turns
 from waychime.domain.geometry import measure_turn
 from waychime.domain.graph.model import PathType
 
-# Flights that are joined by a shorter landing are one staircase.
-MAX_LANDING_LENGTH_M = 10
 # A turn this far onto the stairs is the turn that faces them.
 STAIRS_FOOT_M = 2
 MIN_TUNNEL_LENGTH_M = 15
@@ -100,9 +98,7 @@ def _find_stairs(
         if section.edge.path_type is not PathType.STAIRS:
             continue
         direction = _get_stairs_direction(section)
-        # Stairs that are drawn up to a road's centre line begin at its far kerb.
-        crossing = _find_crossing_at(crossings, section.start_m)
-        start_m = crossing.far_m if crossing else section.start_m
+        start_m = _find_stairs_foot(route, section, crossings)
         continues_staircase = (
             previous is not None
             and not any(previous.end_m <= item.far_m <= start_m for item in crossings)
@@ -121,6 +117,16 @@ def _find_stairs(
                 path_type=PathType.STAIRS,
             )
         previous = section
+
+
+def _find_stairs_foot(route: Route, section: Section, crossings: list[RouteCrossing]) -> float:
+    """Stairs that are drawn from a road's centre line begin at its far kerb."""
+    for crossing in crossings:
+        if crossing.near_m <= section.start_m < crossing.far_m:
+            is_past_road = section.start_m >= crossing.stages[0].offset_m - ON_CENTER_TOLERANCE_M
+            leaves_road = route.get_section(section.start_m - ON_CENTER_TOLERANCE_M).edge.carriageway
+            return crossing.far_m if is_past_road or leaves_road else crossing.near_m
+    return section.start_m
 
 
 def _get_stairs_direction(section: Section) -> StairsDirection | None:

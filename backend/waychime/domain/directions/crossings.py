@@ -17,7 +17,8 @@ MAX_ADJACENT_GAP_M = 12
 # Nearer carriageways leave no room to stand between them.
 MIN_ISLAND_GAP_M = 5
 # How far outside the estimated kerb a mapped kerb or the end of the crossing's way may lie.
-KERB_SEARCH_M = 6
+KERB_SEARCH_M = 10
+MIN_KERB_DISTANCE_M = 1
 MIN_STAGGER_ANGLE_DEG = 25
 
 
@@ -32,10 +33,15 @@ class RouteCrossing:
             key=lambda item: (bool(item.name), is_street(item)),
         )
         self.has_tracks = len(roads) < len(stages)
-        self.is_divided = bool(roads) and roads[-1].offset_m - roads[0].offset_m >= MIN_ISLAND_GAP_M
+        sides = {stage.only_on_side for stage in self.main_stages}
+        # Stages on different sides of a centre line are alternatives, with no island between.
+        self.is_divided = (
+            bool(roads)
+            and len(sides) == 1
+            and roads[-1].offset_m - roads[0].offset_m >= MIN_ISLAND_GAP_M
+        )
         facilities = combine_facilities([stage.facilities for stage in self.main_stages])
         self.facilities = facilities._replace(has_island=True) if self.is_divided else facilities
-        sides = {stage.only_on_side for stage in self.main_stages}
         self.only_on_side = sides.pop() if len(sides) == 1 else None
 
 
@@ -106,8 +112,6 @@ def _find_kerb(route: Route, stage: Stage, direction: int) -> float:
         if (passage.incoming.edge.path_type is PathType.CROSSING)
         != (passage.outgoing.edge.path_type is PathType.CROSSING)
     ]
-    for candidates_m in (kerbs_m, way_ends_m):
-        distances_m = [direction * (offset_m - stage.offset_m) for offset_m in candidates_m]
-        if distances_m := [item for item in distances_m if 1 < item <= end_m - start_m]:
-            return stage.offset_m + direction * min(distances_m)
-    return stage.offset_m + direction * half_width_m
+    distances_m = (direction * (offset_m - stage.offset_m) for offset_m in kerbs_m + way_ends_m)
+    mapped_m = [item for item in distances_m if MIN_KERB_DISTANCE_M < item <= end_m - start_m]
+    return stage.offset_m + direction * min(mapped_m, default=half_width_m)

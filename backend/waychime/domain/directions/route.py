@@ -9,7 +9,7 @@ from msgspec import Struct
 
 from waychime.domain.geometry import Line, Point
 from waychime.domain.graph.model import Edge
-from waychime.domain.graph.passages import DirectedEdge, Passage
+from waychime.domain.graph.passages import DirectedEdge, Passage, is_street
 
 # An end this close to a junction is at the junction.
 MIN_END_SECTION_LENGTH_M = 0.5
@@ -44,30 +44,19 @@ class Route:
         self, path: list[DirectedEdge], start_offset_m: float, end_offset_m: float
     ) -> None:
         """The offsets locate the route's ends on the first and the last edge of `path`."""
-        spans = [
-            [0, edge.length_m] if is_forward else [edge.length_m, 0] for edge, is_forward in path
-        ]
-        spans[0][0], spans[-1][1] = start_offset_m, end_offset_m
-        parts = list(zip(path, spans, strict=True))
-        for index in (0, -1):
-            from_m, to_m = parts[index][1]
-            if len(parts) > 1 and abs(to_m - from_m) < MIN_END_SECTION_LENGTH_M:
-                del parts[index]
-
+        parts = _list_parts(path, start_offset_m, end_offset_m)
         self.sections: list[Section] = []
         points: list[Point] = []
         offset_m = 0.0
-        for directed, (from_m, to_m) in parts:
-            end_m = offset_m + abs(to_m - from_m)
-            self.sections.append(Section(*directed, offset_m, end_m, from_m))
-            points[-1:] = _cut_edge(directed, from_m, to_m)
+        for part in parts:
+            end_m = offset_m + part.length_m
+            self.sections.append(Section(*part.directed, offset_m, end_m, part.from_m))
+            points[-1:] = _get_points(part)
             offset_m = end_m
         self.line = Line(points)
         self.junctions = [
-            RouteJunction(section.end_m, Passage(before, after))
-            for section, ((before, _), (after, _)) in zip(
-                self.sections, pairwise(parts), strict=False
-            )
+            RouteJunction(section.end_m, Passage(before.directed, after.directed))
+            for section, (before, after) in zip(self.sections, pairwise(parts), strict=False)
         ]
         self._junction_offsets_m = [junction.offset_m for junction in self.junctions]
 
@@ -93,10 +82,60 @@ class Route:
         return max(lengths_m, key=lengths_m.__getitem__, default=None)
 
 
-def _cut_edge(directed: DirectedEdge, from_m: float, to_m: float) -> list[Point]:
-    edge = directed.edge
-    if abs(to_m - from_m) == edge.length_m:
+class _Part(Struct):
+    """The offsets on an edge between which the route uses it."""
+
+    directed: DirectedEdge
+    from_m: float
+    to_m: float
+
+    @property
+    def length_m(self) -> float:
+        return abs(self.to_m - self.from_m)
+
+
+def _list_parts(
+    path: list[DirectedEdge], start_offset_m: float, end_offset_m: float
+) -> list[_Part]:
+    parts = [
+        _Part(item, 0, item.edge.length_m)
+        if item.is_forward
+        else _Part(item, item.edge.length_m, 0)
+        for item in path
+    ]
+    parts[0].from_m, parts[-1].to_m = start_offset_m, end_offset_m
+    for index in (0, -1):
+        if len(parts) > 1 and parts[index].length_m < MIN_END_SECTION_LENGTH_M:
+            del parts[index]
+    _stop_at_kerb(parts)
+    return parts
+
+
+def _stop_at_kerb(parts: list[_Part]) -> None:
+    """Shorten a route that would end where its path meets a street: in the middle of traffic."""
+    edge, is_forward = parts[-1].directed
+    if edge.carriageway and len(parts) > 1 and not parts[-2].directed.edge.carriageway:
+        if parts[-1].length_m > edge.carriageway.width_m / 2:
+            return
+        parts.pop()
+        edge, is_forward = parts[-1].directed
+    last = parts[-1]
+    widths_m = [
+        arm.carriageway.width_m
+        for arm in last.directed.end.arms
+        if arm.carriageway and is_street(arm.carriageway)
+    ]
+    if widths_m and not edge.carriageway:
+        if is_forward:
+            last.to_m = max(min(last.to_m, edge.length_m - max(widths_m) / 2), last.from_m)
+        else:
+            last.to_m = min(max(last.to_m, max(widths_m) / 2), last.from_m)
+
+
+def _get_points(part: _Part) -> list[Point]:
+    edge, is_forward = part.directed
+    if part.length_m == edge.length_m:
         points = list(edge.points)
     else:
-        points = Line(edge.points).get_points_between(*sorted((from_m, to_m)))
-    return points if directed.is_forward else points[::-1]
+        points = Line(edge.points).get_points_between(*sorted((part.from_m, part.to_m)))
+    return points if is_forward else points[::-1]

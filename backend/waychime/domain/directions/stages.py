@@ -68,7 +68,7 @@ def _find_stage(junction: RouteJunction, is_road: bool) -> Stage | None:
     arms_by_side = passage.find_arms_by_side(is_road)
     if not arms_by_side:
         return None
-    carriageway = _choose_carriageway(arms_by_side)
+    carriageway = _choose_carriageway(arms_by_side, passage.entry_arm.name)
     facilities = passage.facilities
     if passage.arrives_on_street and passage.leaves_on_street and is_road:
         arms = [arm for arms in arms_by_side.values() for arm in arms]
@@ -134,8 +134,10 @@ def _is_better_crossing(entry: RouteJunction, exit_junction: RouteJunction) -> b
     return is_staggered if is_entry_mapped == is_exit_mapped else is_entry_mapped
 
 
-def _choose_carriageway(arms_by_side: dict[Side, list[Arm]]) -> Carriageway:
-    """Prefer a street to a service road, then one that continues on both sides, then the widest."""
+def _choose_carriageway(
+    arms_by_side: dict[Side, list[Arm]], followed_name: str | None
+) -> Carriageway:
+    """Prefer a street, one that continues on both sides, one with a name of its own, the widest."""
     names_by_side = [{arm.name for arm in arms} for arms in arms_by_side.values()]
     shared_names = set.intersection(*names_by_side) - {None}
     carriageways = [
@@ -146,6 +148,7 @@ def _choose_carriageway(arms_by_side: dict[Side, list[Arm]]) -> Carriageway:
         key=lambda item: (
             is_street(item),
             item.name in shared_names,
+            item.name not in (None, followed_name),
             bool(item.name),
             item.width_m,
         ),

@@ -3,6 +3,12 @@
 from collections.abc import Iterator
 from typing import NamedTuple
 
+from waychime.domain.directions.alternatives import (
+    find_fork_branch,
+    has_rival,
+    leaves_street,
+    list_alternatives,
+)
 from waychime.domain.directions.corners import (
     BEARING_DISTANCE_M,
     MAX_STRAIGHT_ANGLE_DEG,
@@ -12,8 +18,7 @@ from waychime.domain.directions.corners import (
 from waychime.domain.directions.crossings import RouteCrossing
 from waychime.domain.directions.model import ForkBranch, Maneuver
 from waychime.domain.directions.route import Route
-from waychime.domain.graph.model import Arm, PathType, TrafficClass
-from waychime.domain.graph.passages import Passage
+from waychime.domain.graph.model import PathType
 
 MAX_SLIGHT_ANGLE_DEG = 45
 MAX_TURN_ANGLE_DEG = 135
@@ -25,12 +30,8 @@ JUNCTION_DISTANCE_M = 5
 KERB_DISTANCE_M = 6
 MIN_KERB_TURN_ANGLE_DEG = 30
 NAME_DISTANCE_M = 20
-# The route is the obvious way on if every other way bends by this much more.
-OBVIOUS_MARGIN_DEG = 35
-MAX_FORK_ANGLE_DEG = 50
-MAX_FORK_SPREAD_DEG = 50
-# A line this straight is not mistaken for a branch that leaves at OBVIOUS_MARGIN_DEG.
-MAX_OBVIOUS_FORK_ANGLE_DEG = 10
+# Flights that are joined by a shorter landing are one staircase.
+MAX_LANDING_LENGTH_M = 10
 # A link this short between a sidewalk and its road's centre line exists only on the map.
 MAX_CENTER_LINE_LINK_M = 15
 
@@ -62,7 +63,7 @@ def find_turns(route: Route, crossings: list[RouteCrossing]) -> list[Turn]:
         for corner in _drop_center_line_links(route, all_corners, crossings)
         if (turn := _decide_turn(route, corner, crossings))
     ]
-    turns += _find_straight_forks(route, all_corners, crossings)
+    turns += _find_straight_decisions(route, all_corners, crossings)
     return sorted(turns, key=lambda turn: turn.offset_m)
 
 
@@ -105,7 +106,7 @@ def _is_center_line_link(
 def _decide_turn(route: Route, corner: Corner, crossings: list[RouteCrossing]) -> Turn | None:
     start_m, end_m, angle_deg = corner.start_m, corner.end_m, abs(corner.turn_deg)
     junctions = route.find_junctions(start_m - JUNCTION_DISTANCE_M, end_m + JUNCTION_DISTANCE_M)
-    choices = [junction for junction in junctions if _list_alternatives(junction.passage)]
+    choices = [junction for junction in junctions if list_alternatives(junction.passage)]
     nearest = min(choices, key=lambda item: abs(item.offset_m - corner.apex_m), default=None)
     is_at_nearest = nearest and start_m - 1 <= nearest.offset_m <= end_m + 1
     turn = Turn(
@@ -122,29 +123,22 @@ def _decide_turn(route: Route, corner: Corner, crossings: list[RouteCrossing]) -
     is_on_center_line = bool(nearest and nearest.passage.continues_along_street)
     if is_at_kerb and not is_on_center_line:
         return turn if angle_deg >= MIN_KERB_TURN_ANGLE_DEG else None
-    if nearest and is_slight and (fork_branch := _find_fork_branch(nearest.passage)):
+    if nearest and is_slight and (fork_branch := find_fork_branch(nearest.passage)):
         return turn._replace(fork_branch=fork_branch)
 
-    nearby_types = {
-        section.edge.path_type
-        for section in route.find_sections(start_m - 1, end_m + JUNCTION_DISTANCE_M)
-    }
-    is_on_square = PathType.SQUARE in nearby_types
+    is_on_square = _has_path_type(route, start_m - 1, end_m + 1, PathType.SQUARE)
     if is_slight and not choices and not is_on_square:
         return None
     name_before = route.get_main_name(start_m - NAME_DISTANCE_M, start_m)
     name_after = route.get_main_name(end_m, end_m + NAME_DISTANCE_M)
     keeps_name = name_before is not None and name_before == name_after
-    starts_stairs = PathType.STAIRS in nearby_types and len(nearby_types) > 1
+    # A bend on a landing is no decision, but the one that faces the first flight is.
+    starts_stairs = _has_path_type(
+        route, end_m, end_m + JUNCTION_DISTANCE_M, PathType.STAIRS
+    ) and not _has_path_type(route, start_m - MAX_LANDING_LENGTH_M, start_m - 1, PathType.STAIRS)
     changes_street = bool(name_before and name_after) and not keeps_name
-    has_rival = any(
-        abs(passage.measure_turn_to(arm)) < abs(passage.turn_deg) + OBVIOUS_MARGIN_DEG
-        and not (keeps_name and _is_minor(arm))
-        for _, passage in choices
-        for arm in _list_alternatives(passage)
-    )
     is_decision = (
-        has_rival
+        any(has_rival(passage, keeps_name) for _, passage in choices)
         or (is_on_square and angle_deg >= MIN_KERB_TURN_ANGLE_DEG)
         or (changes_street and (bool(choices) or not is_slight))
         or (not is_slight and (starts_stairs or (bool(choices) and not keeps_name)))
@@ -153,58 +147,29 @@ def _decide_turn(route: Route, corner: Corner, crossings: list[RouteCrossing]) -
     return turn if is_decision else None
 
 
-def _find_straight_forks(
+def _has_path_type(route: Route, start_m: float, end_m: float, path_type: PathType) -> bool:
+    return any(item.edge.path_type is path_type for item in route.find_sections(start_m, end_m))
+
+
+def _find_straight_decisions(
     route: Route, corners: list[Corner], crossings: list[RouteCrossing]
 ) -> Iterator[Turn]:
-    """Find the forks at which the route itself does not bend."""
-    spans_m = [(corner.start_m, corner.end_m) for corner in corners]
-    spans_m += [(crossing.near_m, crossing.far_m) for crossing in crossings]
+    """Find the junctions at which the walker must choose to go straight on."""
+    corner_spans_m = [(corner.start_m, corner.end_m) for corner in corners]
+    corner_spans_m += [(0, 0), (route.line.length_m, route.line.length_m)]
+    crossing_spans_m = [(crossing.near_m, crossing.far_m) for crossing in crossings]
     for offset_m, passage in route.junctions:
-        fork_branch = _find_fork_branch(passage) if passage.other_arms else None
-        if fork_branch and not any(
+        if not passage.other_arms:
+            continue
+        fork_branch = find_fork_branch(passage)
+        if not fork_branch and not leaves_street(passage):
+            continue
+        # On a crosswalk, the other branches are the road and its other crosswalks.
+        spans_m = corner_spans_m + ([] if passage.continues_along_street else crossing_spans_m)
+        if not any(
             start_m - JUNCTION_DISTANCE_M <= offset_m <= end_m + JUNCTION_DISTANCE_M
             for start_m, end_m in spans_m
         ):
-            spans_m.append((offset_m, offset_m + BEARING_DISTANCE_M))
+            corner_spans_m.append((offset_m, offset_m + BEARING_DISTANCE_M))
             bearing_deg = route.line.get_bearing(offset_m, offset_m + BEARING_DISTANCE_M)
             yield Turn(offset_m, 0, bearing_deg, fork_branch)
-
-
-def _find_fork_branch(passage: Passage) -> ForkBranch | None:
-    turns_deg = [
-        (arm, turn_deg)
-        for arm in _list_alternatives(passage)
-        if abs(turn_deg := passage.measure_turn_to(arm)) <= MAX_FORK_ANGLE_DEG
-    ]
-    if not turns_deg or passage.outgoing.edge.path_type is PathType.SQUARE:
-        return None
-    own_deg = passage.turn_deg
-    name = passage.outgoing.edge.name
-    keeps_name = name is not None and name == passage.incoming.edge.name
-    is_straight = abs(own_deg) <= MAX_OBVIOUS_FORK_ANGLE_DEG
-    max_spread_deg = OBVIOUS_MARGIN_DEG if is_straight else MAX_FORK_SPREAD_DEG
-    rivals_deg = [
-        turn_deg
-        for arm, turn_deg in turns_deg
-        if abs(turn_deg - own_deg) <= max_spread_deg
-        # A walker who follows a street stays on it past a branch that bends more.
-        and not (keeps_name and (abs(turn_deg) > abs(own_deg) or _is_minor(arm)))
-        # Both carriageways of a divided street have the same sidewalks.
-        and not (keeps_name and arm.carriageway and arm.name == name)
-    ]
-    if not rivals_deg or abs(own_deg) > MAX_FORK_ANGLE_DEG:
-        return None
-    if min(rivals_deg) > own_deg:
-        return ForkBranch.LEFT
-    return ForkBranch.RIGHT if max(rivals_deg) < own_deg else ForkBranch.MIDDLE
-
-
-def _list_alternatives(passage: Passage) -> list[Arm]:
-    return [arm for arm in passage.other_arms if arm.is_walkable]
-
-
-def _is_minor(arm: Arm) -> bool:
-    return arm.carriageway is not None and arm.carriageway.traffic_class in (
-        TrafficClass.DRIVEWAY,
-        TrafficClass.SERVICE,
-    )

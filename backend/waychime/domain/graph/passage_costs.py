@@ -12,18 +12,18 @@ from waychime.domain.graph.model import (
 )
 from waychime.domain.graph.passages import Passage, is_worth_announcing
 
-ACOUSTIC_SIGNAL_COST_M = 4
-SIGNAL_COST_M = 14
+ACOUSTIC_SIGNAL_COST_M = 3
+SIGNAL_COST_M = 16
 PROHIBITED_CROSSING_COST_M = 500
-STAIRS_COST_M = 20
+STAIRS_COST_M = 60
 ELEVATOR_COST_M = 40
 # Between a path and a centre line, the map does not say where the walker's sidewalk runs.
 CENTER_LINE_CHANGE_COST_M = 10
 # On a centre line, a street on one side is crossed by half of all walkers.
 ONE_SIDED_SHARE = 0.5
 
-TURN_COST_M = 14
-SLIGHT_TURN_COST_M = 5
+TURN_COST_M = 35
+SLIGHT_TURN_COST_M = 12
 MIN_TURN_ANGLE_DEG = 45
 MIN_SLIGHT_TURN_ANGLE_DEG = 20
 
@@ -32,9 +32,9 @@ _TRACK_COSTS_M = {CrossingKind.TRAM: 6, CrossingKind.RAIL: 40}
 _UNCONTROLLED_COSTS_M = {
     TrafficClass.DRIVEWAY: (2, 2),
     TrafficClass.SERVICE: (4, 6),
-    TrafficClass.MINOR: (14, 20),
-    TrafficClass.MEDIUM: (25, 60),
-    TrafficClass.MAJOR: (45, 160),
+    TrafficClass.MINOR: (16, 24),
+    TrafficClass.MEDIUM: (35, 90),
+    TrafficClass.MAJOR: (60, 240),
 }
 
 
