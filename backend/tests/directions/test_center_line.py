@@ -2,7 +2,15 @@
 
 import pytest
 
-from tests.directions.ascii_map import CROSSWALK, FOOTWAY, SIDEWALK, SIGNALS, ZEBRA, build_road
+from tests.directions.ascii_map import (
+    CROSSWALK,
+    FOOTWAY,
+    SIDEWALK,
+    SIGNALS,
+    STAIRS,
+    ZEBRA,
+    build_road,
+)
 
 MILL_STREET = build_road("Mill Street")
 ABBEY_LANE = build_road("Abbey Lane")
@@ -109,3 +117,38 @@ def test_a_crossing_onto_a_sidewalk_keeps_the_turn_that_faces_it(import_map):
     city = import_map(drawing, ways, {"X": ZEBRA}, cell_m=4)
 
     assert city.list_maneuvers("E", "A") == ["right", "cross", "left"]
+
+
+def test_leaving_a_street_straight_ahead_where_it_turns_off_is_a_step(import_map):
+    city = import_map(CROSSROADS, {"WXN": MILL_STREET, "XE": ABBEY_LANE})
+
+    step = city.plan_route("W", "E")["steps"][-2]
+
+    assert (step["maneuver"], step["streetName"]) == ("straight", "Abbey Lane")
+
+
+def test_stairs_on_the_far_side_of_a_street_come_after_its_crossing(import_map):
+    city = import_map(TWO_PATHS, {"WXYE": MILL_STREET, "AX": FOOTWAY, "YB": STAIRS})
+
+    assert city.list_maneuvers("A", "B") == ["left", "right", "cross", "stairs"]
+
+
+def test_stairs_that_a_street_interrupts_are_announced_again(import_map):
+    city = import_map(CROSSROADS, {"WXE": MILL_STREET, "Nn": FOOTWAY, "nXsS": STAIRS})
+
+    assert city.list_maneuvers("N", "S") == ["stairs", "cross", "stairs"]
+
+
+def test_a_roundabout_is_never_crossed_to_its_central_island(import_map):
+    positions = {"A": (-30, -60), "B": (0, -15), "C": (11, -11), "D": (15, 0), "E": (0, 15)}
+    positions |= {"F": (-15, 0), "G": (-11, -11), "H": (80, 0), "I": (-90, -60), "J": (-60, -105)}
+    ring = {"highway": "residential", "junction": "roundabout"}
+    ways = {"IA": FOOTWAY, "JAB": MILL_STREET, "BCDEFGB": ring, "DH": ABBEY_LANE}
+
+    assert import_map(positions, ways).list_crossed_names("I", "H") == ["Mill Street"]
+
+
+def test_a_route_to_the_middle_of_a_street_stops_at_the_kerb(import_map):
+    city = import_map(TWO_PATHS, {"WXYE": MILL_STREET, "AX": FOOTWAY})
+
+    assert city.plan_route("A", "X")["distanceM"] == pytest.approx(30 - 3.25, abs=1)

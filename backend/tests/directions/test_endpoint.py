@@ -1,4 +1,7 @@
 import pytest
+import schemathesis
+from hypothesis import given
+from hypothesis import strategies as st
 
 from tests.directions.ascii_map import FOOTWAY
 
@@ -74,3 +77,21 @@ def test_the_limit_applies_to_the_route_and_not_to_the_straight_line(import_map)
     city = import_map(positions, {"ABCD": FOOTWAY})
 
     assert get_error(city.request_route("A", "D")) == (422, "route_too_long")
+
+
+@pytest.fixture
+def operation(app, city):
+    return schemathesis.openapi.from_wsgi("/openapi.json", app)["/directions"]["GET"]
+
+
+@pytest.mark.parametrize("mode", schemathesis.GenerationMode)
+@given(data=st.data())
+def test_no_query_generated_from_the_schema_causes_a_server_error(operation, mode, data):
+    assert data.draw(operation.as_strategy(mode)).call().status_code in (200, 422)
+
+
+@given(st.floats(-90, 90), st.floats(-180, 180), st.floats(0, 360))
+def test_no_valid_position_causes_a_server_error(city, lat, lon, heading):
+    query = {"from": f"{lat},{lon}", "to": f"{lat},{-lon}", "heading": heading}
+
+    assert city.client.get("/directions", query_string=query).status_code in (200, 422)

@@ -124,7 +124,9 @@ def _find_stairs_foot(route: Route, section: Section, crossings: list[RouteCross
     for crossing in crossings:
         if crossing.near_m <= section.start_m < crossing.far_m:
             is_past_road = section.start_m >= crossing.stages[0].offset_m - ON_CENTER_TOLERANCE_M
-            leaves_road = route.get_section(section.start_m - ON_CENTER_TOLERANCE_M).edge.carriageway
+            leaves_road = route.get_section(
+                section.start_m - ON_CENTER_TOLERANCE_M
+            ).edge.carriageway
             return crossing.far_m if is_past_road or leaves_road else crossing.near_m
     return section.start_m
 
@@ -148,7 +150,11 @@ def _find_level_changes(route: Route, turns: list[Turn]) -> Iterator[Action]:
         path_type = None
         if passage.junction.is_elevator or after.path_type is PathType.ELEVATOR:
             path_type = None if before.path_type is PathType.ELEVATOR else PathType.ELEVATOR
-        elif after.path_type is PathType.TUNNEL and before.level >= 0:
+        elif (
+            after.path_type is PathType.TUNNEL
+            and before.path_type is not PathType.TUNNEL
+            and before.level >= 0
+        ):
             is_long = route.get_section(offset_m + MIN_TUNNEL_LENGTH_M).edge.level < 0
             has_turn = any(abs(turn.offset_m - offset_m) <= TUNNEL_MOUTH_M for turn in turns)
             path_type = PathType.TUNNEL if is_long and not has_turn else None

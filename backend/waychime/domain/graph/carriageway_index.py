@@ -87,6 +87,9 @@ class CarriagewayIndex:
         self, way: Way, nodes: tuple[Node, ...], line: Line
     ) -> Iterator[UnjoinedCrossing]:
         """Yield the carriageways that intersect `nodes`, a part of `way`, between its nodes."""
+        # Tunnels that share a layer but no node are separate tubes.
+        if way.profile.level < 0:
+            return
         shape = shapely.LineString(self._projection.to_positions(line.points))
         node_ids = {node.id for node in nodes}
         for index in self._tree.query(shape, predicate="intersects"):

@@ -58,7 +58,7 @@ class TrafficClass(StrEnum):
     MAJOR = "major"
 
 
-class Record(Struct, array_like=True, frozen=True, gc=False):
+class Record(Struct, array_like=True, gc=False):
     """Decodes several times faster than a NamedTuple. It forms no cycles, so it needs no GC."""
 
 

@@ -63,10 +63,7 @@ def pack_tile(key: int, edges: list[IndexedEdge]) -> PackedTile:
                     cost = get_passage_cost(passage) + get_edge_cost(outgoing.edge)
                     transitions.append((source, tile_key, target, max(cost, MIN_COST)))
 
-    summaries = [
-        (get_bounds(edge.points), item.component)
-        for item, edge in own_edges
-    ]
+    summaries = [(get_bounds(edge.points), item.component) for item, edge in own_edges]
     return PackedTile(
         key,
         np.array(summaries, SUMMARY_DTYPE).tobytes(),

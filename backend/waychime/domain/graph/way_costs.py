@@ -7,7 +7,7 @@ from waychime.domain.graph.node_tags import FOOT_ALLOWED_VALUES, Tags
 SEPARATE_SIDEWALK_COST_PER_M = 2.5
 # Open space offers no kerb or wall to follow.
 OPEN_SQUARE_COST_PER_M = 1.15
-CYCLEWAY_COST_PER_M = 1.7
+CYCLEWAY_COST_PER_M = 2.0
 SHARED_CYCLEWAY_COST_PER_M = 1.1
 LIVING_STREET_COST_PER_M = 1.1
 
