@@ -31,6 +31,12 @@ def test_entrance_that_visitors_cannot_use_is_ignored(place_map, search, tags):
     assert get_position(search("ateneum")[0]) == (20, 120)
 
 
+def test_entrance_tag_on_a_way_is_ignored(place_map, search):
+    place_map.add_area(SQUARE_OUTLINE, {**MUSEUM_TAGS, "entrance": "yes"})
+
+    assert get_position(search("ateneum")[0]) == (20, 120)
+
+
 def test_multipolygon_is_one_place_inside_its_joined_ways(place_map, search):
     first, second, third, fourth = map(place_map.add_node, SQUARE_OUTLINE)
     way_ids = [place_map.add_way([first, second, third]), place_map.add_way([third, fourth, first])]

@@ -46,7 +46,7 @@ def _build_staged_part(part: MapPart) -> staging.StagedPart:
         house_number=house_number,
         street_key=compact_text(key_source) if key_source else None,
         number_keys=sorted({words[0] for words in list_house_numbers(house_number or "")}),
-        entrance_rank=read_entrance_rank(part.tags),
+        entrance_rank=read_entrance_rank(part.tags) if part.is_node else None,
         wkt=part.wkt,
     )
 

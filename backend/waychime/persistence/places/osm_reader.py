@@ -25,6 +25,10 @@ class MapPart:
     tags: Tags
     wkt: str
 
+    @property
+    def is_node(self) -> bool:
+        return self.object_id.startswith("n")
+
 
 @dataclass
 class _Relations:
