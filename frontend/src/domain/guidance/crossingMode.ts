@@ -3,7 +3,7 @@ import { hasPosition } from '@/domain/guidance/gpsSignal';
 import type { FollowingPhase, GuidanceState } from '@/domain/guidance/guidanceState';
 import type { GuidedStep } from '@/domain/guidance/guidedRoute';
 import { getLatestFix } from '@/domain/guidance/motion';
-import { CROSSING_NOTICE_DISTANCE_M, QUIET_ZONE_DISTANCE_M } from '@/domain/guidance/stepPrompts';
+import { CROSSING_NOTICE_DISTANCE_M, QUIET_ZONE_DISTANCE_M } from '@/domain/guidance/stepTiming';
 import type { CrossingMode } from '@/domain/guidance/walk';
 
 const LEAVING_DISTANCE_M = 10;

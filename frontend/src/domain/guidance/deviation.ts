@@ -13,7 +13,7 @@ export const BACK_ON_ROUTE_DISTANCE_M = 15;
 const MAX_OFF_ROUTE_DISTANCE_M = 28;
 
 const MISSED_TURN_DISTANCE_M = 10;
-const MISSED_TURN_ACCURACY_FACTOR = 1.4;
+const MISSED_TURN_ACCURACY_FACTOR = 1.3;
 /** The line around a corner that the walker must be clear of. */
 const CORNER_RANGE_M = 30;
 

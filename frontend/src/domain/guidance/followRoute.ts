@@ -18,8 +18,11 @@ import {
 import type { FixContext, FollowingPhase, PhaseUpdate } from '@/domain/guidance/guidanceState';
 import { selectLegPrompts } from '@/domain/guidance/legPrompts';
 import { matchPosition, SEARCH_WINDOW_M } from '@/domain/guidance/matchPosition';
-import { advancePassedIndex } from '@/domain/guidance/passedSteps';
+import { advancePassedIndex, findPassedIndex } from '@/domain/guidance/passedSteps';
 import { joinRoute, leaveRoute } from '@/domain/guidance/routeTransitions';
+import { createPromptHistory } from '@/domain/guidance/stepPrompts';
+
+const REOPEN_DISTANCE_M = 25;
 
 function isAwayFromMatch(line: RouteLine, match: LineProjection, fix: LocationFix): boolean {
   const limitM = getOffRouteDistanceM(fix);
@@ -81,8 +84,16 @@ function findWarning(phase: FollowingPhase, context: FixContext): PhaseUpdate | 
   return { phase: joinRoute(phase.route, phase.match, context.nowMs), prompts };
 }
 
+/** Reopens steps that a fix far ahead of the walker had made count as completed. */
+function reopenSteps(phase: FollowingPhase): FollowingPhase {
+  const { route, match } = phase;
+  if (match.offsetM > route.steps[phase.passedIndex]!.offsetM - REOPEN_DISTANCE_M) return phase;
+  const passedIndex = findPassedIndex(route, match.offsetM);
+  return { ...phase, passedIndex, history: createPromptHistory(passedIndex) };
+}
+
 export function advanceFollowing(previous: FollowingPhase, context: FixContext): PhaseUpdate {
-  const phase = trackWalker(previous, context);
+  const phase = reopenSteps(trackWalker(previous, context));
   const update =
     findDeparture(phase, context) ?? findArrival(phase, context) ?? findWarning(phase, context);
   if (update) return update;

@@ -4,7 +4,7 @@ import { isWeakFix } from '@/domain/guidance/gpsSignal';
 import type { FixContext, FreeWalkPhase, PhaseUpdate } from '@/domain/guidance/guidanceState';
 import { getCourseDeg } from '@/domain/guidance/motion';
 import type { NearbyCrossing } from '@/domain/guidance/prompt';
-import { CROSSING_NOTICE_DISTANCE_M } from '@/domain/guidance/stepPrompts';
+import { CROSSING_NOTICE_DISTANCE_M } from '@/domain/guidance/stepTiming';
 import type { CrossingMode } from '@/domain/guidance/walk';
 
 const MAX_AHEAD_ANGLE_DEG = 60;

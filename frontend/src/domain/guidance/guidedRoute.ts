@@ -72,6 +72,9 @@ function getChordM(legM: number): number {
 }
 
 export function prepareRoute(plan: RoutePlan, destination: Destination): GuidedRoute {
+  if (plan.steps.length < 2) {
+    throw new RangeError(`plan has ${plan.steps.length} steps; depart and arrive are required`);
+  }
   const line = createRouteLine(plan.points);
   // The plan may have been measured on another model of the Earth, which differs by up to 0.5%.
   const scale = plan.distanceM > 0 ? line.lengthM / plan.distanceM : 1;

@@ -1,11 +1,8 @@
 import { getRouteCrossingMode } from '@/domain/guidance/crossingMode';
 import type { FixContext, FollowingPhase, PhaseUpdate } from '@/domain/guidance/guidanceState';
 import { getFixIntervalS } from '@/domain/guidance/motion';
-import {
-  CROSSING_NOTICE_DISTANCE_M,
-  findConfirmPrompt,
-  findInstructionPrompt,
-} from '@/domain/guidance/stepPrompts';
+import { findConfirmPrompt, findInstructionPrompt } from '@/domain/guidance/stepPrompts';
+import { CROSSING_NOTICE_DISTANCE_M } from '@/domain/guidance/stepTiming';
 
 const MAX_SILENCE_MS = { full: 60_000, brief: 120_000 };
 /** A progress prompt is queued this long before the limit, and ranks as a turn prompt near it. */

@@ -6,7 +6,8 @@ import { hasSteadyCourse, isWalkingSteadily, type Motion } from '@/domain/guidan
 export const MIN_CORNER_ANGLE_DEG = 40;
 const MAX_COURSE_ERROR_DEG = 45;
 /** The match stops at a corner, and rounding may leave it just short of the step. */
-const OFFSET_TOLERANCE_M = 1;
+const OFFSET_TOLERANCE_M = 0.5;
+const PASSED_KERB_M = 2;
 const PASSED_BEND_M = 4;
 const PASSED_CORNER_M = 12;
 const PASSED_ANY_STEP_M = 25;
@@ -25,19 +26,27 @@ export function isKeepingStraight(motion: Motion, step: GuidedStep): boolean {
   return isHeadingAlong(motion, step, step.incomingDeg);
 }
 
-function isStepPassed(step: GuidedStep, offsetM: number, motion: Motion): boolean {
+function isStepPassed(
+  step: GuidedStep,
+  next: GuidedStep,
+  offsetM: number,
+  motion: Motion,
+): boolean {
   const beyondM = offsetM - step.endOffsetM;
   if (beyondM >= PASSED_ANY_STEP_M) return true;
   if (!motion.isWalking || beyondM < -OFFSET_TOLERANCE_M) return false;
-  // Position drifts by a road's width while the walker waits at the kerb.
-  if (step.maneuver === 'cross') return isWalkingSteadily(motion);
+  if (step.maneuver === 'cross') {
+    const marginM = Math.min(PASSED_KERB_M, next.approachM - OFFSET_TOLERANCE_M);
+    // Position drifts by a road's width while the walker waits at the kerb.
+    return beyondM >= marginM && isWalkingSteadily(motion);
+  }
   if (step.turnAngleDeg < MIN_CORNER_ANGLE_DEG) return beyondM >= PASSED_BEND_M;
   // Position alone cannot tell a turn from walking past it with a sideways error.
   if (isHeadingAlong(motion, step, step.outgoingDeg)) return true;
   return beyondM >= PASSED_CORNER_M && !isKeepingStraight(motion, step);
 }
 
-/** Returns the index of the last step completed. It never decreases, and never is the arrival. */
+/** Returns the index of the last step completed. It never is the arrival. */
 export function advancePassedIndex(
   { steps }: GuidedRoute,
   passedIndex: number,
@@ -55,7 +64,7 @@ export function advancePassedIndex(
       pending.turnAngleDeg >= MIN_CORNER_ANGLE_DEG &&
       isKeepingStraight(motion, pending) &&
       offsetM < step.endOffsetM + PASSED_CORNER_M;
-    if (!isAmbiguous && isStepPassed(step, offsetM, motion)) result = index;
+    if (!isAmbiguous && isStepPassed(step, steps[index + 1]!, offsetM, motion)) result = index;
   }
   return result;
 }

@@ -1,5 +1,6 @@
 import { type LineProjection, projectOntoRange } from '@/domain/geo/routeLine';
 import { getOffRouteDistanceM } from '@/domain/guidance/deviation';
+import { isWeakFix } from '@/domain/guidance/gpsSignal';
 import type {
   AwayPhase,
   FixContext,
@@ -80,6 +81,18 @@ function approachRoute(
   };
 }
 
+function selectFirstMatch(
+  { line }: GuidedRoute,
+  { expectedOffsetM }: RouteStart,
+  nearest: LineProjection,
+  { fix }: FixContext,
+): LineProjection {
+  // A cold receiver's first fix is weak, and says less than the expectation does.
+  const expected = projectOntoRange(line, fix, expectedOffsetM, expectedOffsetM);
+  if (isWeakFix(fix) && expected.distanceM <= getOffRouteDistanceM(fix)) return expected;
+  return nearest.offsetM <= START_TOLERANCE_M ? projectOntoRange(line, fix, 0, 0) : nearest;
+}
+
 /** Begins `route` from the current fix: on it, or on the way to it. */
 export function startRoute(
   route: GuidedRoute,
@@ -92,14 +105,9 @@ export function startRoute(
     return approachRoute(route, start, nearest, context);
   }
 
-  const isAtStart = nearest.offsetM <= START_TOLERANCE_M;
-  const phase = joinRoute(
-    route,
-    isAtStart ? projectOntoRange(route.line, fix, 0, 0) : nearest,
-    nowMs,
-  );
+  const phase = joinRoute(route, selectFirstMatch(route, start, nearest, context), nowMs);
   const isNewRoute = start.origin === 'replanned';
-  const nextStepM = route.steps[phase.passedIndex + 1]!.offsetM - nearest.offsetM;
+  const nextStepM = route.steps[phase.passedIndex + 1]!.offsetM - phase.match.offsetM;
   const hasSummary = !isNewRoute && nextStepM >= MIN_PREPARE_DISTANCE_M;
   const prompts: Prompt[] = [
     { kind: 'depart', isNewRoute, hasSummary, stepIndex: phase.passedIndex },

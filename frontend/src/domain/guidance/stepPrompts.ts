@@ -1,30 +1,25 @@
-import type { FixContext, FollowingPhase, PromptHistory } from '@/domain/guidance/guidanceState';
+import type { FollowingPhase, PromptHistory } from '@/domain/guidance/guidanceState';
 import { getStepPair, type GuidedStep } from '@/domain/guidance/guidedRoute';
 import type { StepPrompt } from '@/domain/guidance/prompt';
+import {
+  CROSSING_NOTICE_DISTANCE_M,
+  findClusterEnd,
+  findImminentCrossing,
+  findNextCrossing,
+  getDistanceToM,
+  getExecuteDistanceM,
+  isCrossingStep,
+  SHORT_LEG_M,
+  type Timing,
+} from '@/domain/guidance/stepTiming';
 
-export const CROSSING_NOTICE_DISTANCE_M = 25;
-export const QUIET_ZONE_DISTANCE_M = 5;
-export const SHORT_LEG_M = 25;
 const PREPARE_DISTANCE_M = 52;
 export const MIN_PREPARE_DISTANCE_M = 35;
 const MIN_PREPARE_LEG_M = 75;
 
-const MAX_EXECUTE_DISTANCE_M = 20;
-/** Centres the prompt between 20 m and the corner, which GPS error hits least often. */
-const EXECUTE_BASE_DISTANCE_M = 10;
-const EXECUTE_TRAVEL_FACTOR = 0.8;
-const EARCON_DURATION_S = 0.5;
-const PLAIN_PROMPT_DURATION_S = 1.7;
-const LONG_PROMPT_DURATION_S = 3.3;
 /** A prompt this close to the execute distance makes a separate execute prompt redundant. */
 const EXECUTE_MERGE_DISTANCE_M = 5;
-/** Starts a prompt before a crossing earlier, so that it ends before the quiet zone. */
-const QUIET_ZONE_LEAD_M = 3;
-/** A third step this close to the first cannot wait until the walker has completed the first. */
-const FOLLOW_UP_DISTANCE_M = 12;
 const CONFIRM_AFTER_CROSSING_M = 8;
-
-type Timing = Pick<FixContext, 'motion' | 'preferences'>;
 
 /** A prompt that is due, and the history entries that it advances. */
 export type DuePrompt = { prompt: StepPrompt; covered: Partial<PromptHistory> };
@@ -36,24 +31,6 @@ export function createPromptHistory(passedIndex: number): PromptHistory {
     instructedIndex: passedIndex,
     confirmedIndex: passedIndex,
   };
-}
-
-/** Returns how far before `steps` their execute prompt starts, so that it ends in time. */
-function getExecuteDistanceM(steps: GuidedStep[], { motion, preferences }: Timing): number {
-  const isPlain = steps.length === 1 && steps[0]!.anchor === null;
-  const speechS = isPlain ? PLAIN_PROMPT_DURATION_S : LONG_PROMPT_DURATION_S;
-  const travelM = motion.paceMps * (EARCON_DURATION_S + speechS / preferences.speechRate);
-  const quietZoneM = steps.some(isCrossingStep) ? QUIET_ZONE_LEAD_M : 0;
-  const distanceM = EXECUTE_BASE_DISTANCE_M + EXECUTE_TRAVEL_FACTOR * travelM + quietZoneM;
-  return Math.min(distanceM, MAX_EXECUTE_DISTANCE_M);
-}
-
-function isCrossingStep({ maneuver }: GuidedStep): boolean {
-  return maneuver === 'cross';
-}
-
-function getDistanceToM({ match }: FollowingPhase, step: GuidedStep): number {
-  return step.offsetM - match.offsetM;
 }
 
 function toIndexes(steps: GuidedStep[]): number[] {
@@ -68,26 +45,18 @@ function findNewCrossing({ history }: FollowingPhase, steps: GuidedStep[]): Guid
 function buildInstruction(phase: FollowingPhase, steps: GuidedStep[], isFinal: boolean): DuePrompt {
   const lastIndex = steps.at(-1)!.index;
   const newCrossing = findNewCrossing(phase, steps);
-  const isLastOfChain = !phase.route.steps[lastIndex + 1]?.isChained;
   return {
     prompt: {
       kind: newCrossing ? 'crossing' : 'execute',
       stepIndexes: toIndexes(steps),
-      isReminder: !newCrossing && lastIndex <= phase.history.preparedIndex && isLastOfChain,
+      isReminder: !newCrossing && lastIndex <= phase.history.preparedIndex,
     },
     covered: {
-      preparedIndex: lastIndex,
+      preparedIndex: Math.max(lastIndex, phase.history.preparedIndex),
       ...(newCrossing && { describedCrossingIndex: lastIndex }),
       ...(isFinal && { instructedIndex: lastIndex }),
     },
   };
-}
-
-/** Returns true when `step` is the next crossing, and its quiet zone is about to begin. */
-function isEnteringCrossing(phase: FollowingPhase, step: GuidedStep, timing: Timing): boolean {
-  const stepsAhead = phase.route.steps.slice(phase.passedIndex + 1, step.index + 1);
-  const isNear = getDistanceToM(phase, step) <= getExecuteDistanceM([step], timing);
-  return stepsAhead.find(isCrossingStep) === step && isNear;
 }
 
 /** Schedules `step`, which closely follows a step that has already been instructed. */
@@ -97,29 +66,19 @@ function findChainedPrompt(
   timing: Timing,
 ): DuePrompt | null {
   const previous = phase.route.steps[step.index - 1]!;
-  const beforePrevious = phase.route.steps[step.index - 2]!;
   const isDue = isCrossingStep(previous)
-    ? isEnteringCrossing(phase, previous, timing)
-    : phase.passedIndex >= beforePrevious.index;
-  if (isDue) return buildInstruction(phase, [previous, step], true);
-
-  const needsFollowUp =
-    step.index > phase.history.preparedIndex &&
-    step.maneuver !== 'arrive' &&
-    step.offsetM - beforePrevious.endOffsetM < FOLLOW_UP_DISTANCE_M &&
-    (!isCrossingStep(beforePrevious) || isEnteringCrossing(phase, beforePrevious, timing));
-  return needsFollowUp ? buildInstruction(phase, [step], false) : null;
+    ? findImminentCrossing(phase, timing) === previous
+    : phase.passedIndex >= step.index - 2;
+  return isDue ? buildInstruction(phase, [previous, step], true) : null;
 }
 
-/** However many steps crowd before it, a crossing is described before the walker reaches it. */
-function findOverdueCrossingPrompt(phase: FollowingPhase, timing: Timing): DuePrompt | null {
+/** Gives the further steps of a cluster in advance, one a prompt and in order. */
+function findFollowUpPrompt(phase: FollowingPhase, timing: Timing): DuePrompt | null {
   const { route, passedIndex, history } = phase;
-  const step = route.steps.find((step) => step.index > passedIndex && isCrossingStep(step));
-  const isOverdue =
-    step && step.index > history.describedCrossingIndex && isEnteringCrossing(phase, step, timing);
-  if (!isOverdue || step.index <= history.instructedIndex + 1) return null;
-  const prompt: StepPrompt = { kind: 'crossing', stepIndexes: [step.index] };
-  return { prompt, covered: { describedCrossingIndex: step.index } };
+  const firstStep = findImminentCrossing(phase, timing) ?? route.steps[passedIndex + 1]!;
+  const stepIndex = history.preparedIndex + 1;
+  if (stepIndex > findClusterEnd(route, firstStep)) return null;
+  return buildInstruction(phase, [route.steps[stepIndex]!], false);
 }
 
 /** Schedules `step`, which is the next step. */
@@ -163,8 +122,11 @@ export function findInstructionPrompt(phase: FollowingPhase, timing: Timing): Du
   const step = route.steps[Math.max(history.instructedIndex, passedIndex) + 1];
   if (!step) return null;
   if (step.index === passedIndex + 1) return findApproachPrompt(phase, step, timing);
-  const chainedPrompt = step.isChained ? findChainedPrompt(phase, step, timing) : null;
-  return chainedPrompt ?? findOverdueCrossingPrompt(phase, timing);
+  if (!step.isChained) return null;
+  const chainedPrompt = findChainedPrompt(phase, step, timing);
+  // The step after the next crossing waits to be spoken with that crossing.
+  const isAfterNextCrossing = findNextCrossing(phase)?.index === step.index - 1;
+  return chainedPrompt ?? (isAfterNextCrossing ? null : findFollowUpPrompt(phase, timing));
 }
 
 /** Returns the confirmation of the step just completed, without step indexes. */

@@ -1,5 +1,6 @@
 import type { FollowingPhase } from '@/domain/guidance/guidanceState';
 import type { GuidedStep } from '@/domain/guidance/guidedRoute';
+import { findNextCrossing } from '@/domain/guidance/stepTiming';
 import type { Formatter } from '@/i18n/formatter';
 import {
   formatAction,
@@ -15,6 +16,7 @@ import { capitalize, joinSentences } from '@/i18n/guidance/sentences';
 const MIN_SPOKEN_DISTANCE_M = 3;
 /** "Then" alone suggests at once, which would be wrong by this much. */
 const MIN_SPOKEN_GAP_M = 8;
+const MIN_ROUNDED_GAP_M = 10;
 const AT_CROSSING_DISTANCE_M = 21;
 
 export type InstructionStyle = {
@@ -25,6 +27,10 @@ export type InstructionStyle = {
 };
 
 type Context = { formatter: Formatter; phase: FollowingPhase; style: InstructionStyle };
+
+function formatGap(formatter: Formatter, { approachM }: GuidedStep): string {
+  return formatter.formatSpokenDistance(Math.max(approachM, MIN_ROUNDED_GAP_M));
+}
 
 function formatClause({ formatter, phase, style }: Context, step: GuidedStep): string {
   if (step.maneuver === 'arrive' && !phase.route.reachesDestination) {
@@ -37,7 +43,7 @@ function formatClause({ formatter, phase, style }: Context, step: GuidedStep): s
 function formatLaterClause(context: Context, step: GuidedStep): string {
   const action = formatClause(context, step);
   if (step.approachM < MIN_SPOKEN_GAP_M) return action;
-  const distance = context.formatter.formatSpokenDistance(step.approachM);
+  const distance = formatGap(context.formatter, step);
   return context.formatter.t('guidance.action.afterDistance', { distance, action });
 }
 
@@ -89,8 +95,14 @@ function formatWithDistance(context: Context, step: GuidedStep, next?: GuidedSte
 function formatAfterCrossing(context: Context, step: GuidedStep, next?: GuidedStep): string {
   const { formatter } = context;
   const key = step.approachM < MIN_SPOKEN_GAP_M ? 'afterCrossing' : 'beyondCrossing';
-  const distance = formatter.formatSpokenDistance(step.approachM);
+  const distance = formatGap(formatter, step);
   const action = formatClause(context, step);
+  const isAfterSecond = step.index - 1 > (findNextCrossing(context.phase)?.index ?? Infinity);
+  if (isAfterSecond) {
+    return formatter.t('guidance.instruction.afterSecondCrossing', {
+      action: formatLaterClause(context, step),
+    });
+  }
   if (!next) return formatter.t(`guidance.instruction.${key}`, { distance, action });
   const nextAction = formatLaterClause(context, next);
   return formatter.t(`guidance.instruction.${key}Then`, { distance, action, nextAction });
@@ -100,7 +112,7 @@ function formatAfterCrossing(context: Context, step: GuidedStep, next?: GuidedSt
 function formatFollowUp(context: Context, step: GuidedStep): string {
   const { formatter } = context;
   const key = step.approachM < MIN_SPOKEN_GAP_M ? 'afterThat' : 'beyondThat';
-  const distance = formatter.formatSpokenDistance(step.approachM);
+  const distance = formatGap(formatter, step);
   return formatter.t(`guidance.instruction.${key}`, {
     distance,
     action: formatClause(context, step),
@@ -118,8 +130,7 @@ function formatCrossingFirst(context: Context, step: GuidedStep, next?: GuidedSt
     const nextAction = formatLaterClause(context, next);
     return capitalize(formatter, t('guidance.instruction.then', { action, nextAction }));
   }
-  const isAfterPrompt = step.index === phase.history.instructedIndex + 1;
-  if (step.index > phase.passedIndex + 1 && isAfterPrompt) return formatFollowUp(context, step);
+  if (step.index > phase.passedIndex + 1) return formatFollowUp(context, step);
   const crossing = getStepCrossing(step);
   const group = distanceM < MIN_SPOKEN_DISTANCE_M ? 'crossingHere' : 'crossingIn';
   return t(`guidance.${group}.${getCrossingKey(crossing)}`, {

@@ -2,7 +2,7 @@ import type { FollowingPhase, GuidanceState } from '@/domain/guidance/guidanceSt
 import { findLegEnd, getStepPair } from '@/domain/guidance/guidedRoute';
 import type { Prompt, StepPrompt } from '@/domain/guidance/prompt';
 import type { Intersection } from '@/domain/guidance/routePlan';
-import { SHORT_LEG_M } from '@/domain/guidance/stepPrompts';
+import { SHORT_LEG_M } from '@/domain/guidance/stepTiming';
 import type { Formatter } from '@/i18n/formatter';
 import { describeWayBack } from '@/i18n/guidance/formatDirection';
 import { formatInstruction } from '@/i18n/guidance/formatInstruction';
@@ -30,14 +30,15 @@ function formatConfirmation(formatter: Formatter, { phase }: FollowingState): st
 function formatStepPrompt(
   formatter: Formatter,
   state: FollowingState,
-  { kind, stepIndexes }: StepPrompt,
+  { kind, stepIndexes, isReminder }: StepPrompt,
 ): string | null {
   if (stepIndexes.length === 0) return formatConfirmation(formatter, state);
   const { phase, preferences } = state;
   const steps = stepIndexes
     .filter((index) => index > phase.passedIndex)
     .map((index) => phase.route.steps[index]!);
-  if (steps.length === 0) return null;
+  // A reminder that was held during a crossing could send the walker round a second corner.
+  if (steps.length < (isReminder ? stepIndexes.length : 1)) return null;
   if (kind === 'prepare' && getNextStepDistanceM(phase) < SHORT_LEG_M) return null;
   const isFull = preferences.verbosity === 'full';
   const crossingDetail = isFull ? 'all' : 'essential';

@@ -53,8 +53,8 @@ export function createGuidanceRunner(
     if (state.phase.name === 'away' && previous.phase.name === 'following') {
       announcer.cancel(KEY_PREFIX);
     }
-    update.prompts.forEach(announcePrompt);
     announcer.setCrossing(getCrossingMode(state)?.phase === 'crossing');
+    update.prompts.forEach(announcePrompt);
     announcer.setBeacon(getBeacon(state));
     if (!isStopped) onChange(state);
   }

@@ -155,3 +155,18 @@ test.each([
   device.location.emitFix({ ...fix, timestampMs: device.clock.getNowMs() + fix.timestampMs });
   expect(getWalk().offsetM).toBeCloseTo(20, 0);
 });
+
+test('a weak first fix beyond the corner does not skip the turn', async () => {
+  const { device, getTexts } = await startTestWalk();
+  await standAt(device, [30, 100], 1, withAccuracy(65));
+  await walkPath(device, line([0, 0], [0, 100]));
+  expect(getTexts()[0]).toMatch(/Mill Street for 100 metres/);
+});
+
+test('a turn that an outlier made count as completed is still given', async () => {
+  const { device, getTexts } = await startTestWalk();
+  await walkPath(device, line([0, 0], [0, 66]));
+  await standAt(device, [26, 100], 1);
+  await walkPath(device, line([0, 68], [0, 100]));
+  expect(getTexts('execute')).toEqual(['Turn right in 10 metres.']);
+});
