@@ -18,7 +18,7 @@ export type Prompt =
   | { kind: 'progress'; isOverdue: boolean }
   | { kind: 'intersection'; intersection: Intersection }
   | { kind: 'nearbyCrossing'; crossing: NearbyCrossing }
-  | { kind: 'guideBack'; isFirst: boolean }
+  | { kind: 'guideBack'; isFirst: boolean; isNewRoute?: boolean }
   | { kind: 'backOnRoute'; isFirstJoin: boolean }
   | { kind: 'repeat'; isRequested: boolean }
   | {

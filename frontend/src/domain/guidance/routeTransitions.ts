@@ -74,7 +74,9 @@ function approachRoute(
     return { phase: { ...phase, isOffRoute: false }, prompts: [{ kind: 'findingRoute' }] };
   }
   // The route starts at the nearest path, so asking again would give the same route.
-  const prompts: Prompt[] = [{ kind: 'guideBack', isFirst: true }];
+  const prompts: Prompt[] = [
+    { kind: 'guideBack', isFirst: true, isNewRoute: origin === 'replanned' },
+  ];
   return {
     phase: { ...phase, isOffRoute: false, needsReplan: false, guidedAtMs: context.nowMs },
     prompts: origin === 'planned' ? [...prompts, { kind: 'summary' }] : prompts,

@@ -42,6 +42,7 @@ function formatAwayPrompt(
   if (prompt.kind === 'findingRoute') return t('guidance.findingRoute', { distance });
   if (prompt.kind !== 'guideBack' && prompt.kind !== 'repeat') return null;
   return joinSentences([
+    prompt.kind === 'guideBack' && prompt.isNewRoute === true && t('guidance.newRoute'),
     isBehind && t('guidance.finishCrossingFirst'),
     t('guidance.routeDirection', { distance, direction }),
     (prompt.kind === 'repeat' || prompt.isFirst) && t('guidance.straightLine'),
