@@ -7,32 +7,23 @@ const TIMEOUT_MS = 60_000;
 type Mail = { subject: string; text: string; html: string };
 export type SignInMail = Mail & { code: string; link: string };
 
-/** Reads the mails of backend/dev/mail_sink.py. */
-export interface Inbox {
-  /** Waits for the oldest mail to `email` that this inbox has not returned yet. */
-  receiveMail(email: string): Promise<SignInMail>;
-}
+const readCounts = new Map<string, number>();
 
 /** The development database keeps earlier runs' accounts, and sign-in is limited per address. */
 export function createUniqueEmail(): string {
   return `walker-${crypto.randomUUID().slice(0, 8)}@example.org`;
 }
 
-export function createInbox(): Inbox {
-  const readCounts = new Map<string, number>();
-
-  async function receiveMail(email: string): Promise<SignInMail> {
-    const index = readCounts.get(email) ?? 0;
-    readCounts.set(email, index + 1);
-    for (let elapsedMs = 0; elapsedMs < TIMEOUT_MS; elapsedMs += POLL_INTERVAL_MS) {
-      const response = await fetch(`${INBOX_URL}?${new URLSearchParams({ to: email })}`);
-      const mail = ((await response.json()) as Mail[])[index];
-      const [, code, link] = mail?.text.match(/(\d{4} \d{4}).*?(http\S+)/s) ?? [];
-      if (mail && code && link) return { ...mail, code, link };
-      await sleep(POLL_INTERVAL_MS);
-    }
-    throw new Error(`No mail reached ${email} within ${TIMEOUT_MS} ms. Is the worker running?`);
+/** Waits for the oldest mail to `email` in backend/dev/mail_sink.py that was not returned yet. */
+export async function receiveMail(email: string): Promise<SignInMail> {
+  const index = readCounts.get(email) ?? 0;
+  readCounts.set(email, index + 1);
+  for (let elapsedMs = 0; elapsedMs < TIMEOUT_MS; elapsedMs += POLL_INTERVAL_MS) {
+    const response = await fetch(`${INBOX_URL}?${new URLSearchParams({ to: email })}`);
+    const mail = ((await response.json()) as Mail[])[index];
+    const [, code, link] = mail?.text.match(/(\d{4} \d{4}).*?(http\S+)/s) ?? [];
+    if (mail && code && link) return { ...mail, code, link };
+    await sleep(POLL_INTERVAL_MS);
   }
-
-  return { receiveMail };
+  throw new Error(`No mail reached ${email} within ${TIMEOUT_MS} ms. Is the worker running?`);
 }

@@ -11,14 +11,15 @@ import { useAccountMutation } from '@/hooks/queries/accountMutations';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
 
-type Props = { initialEmail: string; onCodeRequested: () => void; onBack: () => void };
+type Props = { initialEmail: string; onEnterCode: (email: string) => void; onBack: () => void };
 
-export default function EmailForm({ initialEmail, onCodeRequested, onBack }: Props): ReactNode {
+export default function EmailForm({ initialEmail, onEnterCode, onBack }: Props): ReactNode {
   const { account } = useServices();
   const { t } = useFormatter();
   const [email, setEmail] = useState(initialEmail);
   const [isMalformed, setIsMalformed] = useState(false);
-  const request = useAccountMutation(() => account.requestCode(email).then(onCodeRequested));
+  const enterCode = (): void => onEnterCode(normalizeEmail(email));
+  const request = useAccountMutation(() => account.requestCode(email).then(enterCode));
 
   function changeEmail(text: string): void {
     setEmail(text);
@@ -26,10 +27,14 @@ export default function EmailForm({ initialEmail, onCodeRequested, onBack }: Pro
     if (!request.isPending) request.reset();
   }
 
-  function submitEmail(): void {
+  function validateEmail(): boolean {
     const isPlausible = isPlausibleEmail(email);
     setIsMalformed(!isPlausible);
-    if (!isPlausible || request.isPending) return;
+    return isPlausible;
+  }
+
+  function submitEmail(): void {
+    if (!validateEmail() || request.isPending) return;
     Keyboard.dismiss();
     request.mutate();
   }
@@ -65,6 +70,12 @@ export default function EmailForm({ initialEmail, onCodeRequested, onBack }: Pro
         onSubmitEditing={submitEmail}
       />
       <UploadNote email={email} />
+      <Button
+        label={t('account.signIn.haveCode')}
+        tone="text"
+        size="small"
+        onPress={() => validateEmail() && enterCode()}
+      />
     </Screen>
   );
 }

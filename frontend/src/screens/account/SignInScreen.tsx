@@ -12,21 +12,22 @@ export default function SignInScreen({ route }: ScreenProps<'SignIn'>): ReactNod
   const { account, adapters } = useServices();
   const { status, user, codeRequest } = useStore(account.store);
   const closeScreen = useCloseScreen(status === 'signedIn');
+  const [email, setEmail] = useState(codeRequest?.email ?? user?.email ?? '');
   const [isEnteringCode, setIsEnteringCode] = useState(
     () =>
       !route.params?.needsNewCode &&
       codeRequest !== null &&
       adapters.clock.getNowMs() - codeRequest.requestedAtMs < CODE_LIFETIME_MS,
   );
-  const email = codeRequest?.email ?? user?.email ?? '';
+
+  function enterCode(codeEmail: string): void {
+    setEmail(codeEmail);
+    setIsEnteringCode(true);
+  }
 
   return isEnteringCode ? (
     <CodeForm email={email} onChangeEmail={() => setIsEnteringCode(false)} onBack={closeScreen} />
   ) : (
-    <EmailForm
-      initialEmail={email}
-      onCodeRequested={() => setIsEnteringCode(true)}
-      onBack={closeScreen}
-    />
+    <EmailForm initialEmail={email} onEnterCode={enterCode} onBack={closeScreen} />
   );
 }
