@@ -35,6 +35,7 @@ export default function PerceptionChips(): ReactNode {
         label={label}
         accessibleName={[label, ...explanation].join('\n')}
       />
+      {light && <Chip {...LIGHT_APPEARANCES[light]} label={t(`perception.lightChip.${light}`)} />}
       {status === 'noPermission' && (
         <Button
           size="small"
@@ -43,7 +44,6 @@ export default function PerceptionChips(): ReactNode {
           onPress={() => void permissions.request('camera')}
         />
       )}
-      {light && <Chip {...LIGHT_APPEARANCES[light]} label={t(`perception.lightChip.${light}`)} />}
     </>
   );
 }

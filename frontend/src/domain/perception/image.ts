@@ -15,19 +15,26 @@ function sampleIndexes(start: number, end: number, sourceCount: number, count: n
 /** Resamples `region` of `image` to `width` by `height` pixels, by nearest neighbour. */
 export function cropImage(image: RgbImage, region: Box, width: number, height: number): RgbImage {
   const source = image.pixels;
-  const columns = sampleIndexes(region.left, region.right, image.width, width);
+  const columnOffsets = sampleIndexes(region.left, region.right, image.width, width).map(
+    (column) => column * 3,
+  );
   const rows = sampleIndexes(region.top, region.bottom, image.height, height);
   const pixels = new Uint8Array(width * height * 3);
-  let offset = 0;
-  for (const row of rows) {
-    const rowStart = row * image.width;
+  rows.forEach((row, rowIndex) => {
+    let offset = rowIndex * width * 3;
+    if (row === rows[rowIndex - 1]) {
+      // A magnified crop repeats most rows, and a native copy is far cheaper than this loop.
+      pixels.copyWithin(offset, offset - width * 3, offset);
+      return;
+    }
+    const rowOffset = row * image.width * 3;
     for (let index = 0; index < width; index++) {
-      const sourceOffset = (rowStart + columns[index]!) * 3;
+      const sourceOffset = rowOffset + columnOffsets[index]!;
       pixels[offset++] = source[sourceOffset]!;
       pixels[offset++] = source[sourceOffset + 1]!;
       pixels[offset++] = source[sourceOffset + 2]!;
     }
-  }
+  });
   return { width, height, pixels };
 }
 

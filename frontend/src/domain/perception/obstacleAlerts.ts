@@ -11,7 +11,7 @@ import {
 import type { Side, Sighting } from '@/domain/perception/types';
 import type { Settings } from '@/domain/settings/settings';
 
-const RANGES_M: Record<Settings['sensitivity'], number> = { low: 3, normal: 4, high: 5 };
+export const RANGES_M: Record<Settings['sensitivity'], number> = { low: 3, normal: 4, high: 5 };
 const HANGING_RANGE_M = 2.5;
 const ROADSIDE_RANGE_M = 12;
 export const REPEAT_INTERVAL_MS = 3000;

@@ -15,6 +15,17 @@ it('crops a region', () => {
   expect([...pixels].filter((_, offset) => offset % 3 === 0)).toEqual([6, 7, 10, 11]);
 });
 
+it('magnifies by repeating pixels', () => {
+  const { pixels } = cropImage(
+    createGrayImage(2, 2, (index) => index),
+    { left: 0, top: 0, right: 1, bottom: 1 },
+    2,
+    4,
+  );
+
+  expect([...pixels].filter((_, offset) => offset % 3 === 0)).toEqual([0, 1, 0, 1, 2, 3, 2, 3]);
+});
+
 it.each([
   ['darkness with sensor noise', (index) => index % 13, true],
   ['a finger over the lens', (index) => 120 + (index % 7), true],
