@@ -1,3 +1,6 @@
+from itertools import pairwise
+from xml.etree import ElementTree
+
 import osmium
 import pytest
 from sqlalchemy import func, select, update
@@ -151,3 +154,15 @@ def test_a_tile_of_a_later_schema_version_is_refused(import_map, session):
     session.commit()
 
     assert city.request_route("A", "B").json["code"] == "service_unavailable"
+
+
+def test_a_file_that_lists_most_nodes_after_their_ways_is_refused(run_command, tmp_path):
+    names = "ABCDEFGHIJKL"
+    ways = {start + end: FOOTWAY for start, end in pairwise(names)}
+    path = AsciiMap(names, ways).write_file(tmp_path / "overpass.osm")
+    tree = ElementTree.parse(path)
+    nodes = tree.findall("node")
+    tree.getroot()[:] = [*nodes[:2], *tree.findall("way"), *nodes[2:]]
+    tree.write(path)
+
+    assert "10 of the 11 ways in overpass.osm lack nodes" in run_command("import-map", path).output

@@ -2,7 +2,7 @@
 
 from sqlalchemy.orm import Session
 
-from waychime.domain.directions.corridor import list_margins, list_tile_keys
+from waychime.domain.directions.corridor import is_direct_enough, list_margins, list_tile_keys
 from waychime.domain.directions.describe_route import describe_route
 from waychime.domain.directions.errors import (
     NoPathError,
@@ -38,8 +38,7 @@ def plan_route(
     for margin_m in list_margins(straight_distance_m):
         regions = find_tiles(session, list_tile_keys(origin, destination, margin_m))
         route = _find_route(session, regions, (origin, destination), margin_m, heading_deg)
-        # A longer route suggests an obstacle, with a shorter way around it outside the corridor.
-        if route and route.line.length_m <= straight_distance_m + 2 * margin_m:
+        if route and is_direct_enough(route.line.length_m, straight_distance_m, margin_m):
             break
     if route is None:
         raise NoPathError("No walkable path connects from and to.")

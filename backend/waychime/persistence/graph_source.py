@@ -13,6 +13,10 @@ from waychime.domain.graph.squares import Square
 from waychime.domain.graph.way_tags import WAY_KEYS, is_square, read_way_profile
 from waychime.domain.graph.ways import Node, TaggedNode, Way, split_way
 
+# An extract lacks nodes only along its border. An unsorted file appears to lack most of them.
+MAX_INCOMPLETE_SHARE = 0.8
+MIN_SAMPLE_WAY_COUNT = 10
+
 
 def read_graph_objects(
     map_path: Path, spare_ids: Iterator[int]
@@ -30,16 +34,27 @@ def read_graph_objects(
             .with_filter(node_filter)
             .with_filter(way_filter)
         )
+        way_count = incomplete_way_count = 0
         try:
             for item in processor:
                 if isinstance(item, osmium.osm.Node):
                     yield from _read_node(item)
                 elif isinstance(item, osmium.osm.Way):
+                    way_count += 1
+                    incomplete_way_count += not all(node.location.valid() for node in item.nodes)
                     yield from _read_way(item, spare_ids)
                 elif isinstance(item, Area):
                     yield from _read_area(item)
         except (RuntimeError, ValueError, osmium.InvalidLocationError) as error:
             raise MapFileError(f"Cannot read {map_path.name}: {error}") from error
+    if (
+        way_count >= MIN_SAMPLE_WAY_COUNT
+        and incomplete_way_count > MAX_INCOMPLETE_SHARE * way_count
+    ):
+        raise MapFileError(
+            f"{incomplete_way_count} of the {way_count} ways in {map_path.name} lack nodes. "
+            "The file must list nodes before ways; `osmium sort` reorders it."
+        )
 
 
 def _read_node(node: osmium.osm.Node) -> Iterator[TaggedNode]:

@@ -18,6 +18,11 @@ def list_margins(straight_distance_m: float) -> list[float]:
     return [margin_m, margin_m * MARGIN_GROWTH, MAX_MARGIN_M]
 
 
+def is_direct_enough(length_m: float, straight_distance_m: float, margin_m: float) -> bool:
+    """A longer route suggests an obstacle, with a shorter way around it outside the corridor."""
+    return length_m <= straight_distance_m + 2 * max(margin_m, MARGIN_SHARE * straight_distance_m)
+
+
 def list_tile_keys(origin: Point, destination: Point, margin_m: float) -> list[int]:
     """Cover the straight line with overlapping boxes; one box would be mostly corners."""
     line = Line((origin, destination))

@@ -127,7 +127,7 @@ def _decide_turn(route: Route, corner: Corner, crossings: list[RouteCrossing]) -
         return turn._replace(fork_branch=fork_branch)
 
     is_on_square = _has_path_type(route, start_m - 1, end_m + 1, PathType.SQUARE)
-    if is_slight and not choices and not is_on_square:
+    if not (choices if is_slight else junctions) and not is_on_square:
         return None
     name_before = route.get_main_name(start_m - NAME_DISTANCE_M, start_m)
     name_after = route.get_main_name(end_m, end_m + NAME_DISTANCE_M)
@@ -142,7 +142,6 @@ def _decide_turn(route: Route, corner: Corner, crossings: list[RouteCrossing]) -
         or (is_on_square and angle_deg >= MIN_KERB_TURN_ANGLE_DEG)
         or (changes_street and (bool(choices) or not is_slight))
         or (not is_slight and (starts_stairs or (bool(choices) and not keeps_name)))
-        or angle_deg > MAX_SHARP_ANGLE_DEG
     )
     return turn if is_decision else None
 
