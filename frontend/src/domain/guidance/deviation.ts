@@ -14,6 +14,8 @@ const MAX_OFF_ROUTE_DISTANCE_M = 28;
 
 const MISSED_TURN_DISTANCE_M = 10;
 const MISSED_TURN_ACCURACY_FACTOR = 1.3;
+/** A walker may rightly cross a road's centre line to turn on its far sidewalk. */
+const FAR_SIDEWALK_M = 5;
 /** The line around a corner that the walker must be clear of. */
 const CORNER_RANGE_M = 30;
 
@@ -46,7 +48,8 @@ export function hasMissedTurn(phase: FollowingPhase, { fix, motion }: FixContext
   const [fromM, toM] = [step.offsetM - CORNER_RANGE_M, step.offsetM + CORNER_RANGE_M];
   const { distanceM } = projectOntoRange(line, fix, fromM, toM);
   const thresholdM = Math.max(MISSED_TURN_DISTANCE_M, MISSED_TURN_ACCURACY_FACTOR * fix.accuracyM);
-  return Math.min(overshootM, distanceM) >= thresholdM;
+  const sideM = step.followsCenterLine && step.pathType === 'road' ? FAR_SIDEWALK_M : 0;
+  return Math.min(overshootM, distanceM) >= thresholdM + sideM;
 }
 
 /** Returns the offset of the match, continued below 0 for a walker behind the start. */

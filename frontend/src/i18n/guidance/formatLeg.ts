@@ -12,6 +12,7 @@ import { capitalize, joinSentences } from '@/i18n/guidance/sentences';
 const ORIENTATION_CHORD_M = 10;
 /** From further away, the walker must reach the path before turning onto it. */
 const MIN_APPROACH_M = 8;
+const MAX_FACING_ERROR_DEG = 70;
 
 function getLegRemainingM({ route, passedIndex, match }: FollowingPhase): number {
   return findLegEnd(route, passedIndex).offsetM - match.offsetM;
@@ -46,6 +47,13 @@ function getLegBearingDeg({ route, match, passedIndex }: FollowingPhase): number
   const fromM = Math.max(match.offsetM, route.steps[passedIndex]!.offsetM);
   const toM = Math.min(fromM + ORIENTATION_CHORD_M, findLegEnd(route, passedIndex).offsetM);
   return getChordBearingDeg(route.line, Math.min(fromM, toM - 1), toM);
+}
+
+/** Returns true when the walker faces away from the leg, or has not yet set off along it. */
+export function needsOrientation(phase: FollowingPhase, motion: Motion): boolean {
+  const headingDeg = getHeadingDeg(motion);
+  if (headingDeg === null) return motion.lastCourse === null;
+  return getAngleBetweenDeg(headingDeg, getLegBearingDeg(phase)) > MAX_FACING_ERROR_DEG;
 }
 
 /** Returns the leg, led by the turn that faces the walker along it. */

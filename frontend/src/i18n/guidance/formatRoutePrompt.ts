@@ -6,7 +6,12 @@ import { SHORT_LEG_M } from '@/domain/guidance/stepTiming';
 import type { Formatter } from '@/i18n/formatter';
 import { describeWayBack } from '@/i18n/guidance/formatDirection';
 import { formatInstruction } from '@/i18n/guidance/formatInstruction';
-import { formatLeg, formatOrientedLeg, formatProgress } from '@/i18n/guidance/formatLeg';
+import {
+  formatLeg,
+  formatOrientedLeg,
+  formatProgress,
+  needsOrientation,
+} from '@/i18n/guidance/formatLeg';
 import { formatSummary } from '@/i18n/guidance/formatStatus';
 import { joinSentences } from '@/i18n/guidance/sentences';
 
@@ -73,13 +78,20 @@ function formatWarning(formatter: Formatter, { phase, motion }: FollowingState):
 }
 
 function formatCurrentInstruction(formatter: Formatter, state: FollowingState): string {
-  const { phase } = state;
+  const { phase, motion } = state;
   if (phase.warning) return formatWarning(formatter, state);
-  return formatInstruction(formatter, phase, getStepPair(phase.route, phase.passedIndex + 1), {
-    isImminent: getNextStepDistanceM(phase) <= SHORT_LEG_M,
-    namesStreet: true,
-    crossingDetail: 'all',
-  });
+  const isImminent = getNextStepDistanceM(phase) <= SHORT_LEG_M;
+  const steps = getStepPair(phase.route, phase.passedIndex + 1);
+  // Close to a step, a walker who faces another way is probably making that turn already.
+  const isOriented = (isImminent && motion.lastCourse !== null) || !needsOrientation(phase, motion);
+  return joinSentences([
+    !isOriented && formatOrientedLeg(formatter, phase, motion),
+    formatInstruction(formatter, phase, steps, {
+      isImminent,
+      namesStreet: true,
+      crossingDetail: 'all',
+    }),
+  ]);
 }
 
 /** Returns the text of `prompt` for a walker who follows the route, or null when it is stale. */

@@ -170,3 +170,10 @@ test('a turn that an outlier made count as completed is still given', async () =
   await walkPath(device, line([0, 68], [0, 100]));
   expect(getTexts('execute')).toEqual(['Turn right in 10 metres.']);
 });
+
+test("turning on the far sidewalk, 12 m past a road's centre line, is no missed turn", async () => {
+  const steps = { 1: { followsCenterLine: true, pathType: 'road' as const } };
+  const { device, getLines } = await startTestWalk(buildWalkRequest(ROUTE_L, { steps }));
+  await walkPath(device, line([0, 0], [0, 112], [30, 112]));
+  expect(getLines().map(({ kind }) => kind)).toEqual(['depart', 'prepare', 'execute', 'confirm']);
+});

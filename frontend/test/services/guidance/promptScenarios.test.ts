@@ -195,3 +195,14 @@ test('the ETA follows the pace while moving, and a stop does not slow it', async
   const remainingS = (getWalk().etaAtMs! - device.clock.getNowMs()) / 1000;
   expect(Math.round(remainingS)).toBe(120 / 1.6 - 1);
 });
+
+test('Repeat tells a walker who faces away from the route which way to turn', async () => {
+  const { device, session, getTexts } = await startTestWalk();
+  device.location.emitHeading(90);
+  await standAt(device, [0, 0], 8);
+  session.repeatInstruction();
+  await standAt(device, [0, 0], 8);
+  expect(getTexts('repeat')).toEqual([
+    'Turn left, then follow Mill Street for 100 metres. In 100 metres, turn right onto Abbey Lane.',
+  ]);
+});
