@@ -11,7 +11,7 @@ import {
 import type { RouteGeometry, RoutePoint, Timestamp } from '@/domain/routes/savedRoute';
 import { getMedian } from '@/domain/routes/trackMatching';
 import { collapseStops, simplifyTrack } from '@/domain/routes/trackSimplification';
-import { classifyCorner, createStep, renumberSteps } from '@/domain/routes/trackSteps';
+import { classifyCorner, createStep, isSameCorner, renumberSteps } from '@/domain/routes/trackSteps';
 import { type PlanSection, SAME_PATH_DISTANCE_M, splitWalk } from '@/domain/routes/walkSections';
 
 /** A shorter track is indistinguishable from GPS drift. */
@@ -109,7 +109,8 @@ function createSteps(stretches: PlacedStretch[], line: RouteLine): RouteStep[] {
       if (!maneuver || isDuplicate) continue;
       const joinsPlan = endM - offsetM < MIN_TURN_SPACING_M;
       const nextSection = joinsPlan ? stretches[stretchIndex + 1]?.section : undefined;
-      turns.push(createStep(line, offsetM, maneuver, findStreetAtStart(nextSection)));
+      const turn = createStep(line, offsetM, maneuver, findStreetAtStart(nextSection));
+      if (!isSameCorner(turns.at(-1)!, turn)) turns.push(turn);
     }
   });
   return renumberSteps([...turns, ...plannedSteps, arrival]);

@@ -8,7 +8,10 @@ import {
 import type { Breadcrumb } from '@/domain/routes/breadcrumb';
 
 /** The off-route distance: nearer than this, GPS cannot tell a detour from its own error. */
-const MAX_MATCH_DISTANCE_M = 20;
+const MIN_DETOUR_DISTANCE_M = 20;
+/** With poor accuracy a detour starts farther out, but a parallel street is always one. */
+const DETOUR_ACCURACY_FACTOR = 2.5;
+const MAX_DETOUR_DISTANCE_M = 35;
 /** Matching near the progress so far keeps the two sides of a hairpin apart. */
 const SEARCH_BEHIND_M = 15;
 const SEARCH_AHEAD_M = 20;
@@ -28,6 +31,11 @@ export function getMedian(values: number[]): number {
   return [...values].sort((first, second) => first - second)[Math.floor(values.length / 2)] ?? 0;
 }
 
+function getDetourDistanceM({ accuracyM }: Breadcrumb): number {
+  const distanceM = Math.max(accuracyM * DETOUR_ACCURACY_FACTOR, MIN_DETOUR_DISTANCE_M);
+  return Math.min(distanceM, MAX_DETOUR_DISTANCE_M);
+}
+
 function splitIntoRuns(line: RouteLine, breadcrumbs: Breadcrumb[]): Run[] {
   const runs: Run[] = [];
   let progressM = 0;
@@ -37,9 +45,10 @@ function splitIntoRuns(line: RouteLine, breadcrumbs: Breadcrumb[]): Run[] {
     const gapM = isConsecutive ? getDistanceM(previous.breadcrumb, breadcrumb) : 0;
     const searchEndM = progressM + SEARCH_AHEAD_M + gapM * MAX_GAP_DETOUR_FACTOR;
     const nearby = projectOntoRange(line, breadcrumb, progressM - SEARCH_BEHIND_M, searchEndM);
-    const isNearProgress = nearby.distanceM <= MAX_MATCH_DISTANCE_M;
+    const detourDistanceM = getDetourDistanceM(breadcrumb);
+    const isNearProgress = nearby.distanceM <= detourDistanceM;
     const projection = isNearProgress ? nearby : projectOntoLine(line, breadcrumb);
-    if (projection.distanceM > MAX_MATCH_DISTANCE_M) return;
+    if (projection.distanceM > detourDistanceM) return;
 
     const absenceMs = breadcrumb.timestampMs - (previous?.breadcrumb.timestampMs ?? -Infinity);
     const continuesRun = isNearProgress && (isConsecutive || absenceMs < MIN_DETOUR_DURATION_MS);

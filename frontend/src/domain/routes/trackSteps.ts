@@ -31,6 +31,14 @@ export function classifyCorner(line: RouteLine, offsetM: number): Maneuver | nul
   return isTurn ? classifyTurn(angleDeg) : null;
 }
 
+/** Tells whether `turn` is a second vertex of the rounded corner that `previous` announces. */
+export function isSameCorner(previous: RouteStep, turn: RouteStep): boolean {
+  return (
+    turn.offsetM - previous.offsetM < CHORD_LENGTH_M &&
+    Math.abs(getTurnAngleDeg(previous.bearingDeg, turn.bearingDeg)) < MIN_TURN_ANGLE_DEG
+  );
+}
+
 /** Creates a step at `offsetM`. `street` is the planned step whose street is followed from there. */
 export function createStep(
   line: RouteLine,

@@ -1,6 +1,7 @@
 import { type ComponentProps, useState } from 'react';
 
 import type LimitedTextField from '@/components/routes/LimitedTextField';
+import { countCharacters, MAX_NAME_LENGTH } from '@/domain/routes/userText';
 import { useRouteChange } from '@/hooks/routes/useRouteChange';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
@@ -32,8 +33,8 @@ export function useRouteNameForm({
   const [error, setError] = useState<string | null>(null);
 
   function showError(errorText: string): void {
-    // The field speaks an error when it appears, so only a repeated one is spoken here.
-    if (errorText === error) messages.speak(errorText);
+    // The field speaks an error when it appears, so only one that it already shows is spoken here.
+    if (errorText === error || countCharacters(name) > MAX_NAME_LENGTH) messages.speak(errorText);
     setError(errorText);
   }
 

@@ -55,6 +55,6 @@ export default function RouteBookScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  list: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
   notices: { gap: spacing.md },
 });

@@ -23,7 +23,7 @@ export async function createRouteServices(
   const { adapters, navigationSession } = services;
   const routeRepository = createRouteRepository(adapters.storage);
   await routeRepository.load();
-  const routeBook = createRouteBook(adapters, routeRepository, navigationSession);
+  const routeBook = createRouteBook(services, routeRepository);
   const draftRoutes = createDraftRoutes(services, routeRepository);
   const hazardAlerts = createHazardAlerts(services, routeRepository);
   watchCompletedWalks(services, routeBook);

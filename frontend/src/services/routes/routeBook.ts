@@ -15,6 +15,7 @@ import {
   renameRoute,
 } from '@/domain/routes/routeEdits';
 import { RouteError } from '@/domain/routes/routeError';
+import { isMapped } from '@/domain/routes/routePoints';
 import {
   formatTimestamp,
   getLiveRoute,
@@ -22,8 +23,8 @@ import {
   type SavedRoute,
 } from '@/domain/routes/savedRoute';
 import { parseHazardNote } from '@/domain/routes/userText';
-import type { CoreAdapters } from '@/ports/core';
-import type { NavigationSession } from '@/services/guidance/navigationSession';
+import type { BaseServices } from '@/services/createBaseServices';
+import type { GuidanceServices } from '@/services/guidance/createGuidanceServices';
 import type { RouteRepository } from '@/services/routes/routeRepository';
 
 /** The user's operations on saved routes. Each resolves once its change is stored. */
@@ -50,9 +51,8 @@ function createMissingRouteError(routeId: string): RouteError {
 }
 
 export function createRouteBook(
-  { clock, createUuid }: CoreAdapters,
+  { adapters: { clock, createUuid }, announcer, navigationSession, getFormatter }: BaseServices & GuidanceServices,
   repository: RouteRepository,
-  navigationSession: NavigationSession,
 ): RouteBook {
   const getNow = (): string => formatTimestamp(clock.getNowMs());
 
@@ -100,6 +100,14 @@ export function createRouteBook(
     if (!route || !end) throw createMissingRouteError(routeId);
     const destination = route.destination ?? { name: route.name, lat: end.lat, lon: end.lon };
     navigationSession.startWalk({ routeId, destination, plan: convertToPlan(route) });
+    if (route.points.every(isMapped)) return;
+    // A walker who is used to crossing prompts would take their absence to mean no street.
+    announcer.announce({
+      key: 'unmappedRoute',
+      kind: 'unmappedRoute',
+      priority: 'turnPrompt',
+      getText: () => getFormatter().t('routes.detail.recordedByGps'),
+    });
   }
 
   return {

@@ -143,3 +143,9 @@ test.each(SEEDS)('standing still for five minutes adds no turns (seed %i)', (see
 test('a walk of 15 m is too short for a route', () => {
   expect(buildGeometry([walkLeg(null, parsePath('0,0 0,15'))])).toBeNull();
 });
+
+test('a rounded corner is one turn', () => {
+  const geometry = buildGeometry([walkLeg(null, parsePath('0,0 0,100 14,114 120,114'))]);
+
+  expect(listSteps(geometry)).toEqual(['depart', 'right', 'arrive']);
+});

@@ -15,14 +15,14 @@ import { walkPath } from '@test/support/walkPath';
 const HAZARD_INPUT = { type: 'steps', note: '', temporary: false, position: toCoordinate([0, 30]) };
 
 async function setUp(overrides = {}) {
-  const { services, device } = await createTestServices();
+  const { services, device, getSpokenTexts } = await createTestServices();
   await storeRoute(
     services.routeRepository,
     buildRoute({ hazards: [buildHazard()], ...overrides }),
     true,
   );
   const readRecord = () => services.routeRepository.readRecord('route-1');
-  return { ...services, device, readRecord };
+  return { ...services, device, readRecord, getSpokenTexts };
 }
 
 test('a saved plan is a draft with walkCount 0 that belongs to the signed-in account', async () => {
@@ -150,4 +150,17 @@ test('a walk that ends early leaves the route as it was', async () => {
   navigationSession.endWalk();
 
   expect(await readRecord()).toEqual(record);
+});
+
+test.each([
+  ['GPS', 5, true],
+  ['the map', 1.5, false],
+])('a walk of a route from %s (accuracy %d m) warns of unannounced crossings: %s', async (_, accuracyM, isWarned) => {
+  const points = buildRoute().points.map((point) => ({ ...point, accuracyM }));
+  const { routeBook, device, getSpokenTexts } = await setUp({ points });
+
+  await routeBook.startWalk('route-1');
+  await walkPath(device, parsePath('0,0 0,25'));
+
+  expect(getSpokenTexts().join(' ').includes('Street crossings are not announced')).toBe(isWarned);
 });

@@ -119,3 +119,14 @@ test('a failed read sets the status and a retry recovers', async () => {
 
   expect(repository.store.getState().status).toBe('ready');
 });
+
+test('an acknowledged unreadable record is kept and not reported again', async () => {
+  const storage = createMemoryStorage();
+  storage.items.set('routes/record/route-1', '{');
+  const { repository } = await openRepository(storage);
+
+  await repository.acknowledgeUnreadable();
+
+  expect((await openRepository(storage)).repository.store.getState().unreadableCount).toBe(0);
+  expect(storage.items.get('unreadable/routes/record/route-1/0')).toBe('{');
+});
