@@ -11,7 +11,12 @@ import {
 import type { RouteGeometry, RoutePoint, Timestamp } from '@/domain/routes/savedRoute';
 import { getMedian } from '@/domain/routes/trackMatching';
 import { collapseStops, simplifyTrack } from '@/domain/routes/trackSimplification';
-import { classifyCorner, createStep, isSameCorner, renumberSteps } from '@/domain/routes/trackSteps';
+import {
+  classifyCorner,
+  createStep,
+  isSameCorner,
+  renumberSteps,
+} from '@/domain/routes/trackSteps';
 import { type PlanSection, SAME_PATH_DISTANCE_M, splitWalk } from '@/domain/routes/walkSections';
 
 /** A shorter track is indistinguishable from GPS drift. */

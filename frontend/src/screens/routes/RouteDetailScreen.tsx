@@ -47,7 +47,11 @@ export default function RouteDetailScreen({
   const actions: Action[] = [
     ...(summary.isWalkable ? [addAction] : []),
     { label: t('routes.actions.rename'), onPress: () => renameRoute(summary) },
-    { label: t('common.delete'), onPress: () => deleteRoute(summary) },
+    {
+      label: t('common.delete'),
+      accessibleName: t('routes.actions.deleteNamed', { name: route.name }),
+      onPress: () => deleteRoute(summary),
+    },
   ];
 
   return (

@@ -51,7 +51,12 @@ function createMissingRouteError(routeId: string): RouteError {
 }
 
 export function createRouteBook(
-  { adapters: { clock, createUuid }, announcer, navigationSession, getFormatter }: BaseServices & GuidanceServices,
+  {
+    adapters: { clock, createUuid },
+    announcer,
+    navigationSession,
+    getFormatter,
+  }: BaseServices & GuidanceServices,
   repository: RouteRepository,
 ): RouteBook {
   const getNow = (): string => formatTimestamp(clock.getNowMs());

@@ -41,7 +41,8 @@ export async function createWalkRecorder(
 ): Promise<WalkRecorder> {
   const { adapters, announcer, messages, navigationSession, getFormatter } = services;
   const storage = createRecordingStorage(adapters.storage);
-  const storedRecordings = await storage.readAll();
+  // Guidance must start even when recordings cannot be read; they stay for the next start.
+  const storedRecordings = await storage.readAll().catch(() => []);
   const store = createStore<RecorderState>(() => ({
     recordings: storedRecordings,
     promptedId: null,

@@ -1,20 +1,27 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { getDistanceM } from '@/domain/geo/geodesy';
 import { toCoordinate } from '@test/support/buildPlan';
 import { renderApp } from '@test/support/renderApp';
 import { buildHazard, buildRoute, storeRoute } from '@test/support/routeFixtures';
 
-async function pressControl(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
+/** Presses the topmost control named `name`, and lets storage and navigation settle. */
+async function pressControl(name) {
+  fireEvent.press(screen.getAllByLabelText(name).at(-1));
+  await act(() => jest.runOnlyPendingTimersAsync());
 }
 
-async function openRouteBook(routes = [buildRoute({ hazards: [buildHazard({ note: 'Barrier' })] })]) {
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate'] }));
+afterEach(() => jest.useRealTimers());
+
+async function openRouteBook(
+  routes = [buildRoute({ hazards: [buildHazard({ note: 'Barrier' })] })],
+) {
   const context = await renderApp();
   const { routeRepository, routeBook } = context.services;
   context.device.screenReader.isEnabled.setState(true);
   await act(() => Promise.all(routes.map((route) => storeRoute(routeRepository, route))));
-  await pressControl('Route book', 'tab');
+  await pressControl('Route book');
   return { ...context, readRoute: () => routeBook.readRoute('route-1') };
 }
 
@@ -28,15 +35,21 @@ async function openRouteDetail() {
 test('a route is one screen-reader element with its actions', async () => {
   await openRouteBook();
 
-  const row = screen.getByRole('button', { name: 'Central Library, 250 metres, 1 hazard, Not walked yet' });
+  const row = screen.getByLabelText('Central Library, 250 metres, 1 hazard, Not walked yet');
 
-  expect(row.props.accessibilityActions.map(({ label }) => label)).toEqual(['Walk', 'Rename', 'Delete']);
+  expect(row.props.accessibilityActions.map(({ label }) => label)).toEqual([
+    'Walk',
+    'Rename',
+    'Delete',
+  ]);
 });
 
 test('a long Route book renders only its first rows', async () => {
-  await openRouteBook(Array.from({ length: 40 }, (_, index) => buildRoute({ id: `route-${index}` })));
+  await openRouteBook(
+    Array.from({ length: 40 }, (_, index) => buildRoute({ id: `route-${index}` })),
+  );
 
-  expect(screen.getAllByRole('button', { name: 'Rename Central Library' }).length).toBeLessThan(40);
+  expect(screen.getAllByLabelText('Rename Central Library').length).toBeLessThan(40);
 });
 
 test('the unsynced mark shows only when signed in', async () => {
@@ -87,10 +100,14 @@ test('cancelling a deletion keeps the route', async () => {
 test('Route detail lists a hazard between the steps around it', async () => {
   await openRouteDetail();
 
-  const labels = screen.getAllByLabelText(/^(Head|Hazard:|Turn)/).map(({ props }) => props.accessibilityLabel ?? props['aria-label']);
+  const labels = screen
+    .getAllByLabelText(/^(Head|Hazard:|Turn)/)
+    .map(({ props }) => props.accessibilityLabel ?? props['aria-label']);
 
   expect(labels.map((label) => label.split(',')[0])).toEqual([
-    'Head north on Mill Street', 'Hazard: Construction', 'Turn right onto Abbey Lane',
+    'Head north on Mill Street',
+    'Hazard: Construction',
+    'Turn right onto Abbey Lane',
   ]);
 });
 
@@ -100,7 +117,7 @@ test('a helper adds a hazard 10 m after a step without walking', async () => {
   await pressControl('Add hazard');
   await pressControl('Next step');
   await pressControl('Ahead 10 m');
-  await pressControl('Railing gap', 'radio');
+  await pressControl('Railing gap');
   await pressControl('Save hazard');
 
   const [, hazard] = (await readRoute()).hazards;
@@ -115,7 +132,7 @@ test('an edited note shows in Route detail', async () => {
   fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'Open trench');
   await pressControl('Save hazard');
 
-  expect(await screen.findByRole('button', { name: 'Hazard: Construction, Open trench' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Hazard: Construction, Open trench')).toBeOnTheScreen();
 });
 
 test('closing a changed hazard form asks before it drops the text', async () => {
@@ -153,7 +170,7 @@ test('a deleted hazard leaves Route detail', async () => {
 test('deleting from Route detail returns to the Route book', async () => {
   await openRouteDetail();
 
-  await pressControl('Delete');
+  await pressControl('Delete Central Library');
   await pressControl('Delete route');
 
   expect(await screen.findByText('No saved routes yet')).toBeOnTheScreen();

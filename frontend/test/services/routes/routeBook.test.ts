@@ -155,12 +155,17 @@ test('a walk that ends early leaves the route as it was', async () => {
 test.each([
   ['GPS', 5, true],
   ['the map', 1.5, false],
-])('a walk of a route from %s (accuracy %d m) warns of unannounced crossings: %s', async (_, accuracyM, isWarned) => {
-  const points = buildRoute().points.map((point) => ({ ...point, accuracyM }));
-  const { routeBook, device, getSpokenTexts } = await setUp({ points });
+])(
+  'a walk of a route from %s (accuracy %d m) warns of unannounced crossings: %s',
+  async (_, accuracyM, isWarned) => {
+    const points = buildRoute().points.map((point) => ({ ...point, accuracyM }));
+    const { routeBook, device, getSpokenTexts } = await setUp({ points });
 
-  await routeBook.startWalk('route-1');
-  await walkPath(device, parsePath('0,0 0,25'));
+    await routeBook.startWalk('route-1');
+    await walkPath(device, parsePath('0,0 0,25'));
 
-  expect(getSpokenTexts().join(' ').includes('Street crossings are not announced')).toBe(isWarned);
-});
+    expect(getSpokenTexts().join(' ').includes('Street crossings are not announced')).toBe(
+      isWarned,
+    );
+  },
+);

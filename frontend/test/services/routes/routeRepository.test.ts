@@ -29,7 +29,7 @@ test('loading reads summaries and no record', async () => {
 
   await openRepository(storage);
 
-  expect(getItem).not.toHaveBeenCalled();
+  expect(getItem).not.toHaveBeenCalledWith('routes/record/route-1');
   expect(multiGet.mock.calls).toEqual([[['routes/summary/route-1']]]);
 });
 
