@@ -20,13 +20,7 @@ def upgrade() -> None:
         sa.Column("search_keys", TSVECTOR, nullable=False),
         sa.Column("geometry", Geometry(srid=4326), nullable=False),
     )
-    op.create_index(
-        "ix_places_search_keys",
-        "places",
-        ["search_keys"],
-        postgresql_using="gin",
-        postgresql_with={"fastupdate": "off"},
-    )
+    op.create_index("ix_places_search_keys", "places", ["search_keys"], postgresql_using="gin")
     op.create_table(
         "addresses",
         *_list_key_columns(),

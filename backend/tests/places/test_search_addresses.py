@@ -45,6 +45,13 @@ def test_unmapped_number_gives_the_street_and_no_other_house(search, house_numbe
     assert list_names(search(f"mill street {house_number}")) == ["Mill Street"]
 
 
+def test_number_with_a_letter_and_a_building_selects_the_house(place_map, search):
+    place_map.add_house("Мясницкая улица", "26А с4", (500, 0))
+    place_map.add_house("Мясницкая улица", "26А с13", (600, 0))
+
+    assert list_names(search("мясницкая 26а с13")) == ["Мясницкая улица 26А с13"]
+
+
 def test_house_is_found_on_a_street_that_has_no_way(place_map, search):
     place_map.add_house("Abbey Lane", "2", (500, 0))
 

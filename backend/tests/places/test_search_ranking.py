@@ -35,6 +35,14 @@ def test_exact_name_is_found_beyond_more_nearby_matches_than_the_candidate_limit
     assert "Zoo" in list_names(search("zoo"))
 
 
+def test_prefix_that_resembles_a_category_is_found_beyond_that_category(place_map, search):
+    for index in range(MAX_CANDIDATE_COUNT):
+        place_map.add_node((index, 500), {"amenity": "cafe", "name": f"Corner {index}"})
+    place_map.add_shop("Cafeliz", (0, 1000))
+
+    assert search("cafel")[0]["name"] == "Cafeliz"
+
+
 def test_search_reaches_30_km(place_map, search):
     place_map.add_shop("Alepa", (29_900, 0))
     place_map.add_shop("Alepa", (30_100, 0))

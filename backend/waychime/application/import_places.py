@@ -18,6 +18,9 @@ from waychime.persistence.places.models import PlaceRow
 from waychime.persistence.places.osm_reader import MapPart, read_map_parts
 from waychime.persistence.places.queries import format_search_keys
 
+# Without render_nulls, each change in which columns are null would start a new statement.
+_INSERT_PLACES = insert(PlaceRow).execution_options(render_nulls=True)
+
 
 def import_places(session: Session, region_id: int, map_path: Path) -> None:
     """Add the places in `map_path` to the region. The caller commits."""
@@ -26,7 +29,7 @@ def import_places(session: Session, region_id: int, map_path: Path) -> None:
     staging.insert_staged_addresses(session, region_id)
     with tqdm(desc="Indexing places", unit=" places", disable=None) as progress:
         for rows in staging.read_staged_places(session):
-            session.execute(insert(PlaceRow), [_build_place_row(row, region_id) for row in rows])
+            session.execute(_INSERT_PLACES, [_build_place_row(row, region_id) for row in rows])
             progress.update(len(rows))
     staging.finish_staging(session)
 

@@ -26,7 +26,11 @@ from waychime.domain.places.ranking import (
     match_house_number,
     rank_matches,
 )
-from waychime.domain.places.search_keys import build_condition, build_whole_name_condition
+from waychime.domain.places.search_keys import (
+    Condition,
+    build_condition,
+    build_whole_name_condition,
+)
 from waychime.domain.places.words import Words, compact_text
 from waychime.persistence.places.queries import PlaceQueries
 
@@ -69,7 +73,7 @@ class _Search:
         interpretations = list_partial_interpretations(words)
         if not interpretations:
             return []
-        matches = self._find_places(interpretations, SEARCH_RADIUS_M)
+        matches = self._find_with_typos(interpretations)
         # "Mannerheimintie 5 Helsinki"
         for address_query in list_address_queries(words[:-1]):
             matches.extend(self._find_houses(address_query))
@@ -77,21 +81,29 @@ class _Search:
 
     def _find_places_nearby_first(self, words: Words) -> list[Match]:
         interpretations = list_interpretations(words)
-        matches = self._find_places(interpretations, NEARBY_RADIUS_M)
-        if sum(match.cost < TYPO_COST for match in matches) < MAX_RESULT_COUNT:
-            matches = self._find_places(interpretations, SEARCH_RADIUS_M)
-            if len(matches) < MAX_RESULT_COUNT:
-                return matches
-        # However many nearer places contain the words, one with exactly this name is a candidate.
-        conditions = [build_whole_name_condition(words)]
-        candidates = self._queries.find_places(conditions, conditions, SEARCH_RADIUS_M)
-        return [*matches, *match_candidates(candidates, interpretations, self._language)]
+        matches = self._find_as_typed(
+            _build_exact_conditions(interpretations), interpretations, NEARBY_RADIUS_M
+        )
+        if len(matches) < MAX_RESULT_COUNT:
+            matches = self._find_with_typos(interpretations)
+        if len(matches) >= MAX_RESULT_COUNT:
+            # However many nearer places contain the words, the exact name is a candidate.
+            matches += self._find_as_typed(
+                [build_whole_name_condition(words)], interpretations, SEARCH_RADIUS_M
+            )
+        return matches
 
-    def _find_places(self, interpretations: list[Interpretation], radius_m: float) -> list[Match]:
+    def _find_as_typed(
+        self, conditions: list[Condition], interpretations: list[Interpretation], radius_m: float
+    ) -> list[Match]:
+        candidates = self._queries.find_places(conditions, conditions, radius_m)
+        return match_candidates(candidates, interpretations, self._language)
+
+    def _find_with_typos(self, interpretations: list[Interpretation]) -> list[Match]:
         candidates = self._queries.find_places(
             [build_condition(each, allow_typos=True) for each in interpretations],
-            [build_condition(each, allow_typos=False) for each in interpretations],
-            radius_m,
+            _build_exact_conditions(interpretations),
+            SEARCH_RADIUS_M,
         )
         return match_candidates(candidates, interpretations, self._language)
 
@@ -100,7 +112,7 @@ class _Search:
             replace(interpretation, category=Category.STREET)
             for interpretation in list_name_interpretations(query.street_words)
         ]
-        streets = self._find_places(interpretations, SEARCH_RADIUS_M)
+        streets = self._find_with_typos(interpretations)
         # Cheapest last, so that it wins where two streets share a name.
         costs_by_street_key = {
             compact_text(name): street.cost
@@ -114,3 +126,11 @@ class _Search:
             street_cost = costs_by_street_key[compact_text(house.street_name or "")]
             if match := match_house_number(house, query.house_number, street_cost):
                 yield match
+
+
+def _build_exact_conditions(interpretations: list[Interpretation]) -> list[Condition]:
+    return [
+        build_condition(interpretation, allow_typos=False)
+        for interpretation in interpretations
+        if interpretation.cost < TYPO_COST
+    ]

@@ -92,8 +92,7 @@ def _match_category(tags: Tags) -> Category | None:
     if tags.get("shop") == "vacant" or tags.get("disused") == "yes":
         return None
     for key, values, category in _VALUE_RULES:
-        value = tags.get(key, "no")
-        if value in values or ("*" in values and value != "no"):
+        if key in tags and (tags[key] in values or ("*" in values and tags[key] != "no")):
             return category
     return None
 

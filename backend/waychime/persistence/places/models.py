@@ -11,10 +11,7 @@ from waychime.persistence.map_models import RegionRow
 
 class PlaceRow(RegionRow, Base):
     __tablename__ = "places"
-    __table_args__ = (
-        # GIN's pending list would be scanned by every query that follows an import.
-        Index(None, "search_keys", postgresql_using="gin", postgresql_with={"fastupdate": "off"}),
-    )
+    __table_args__ = (Index(None, "search_keys", postgresql_using="gin"),)
 
     id: Mapped[int] = mapped_column(BigInteger, primary_key=True)
     category: Mapped[str] = mapped_column(Text)

@@ -62,7 +62,7 @@ def _read_relations(map_path: Path) -> _Relations:
     type_filter = osmium.filter.TagFilter(*(("type", value) for value in relation_types))
     for relation in osmium.FileProcessor(map_path, osmium.osm.RELATION).with_filter(type_filter):
         assert isinstance(relation, Relation)
-        tags = dict(relation.tags)
+        tags = _read_tags(relation)
         member_ids = [f"{member.type}{member.ref}" for member in relation.members]
         if tags["type"] == "associatedStreet":
             if "name" in tags:
@@ -75,7 +75,7 @@ def _read_relations(map_path: Path) -> _Relations:
 
 def _list_parts(osm_object: Node | Way, relations: _Relations) -> list[MapPart]:
     object_id = f"{osm_object.type_str()}{osm_object.id}"
-    tags = dict(osm_object.tags)
+    tags = _read_tags(osm_object)
     if "addr:housenumber" in tags and object_id in relations.street_names:
         tags.setdefault("addr:street", relations.street_names[object_id])
     owners = list(relations.places.get(object_id, ()))
@@ -83,6 +83,11 @@ def _list_parts(osm_object: Node | Way, relations: _Relations) -> list[MapPart]:
         owners.append((object_id, tags))
     wkt = _format_wkt(osm_object) if owners else None
     return [MapPart(owner_id, owner_tags, wkt) for owner_id, owner_tags in owners] if wkt else []
+
+
+def _read_tags(osm_object: Node | Way | Relation) -> dict[str, str]:
+    # dict(osm_object.tags) would look up each key again in the C++ list.
+    return dict(iter(osm_object.tags))
 
 
 def _is_searchable(tags: Tags) -> bool:
@@ -93,9 +98,10 @@ def _format_wkt(osm_object: Node | Way) -> str | None:
     if isinstance(osm_object, Node):
         return f"POINT({osm_object.lon} {osm_object.lat})" if osm_object.location.valid() else None
     # A way at the edge of an extract lacks nodes. Its remaining runs are never joined.
+    locations = (node.location for node in osm_object.nodes)
     runs = [
-        [f"{node.lon} {node.lat}" for node in nodes]
-        for is_valid, nodes in groupby(osm_object.nodes, key=lambda node: node.location.valid())
+        [f"{location.lon} {location.lat}" for location in run]
+        for is_valid, run in groupby(locations, key=lambda location: location.valid())
         if is_valid
     ]
     lines = [f"({','.join(run)})" for run in runs if len(set(run)) > 1]

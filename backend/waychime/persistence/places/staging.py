@@ -162,4 +162,6 @@ def read_staged_places(session: Session) -> Iterator[Sequence[Row[Any]]]:
 
 def finish_staging(session: Session) -> None:
     session.execute(text("DROP TABLE staged_parts, staged_objects, staged_streets"))
+    # Until it is merged into the index, every search would scan GIN's list of new entries.
+    session.execute(text("SELECT gin_clean_pending_list('ix_places_search_keys')"))
     session.execute(text("ANALYZE places, addresses"))
