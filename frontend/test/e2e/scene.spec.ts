@@ -4,6 +4,7 @@ import {
   performGesture,
   skipToEndOfDescription,
   startSceneWalk,
+  warmUpTextReader,
 } from './support/scene';
 
 const OFFLINE_MESSAGE = 'Scene description offline; download the local model in Settings';
@@ -18,6 +19,7 @@ test('acceptance check 5: Describe speaks street, heading, landmarks and the fra
 }) => {
   await app.open();
   await startSceneWalk(app);
+  await warmUpTextReader(app);
   const describeResponse = page.waitForResponse(
     (response) => response.url().includes('/describe') && response.request().method() === 'POST',
   );
@@ -52,7 +54,7 @@ test('acceptance check 6: offline, Describe asks for the local model, and descri
   await app.press('walk.minimize');
   await app.press('common.tabs.settings', 'tab');
   await app.press('scene.model.actionName.download');
-  await expect(page.getByText('Ready · 7.6 MB')).toBeVisible();
+  await expect(page.getByText('Ready · 7.6 MB', { exact: true })).toBeVisible();
   await app.setOnline(false);
   await app.press('common.tabs.home', 'tab');
   await app.press('home.currentWalk.title');

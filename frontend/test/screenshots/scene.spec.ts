@@ -1,5 +1,10 @@
-import { connectEarbuds, performGesture, startSceneWalk } from '../e2e/support/scene';
-import { speakText } from '../e2e/support/voice';
+import {
+  connectEarbuds,
+  performGesture,
+  startSceneWalk,
+  warmUpTextReader,
+} from '../e2e/support/scene';
+import { sayCommand } from '../e2e/support/voice';
 import { test } from './fixtures';
 
 /** Holds the speech, so that the description stays open for its picture. */
@@ -22,6 +27,7 @@ async function scrollToText(app, key) {
 test('Describe @main', async ({ app, page, capture }) => {
   await app.open();
   await startSceneWalk(app);
+  await warmUpTextReader(app);
   await openDescription(app);
   await waitForDescription(page);
   await capture('describe');
@@ -127,8 +133,7 @@ test('Voice command with several matches', async ({ app, capture }) => {
   await app.open();
   await app.search('hotel');
   await app.page.getByRole('button', { name: 'hotel' }).first().waitFor();
-  await app.page.evaluate(() => window.preview.services.voiceCommands.listen());
-  await speakText(app, 'hotel');
+  await sayCommand(app, 'Sokos');
   await app.skipUntil(() => window.preview.standIns.speechRecognizer.getRequest());
   await capture('voice-choice');
 });

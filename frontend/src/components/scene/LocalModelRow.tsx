@@ -24,13 +24,17 @@ const ACTION_ICONS = {
 
 type Action = keyof typeof ACTION_ICONS;
 
-const APPEARANCES: Record<LocalModelState['status'], { icon: IconName; actions: Action[] }> = {
+const APPEARANCES: Record<
+  LocalModelState['status'] | 'corrupt',
+  { icon: IconName; actions: Action[] }
+> = {
   none: { icon: 'download', actions: ['download'] },
   downloading: { icon: 'download', actions: ['pause', 'delete'] },
   waiting: { icon: 'cloud-off-outline', actions: ['pause', 'delete'] },
   paused: { icon: 'download', actions: ['resume', 'delete'] },
   verifying: { icon: 'shield-check-outline', actions: [] },
   ready: { icon: 'check-circle', actions: ['delete'] },
+  corrupt: { icon: 'alert-circle', actions: ['retry'] },
   error: { icon: 'alert-circle', actions: ['retry', 'delete'] },
 };
 
@@ -39,7 +43,8 @@ export default function LocalModelRow(): ReactNode {
   const { localModel, messages } = useServices();
   const state = useStore(localModel.store);
   const [isConfirming, setIsConfirming] = useState(false);
-  const { icon, actions } = APPEARANCES[state.status];
+  const { icon, actions } =
+    APPEARANCES['reason' in state && state.reason === 'corrupt' ? 'corrupt' : state.status];
 
   function runAction(action: Action): void {
     if (action === 'delete') setIsConfirming(true);
@@ -87,7 +92,7 @@ export default function LocalModelRow(): ReactNode {
         <ConfirmDialog
           title={t('scene.model.deleteTitle')}
           message={t('scene.model.deleteMessage')}
-          confirmLabel={t('common.delete')}
+          confirmLabel={t('scene.model.deleteConfirm')}
           onConfirm={deleteModel}
           onCancel={() => setIsConfirming(false)}
         />

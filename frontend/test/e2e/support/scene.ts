@@ -38,6 +38,19 @@ export async function startSceneWalk(app: PreviewPage) {
   );
 }
 
+/** The server loads its text reader on first use, which on a busy machine outlasts the app's 8 s. */
+export function warmUpTextReader(app: PreviewPage) {
+  return app.page.evaluate(async () => {
+    const { apiUrl, frameSource } = window.preview.standIns;
+    const { jpeg } = await frameSource.captureScene(null);
+    await fetch(`${apiUrl}/describe`, {
+      method: 'POST',
+      headers: { 'Content-Type': 'image/jpeg' },
+      body: jpeg,
+    });
+  });
+}
+
 export function skipToEndOfDescription(app: PreviewPage) {
   return app.skipUntil(() => window.preview.services.sceneDescription.store.getState() === null);
 }
