@@ -60,7 +60,8 @@ def send_pending_mail(
     except RecipientRejectedError:
         logger.warning("The SMTP server rejected the recipient of mail %s.", mail_id)
         session.delete(mail)
-    except OSError as error:
+    except Exception as error:
+        # Any failure must postpone the row, or each sweep would repeat it at once.
         logger.warning("Mail %s will be retried after %s.", mail_id, type(error).__name__)
         mail.due_at = now + get_retry_delay(mail.failed_attempt_count)
         mail.failed_attempt_count += 1

@@ -40,7 +40,6 @@ class VerifiedConnection(Connection):
 
 
 def send_sign_in_mail(email: str, language: str) -> None:
-    """Raises OSError, the base of smtplib's errors, for a failure that a retry may fix."""
     mail = Mail(current_app)
     with VerifiedConnection(mail) as connection:
         # The caller's transaction stays open, and the code must be valid before the mail arrives.

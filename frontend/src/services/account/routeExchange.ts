@@ -4,7 +4,7 @@ import type { RouteSummary } from '@/domain/routes/routeSummary';
 import { formatTimestamp } from '@/domain/routes/savedRoute';
 import { applyRemoteRoute, clampTimestamps } from '@/domain/sync/mergeRoute';
 import type { CoreAdapters } from '@/ports/core';
-import { readCheckpoint, writeCheckpoint } from '@/services/account/syncCheckpoint';
+import { readCheckpoint, type SyncCheckpoint, writeCheckpoint } from '@/services/account/syncCheckpoint';
 import type { Refusal } from '@/services/account/syncState';
 import type { Credentials } from '@/services/account/tokenVault';
 import type { RouteRepository } from '@/services/routes/routeRepository';
@@ -43,28 +43,36 @@ export function createRouteExchange(
     return listUnsyncedRoutes().filter((summary) => !refusalCodes.has(summary));
   }
 
+  /** A response that arrives after sign-out must not change the route book or the cursor. */
+  function assertSessionIsActive(): void {
+    if (signal.aborted) throw new Error(`The session of user ${userId} ended during the sync.`);
+  }
+
   function storeRemoteRoute(remote: RemoteRoute): Promise<void> {
     return routeRepository.updateRecord(remote.id, (current) => {
-      if (signal.aborted) throw new Error('The session ended during the sync.');
+      assertSessionIsActive();
       if (remote.ownerId !== userId) throw new Error(`Route ${remote.id} has another ownerId.`);
       return applyRemoteRoute(current, remote);
     });
   }
 
-  /** Returns the server's time at the last page. */
-  async function pullChanges(): Promise<number> {
+  function storeCheckpoint(checkpoint: SyncCheckpoint): Promise<void> {
+    assertSessionIsActive();
+    return writeCheckpoint(storage, userId, checkpoint);
+  }
+
+  async function pullChanges(): Promise<{ checkpoint: SyncCheckpoint; serverTimeMs: number }> {
     const { unreadableCount } = routeRepository.store.getState();
-    const checkpoint = await readCheckpoint(storage, userId);
+    const previous = await readCheckpoint(storage, userId);
     // Pulling everything again restores a record that has become unreadable.
-    let cursor = checkpoint?.unreadableCount === unreadableCount ? checkpoint.cursor : null;
+    let cursor = previous?.unreadableCount === unreadableCount ? previous.cursor : null;
     for (;;) {
       const page = await api.getChanges(token, cursor, signal);
       for (const remote of page.routes) await storeRemoteRoute(remote);
       cursor = page.cursor;
-      if (signal.aborted) throw new Error('The session ended during the sync.');
-      const pulledAtMs = clock.getNowMs();
-      await writeCheckpoint(storage, userId, { cursor, unreadableCount, pulledAtMs });
-      if (!page.hasMore) return Date.parse(page.serverTime);
+      const checkpoint = { cursor, unreadableCount, syncedAtMs: previous?.syncedAtMs ?? null };
+      await storeCheckpoint(checkpoint);
+      if (!page.hasMore) return { checkpoint, serverTimeMs: Date.parse(page.serverTime) };
     }
   }
 
@@ -88,7 +96,7 @@ export function createRouteExchange(
   }
 
   async function exchangeRoutes(): Promise<void> {
-    const serverTimeMs = await pullChanges();
+    const { checkpoint, serverTimeMs } = await pullChanges();
     const pulledAtMs = clock.getNowMs();
     // A route that timed out or crashed the server goes last, so that it cannot block the others.
     const getAttemptCount = (routeId: string): number => attemptCounts.get(routeId) ?? 0;
@@ -100,6 +108,7 @@ export function createRouteExchange(
       await uploadRoute(routeId, serverTimeMs + Math.max(0, clock.getNowMs() - pulledAtMs));
       attemptCounts.delete(routeId);
     }
+    await storeCheckpoint({ ...checkpoint, syncedAtMs: clock.getNowMs() });
   }
 
   return {

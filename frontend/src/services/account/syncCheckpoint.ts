@@ -9,7 +9,8 @@ const checkpointSchema = z.object({
   cursor: z.string(),
   /** The repository's count of unreadable records when `cursor` was stored. */
   unreadableCount: z.number(),
-  pulledAtMs: z.number(),
+  /** The end of the last pass that both pulled and uploaded. */
+  syncedAtMs: z.number().nullable(),
 });
 
 /** How far this device has pulled the changes of one account. */

@@ -54,7 +54,7 @@ export function startSyncSession(
     try {
       await transferRoutes(routeRepository, [null, ...formerUserIds], credentials.userId);
       const checkpoint = await readCheckpoint(adapters.storage, credentials.userId);
-      publishState({ lastSyncedAtMs: checkpoint?.pulledAtMs ?? null });
+      publishState({ lastSyncedAtMs: checkpoint?.syncedAtMs ?? null });
       if (!isOnline.getState()) return 'offline';
       await exchange.exchangeRoutes();
       publishState({ lastSyncedAtMs: clock.getNowMs() });

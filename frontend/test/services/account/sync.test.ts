@@ -138,6 +138,16 @@ test('a route whose upload always fails does not block the others', async () => 
   expect(helper.listNames()).toEqual(['Library']);
 });
 
+test('a pass whose upload fails does not count as the last sync', async () => {
+  const { lastSyncedAtMs } = walker.account.syncStore.getState();
+  walker.getFault = ({ method }) => (method === 'put' ? 'dropRequest' : null);
+
+  await walker.saveRoute();
+  await backend.clock.advance(60_000);
+
+  expect(walker.account.syncStore.getState()).toMatchObject({ lastSyncedAtMs });
+});
+
 test('a retry from a clock that is a day ahead does not overwrite a later edit', async () => {
   const routeId = await shareRoute();
   walker.clockSkewMs = DAY_MS;
