@@ -30,6 +30,8 @@ export interface AudioOutput {
   /** Starts the stream, or restarts it after an interruption. Resolves false during a call. */
   open(): Promise<boolean>;
   close(): void;
+  /** Shares the session with the microphone until the next `open`. */
+  allowRecording(): void;
   /** Lowers the volume of other apps. */
   setDucking(isDucking: boolean): void;
   playEarcon(earcon: Earcon, position: SpatialPosition): void;

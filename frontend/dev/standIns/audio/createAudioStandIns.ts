@@ -37,6 +37,7 @@ export function createAudioStandIns(clock: Clock): AudioStandIns {
     isInCall: false,
     open: async () => (audioOutput.isOpen = !audioOutput.isInCall),
     close: () => void (audioOutput.isOpen = false),
+    allowRecording: () => undefined,
     setDucking: (isDucking) => void (audioOutput.isDucking = isDucking),
     playEarcon: (earcon, position) => {
       const playedEarcon = { earcon, position, startedAtMs: clock.getNowMs() };

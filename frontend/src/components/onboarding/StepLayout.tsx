@@ -38,12 +38,15 @@ export default function StepLayout({ title, text, footer, children }: Props): Re
   );
 
   return (
-    <HeroScreen hero={hero} footer={footer} onEscape={goBack}>
+    <HeroScreen hero={hero} onEscape={goBack}>
       {children}
+      <View style={styles.footer}>{footer}</View>
     </HeroScreen>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: spacing.xs },
+  // It scrolls with the content, so that large text cannot hide what the button confirms.
+  footer: { marginTop: 'auto', gap: spacing.xs },
 });

@@ -40,6 +40,8 @@ export function createAndroidAudioSession(
       return !wasInCall;
     },
     deactivate: async () => cancelPoll?.(),
+    // Android records and plays independently.
+    allowRecording: () => undefined,
     setDucking: (isDucking) => {
       // Each call makes a new focus request, and the library abandons only the latest.
       if (isDucking === hasFocus) return;

@@ -36,6 +36,7 @@ export function createAudioOutput(context: AudioContext, session: AudioSession):
   return {
     open: () => mutex.runExclusive(open),
     close: () => void mutex.runExclusive(close),
+    allowRecording: () => void mutex.runExclusive(session.allowRecording),
     setDucking: session.setDucking,
     playEarcon: (earcon, position) => playMelody(EARCON_DESIGNS[earcon], position),
     playBeaconPulse: (pan) => playMelody(BEACON_PULSE, { pan, gain: 1 }),

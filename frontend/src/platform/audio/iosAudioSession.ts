@@ -33,6 +33,14 @@ export function createIosAudioSession(audioSystem: IosAudioSystem): AudioSession
       activateSession(MIXING_OPTIONS),
     // iOS reports "busy" when a sound is still ending, and deactivates all the same.
     deactivate: () => AudioManager.setAudioSessionActivity(false).catch(() => undefined),
+    // The library applies its category again on a route change, which would close the microphone.
+    allowRecording: () =>
+      AudioManager.setAudioSessionOptions({
+        iosCategory: 'playAndRecord',
+        iosMode: 'default',
+        iosOptions: ['defaultToSpeaker', 'allowBluetoothHFP'],
+        iosAllowHaptics: true,
+      }),
     // iOS ducks for as long as the session is active.
     setDucking: () => undefined,
     watchEvents: (listener) => {

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import audioTexts from '@/i18n/locales/en/audio.json';
 import { loadAudioSystem } from '@/platform/audio/nativeModules';
 import { createAndroidWalkNotification } from '@/platform/device/androidWalkNotification';
-import { watchAndroidHeading, watchIosHeading } from '@/platform/device/heading';
+import { shareHeading, watchAndroidHeading, watchIosHeading } from '@/platform/device/heading';
 import { createIosWalkNotification } from '@/platform/device/iosWalkNotification';
 import { createPermissionProvider } from '@/platform/device/permissions';
 import { createPositionTracker, watchPosition } from '@/platform/device/position';
@@ -20,7 +20,7 @@ export function createDeviceAdapters(): DeviceAdapters {
     location: {
       watchPosition,
       trackPosition: createPositionTracker(getTexts),
-      watchHeading: isIos ? watchIosHeading : watchAndroidHeading,
+      watchHeading: shareHeading(isIos ? watchIosHeading : watchAndroidHeading),
     },
     permissions: createPermissionProvider(),
     walkNotification: isIos

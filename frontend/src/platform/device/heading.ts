@@ -5,6 +5,7 @@ import { subscribeAsync } from '@/platform/device/subscribeAsync';
 import type { Unsubscribe } from '@/ports/core';
 
 type HeadingListener = (headingDeg: number | null) => void;
+type WatchHeading = (listener: HeadingListener) => Unsubscribe;
 type Rotation = { alpha: number; beta: number; gamma: number };
 
 /** Calibration level 2 of 3: an error under 35° on iOS. */
@@ -55,5 +56,34 @@ export function watchAndroidHeading(listener: HeadingListener): Unsubscribe {
   return () => {
     stopCompass();
     motion.remove();
+  };
+}
+
+/**
+ * Lets every listener share one run of `watchHeading`. On Android expo-location serves only its
+ * latest heading watcher, and removing that one stops the compass for all.
+ */
+export function shareHeading(watchHeading: WatchHeading): WatchHeading {
+  const listeners = new Set<HeadingListener>();
+  let latestHeadingDeg: number | null = null;
+  let stopWatching: Unsubscribe | undefined;
+
+  function emitHeading(headingDeg: number | null): void {
+    latestHeadingDeg = headingDeg;
+    [...listeners].forEach((listener) => listener(headingDeg));
+  }
+
+  return (listener) => {
+    listeners.add(listener);
+    if (listeners.size === 1) stopWatching = watchHeading(emitHeading);
+    // A phone at rest sends no update. The caller gets this one after it has its subscription.
+    void Promise.resolve().then(() => {
+      if (listeners.has(listener) && latestHeadingDeg !== null) listener(latestHeadingDeg);
+    });
+    return () => {
+      if (!listeners.delete(listener) || listeners.size > 0) return;
+      stopWatching?.();
+      latestHeadingDeg = null;
+    };
   };
 }

@@ -11,6 +11,7 @@ import { createScheduler } from '@/services/audio/scheduler';
 import type { CoreServices } from '@/services/core/createCoreServices';
 
 const HEARTBEAT_INTERVAL_MS = 1000;
+const VIBRATION_REPEAT_MS = 10_000;
 const HEADPHONE_NOTICE_EXPIRY_MS = 15_000;
 
 function addListener(listeners: Set<() => void>, listener: () => void): Unsubscribe {
@@ -25,8 +26,9 @@ export function createAnnouncer({ adapters, settings, getFormatter }: CoreServic
   const outputSession = createOutputSession(audioOutput, audioClock, beginInterruption);
   const resumeListeners = new Set<() => void>();
   const heartbeatListeners = new Set<() => void>();
-  const speechHolds = new Set<object>();
+  const speechHolds = new Set<Unsubscribe>();
   const outputLeases = new Set<Unsubscribe>();
+  const vibratedAtMsByKey = new Map<string, number>();
   let cancelHeartbeat: Unsubscribe | undefined;
   let isCrossing = false;
   let isInterrupted = false;
@@ -44,10 +46,19 @@ export function createAnnouncer({ adapters, settings, getFormatter }: CoreServic
     if (!isMuted && settings.store.getState().spatialAudio) audioOutput.playBeaconPulse(pan);
   });
 
+  /** A call owns the audio, but the walker can still feel a turn or an obstacle. */
+  function vibrateDuringCall({ key, earcon }: Announcement): void {
+    const nowMs = audioClock.getNowMs();
+    // A dropped hazard is announced again on every fix.
+    const isRepeat = nowMs - (vibratedAtMsByKey.get(key) ?? -Infinity) < VIBRATION_REPEAT_MS;
+    if (!earcon || isRepeat) return;
+    vibratedAtMsByKey.set(key, nowMs);
+    haptics.vibrate(earcon);
+  }
+
   function announce(announcement: Announcement): void {
     if (!isInterrupted) return scheduler.enqueue(announcement);
-    // A call owns the audio, but the walker can still feel a turn or an obstacle.
-    if (announcement.earcon) haptics.vibrate(announcement.earcon);
+    vibrateDuringCall(announcement);
     announcement.onFinish?.('dropped');
   }
 
@@ -58,6 +69,7 @@ export function createAnnouncer({ adapters, settings, getFormatter }: CoreServic
   function beginInterruption(): void {
     // Outside a walk nothing would notice an unreported end, and the app would stay silent.
     isInterrupted = outputLeases.size > 0;
+    vibratedAtMsByKey.clear();
     scheduler.clear();
   }
 
@@ -110,13 +122,15 @@ export function createAnnouncer({ adapters, settings, getFormatter }: CoreServic
   }
 
   function holdSpeech(): Unsubscribe {
-    const hold = {};
-    speechHolds.add(hold);
+    // Closing the output would deactivate the session under the microphone.
+    const releaseOutput = outputSession.acquire();
+    speechHolds.add(releaseOutput);
+    audioOutput.allowRecording();
     scheduler.update();
     return () => {
-      if (!speechHolds.delete(hold) || speechHolds.size > 0) return;
-      // Speech recognition reconfigures the audio session.
-      if (outputSession.isOpen()) void audioOutput.open();
+      releaseOutput();
+      if (!speechHolds.delete(releaseOutput) || speechHolds.size > 0) return;
+      void audioOutput.open();
       scheduler.update();
     };
   }

@@ -110,7 +110,8 @@ export function createScheduler(
 
   function playWaitingObstacleEarcons(): void {
     // Over another obstacle an earcon would mask a warning that is at least as urgent.
-    if (playback && isObstacle(playback.item.announcement.priority)) return;
+    const current = playback?.item.announcement;
+    if (current?.earcon && isObstacle(current.priority)) return;
     queue = queue.map((item) => {
       const { earcon, priority } = item.announcement;
       if (!earcon || item.hasPlayedEarcon || !isObstacle(priority)) return item;

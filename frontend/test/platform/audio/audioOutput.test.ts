@@ -68,6 +68,17 @@ test('iOS mixes when the exclusive session is refused in the background', async 
   expect(getIosOptions().iosOptions).toContain('duckOthers');
 });
 
+test('iOS returns to playback after dictation', async () => {
+  const { output } = createIosOutput();
+  output.allowRecording();
+  await output.open();
+
+  const categories = AudioManager.setAudioSessionOptions.mock.calls.map(
+    ([options]) => options.iosCategory,
+  );
+  expect(categories.slice(-2)).toEqual(['playAndRecord', 'playback']);
+});
+
 test('iOS does not open during a call', async () => {
   AudioManager.setAudioSessionActivity.mockRejectedValue(new Error('InsufficientPriority'));
   const { context, output } = createIosOutput();

@@ -2,7 +2,7 @@ import * as Location from 'expo-location';
 import { DeviceMotion } from 'expo-sensors';
 import { defineTask } from 'expo-task-manager';
 
-import { watchAndroidHeading, watchIosHeading } from '@/platform/device/heading';
+import { shareHeading, watchAndroidHeading, watchIosHeading } from '@/platform/device/heading';
 import { createPositionTracker, watchPosition } from '@/platform/device/position';
 import { flushPromises } from '@dev/simulation/simulatedClock';
 
@@ -128,6 +128,24 @@ test('an uncalibrated iOS compass gives no heading', () => {
   emitHeading({ trueHeading: 90, magHeading: 82, accuracy: 1 });
 
   expect(headings).toEqual([90, null]);
+});
+
+test('heading listeners share one compass, which stops with the last of them', async () => {
+  const remove = jest.fn();
+  Location.watchHeadingAsync.mockResolvedValue({ remove });
+  const watchHeading = shareHeading(watchIosHeading);
+  const lateListener = jest.fn();
+  const stopFirst = watchHeading(jest.fn());
+  Location.watchHeadingAsync.mock.lastCall[0]({ trueHeading: 90, magHeading: 82, accuracy: 3 });
+  const stopSecond = watchHeading(lateListener);
+  stopFirst();
+  await flushPromises();
+  expect(lateListener.mock.calls).toEqual([[90]]);
+  expect(remove).not.toHaveBeenCalled();
+
+  stopSecond();
+  await flushPromises();
+  expect([Location.watchHeadingAsync.mock.calls.length, remove.mock.calls.length]).toEqual([1, 1]);
 });
 
 // Android reports a phone that leans back as turned around and face down.

@@ -3,9 +3,9 @@ import { act, screen } from '@testing-library/react-native';
 import { createSimulatedDevice } from '@dev/simulation/createSimulatedDevice';
 import { pressLabel } from '@test/support/pressLabel';
 import { renderApp } from '@test/support/renderApp';
+import { createTestBackend, EMAIL } from '@test/support/syncPhone';
 
-async function renderOnboarding(statuses = {}) {
-  const device = createSimulatedDevice();
+async function renderOnboarding(statuses = {}, device = createSimulatedDevice()) {
   Object.assign(device.permissions.statuses, statuses);
   const context = await renderApp(device);
   await act(() => context.services.settings.update({ isOnboarded: false }));
@@ -58,4 +58,21 @@ test('a blocked permission leads to the system settings', async () => {
   await pressLabel('Open system settings for the camera');
 
   expect(openSystemSettings).toHaveBeenCalledTimes(1);
+});
+
+test('after signing in, the last step names the account and leads to Home', async () => {
+  const backend = createTestBackend();
+  const device = { ...createSimulatedDevice(backend), changeFeed: backend.changeFeed };
+  const { services } = await renderOnboarding({}, device);
+  for (const label of ['Continue', 'I understand', 'Continue', 'Continue', 'Continue']) {
+    await pressLabel(label);
+  }
+  await act(async () => {
+    await services.account.requestCode(EMAIL);
+    await services.account.signIn(EMAIL, await backend.receiveCode(EMAIL));
+  });
+  expect(screen.getByText(`Your routes are backed up to ${EMAIL}.`)).toBeOnTheScreen();
+
+  await pressLabel('Start using Waychime');
+  expect(await screen.findByText('Where to?')).toBeOnTheScreen();
 });

@@ -69,6 +69,17 @@ test('a turn vibrates during a call', async () => {
   expect(getEarcons()).toEqual([]);
 });
 
+test('a hazard that is announced on every fix of a call vibrates once in 10 s', async () => {
+  const { announce, advance, device } = await createTestAnnouncer();
+  device.audioOutput.emitEvent('interruptionBegan');
+  for (let fixCount = 0; fixCount < 15; fixCount++) {
+    announce('turnPrompt', 'Construction.', { earcon: 'hazard' });
+    await advance(1000);
+  }
+
+  expect(device.haptics.vibrations).toEqual(['hazard', 'hazard']);
+});
+
 test.each([
   ['is reported', (output) => output.emitEvent('interruptionEnded')],
   ['is never reported', (output) => (output.isInCall = false)],

@@ -128,3 +128,12 @@ test.each([
 
   expect(context.device.beaconPulses.getState()).toEqual([]);
 });
+
+test('the output stays open during dictation, also outside a walk', async () => {
+  const { announcer, advance, releaseOutput, device } = await createTestAnnouncer();
+  releaseOutput();
+  announcer.holdSpeech();
+  await advance(10_000);
+
+  expect(device.audioOutput.isOpen).toBe(true);
+});

@@ -185,3 +185,12 @@ test("an obstacle in the path does not sound over a hanging obstacle's warning",
   await advance(2000);
   expect(getEarcons()).toEqual(['hangingObstacle', 'obstacle']);
 });
+
+test("an obstacle's earcon sounds at once over urgent words that have no earcon", async () => {
+  const { announce, advance, getEarcons } = await createTestAnnouncer();
+  announce('pathObstacle', 'The light looks red.');
+  await advance(500);
+  announce('pathObstacle', 'Pole.', { earcon: 'obstacle' });
+
+  expect(getEarcons()).toEqual(['notice', 'obstacle']);
+});
