@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
   buttons: {
     flexDirection: 'row',
     gap: spacing.sm,
-    paddingEnd: spacing.lg,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
 });

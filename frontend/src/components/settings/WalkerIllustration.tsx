@@ -14,6 +14,7 @@ type Props = { scene: 'mount' | 'hangingObstacle' };
 export default function WalkerIllustration({ scene }: Props): ReactNode {
   const { colors } = useTheme();
   const ink = { stroke: colors.primary, fill: 'none' };
+  const highlight = { fill: colors.accent, stroke: colors.onAccent, strokeWidth: 2.5 };
 
   return (
     <View aria-hidden style={[styles.frame, { backgroundColor: colors.primaryTint }]}>
@@ -32,16 +33,7 @@ export default function WalkerIllustration({ scene }: Props): ReactNode {
         ) : (
           <G>
             <Path d="M296 164V14H218M230 14V30M270 14V30" strokeWidth={4} {...ink} />
-            <Rect
-              x={218}
-              y={30}
-              width={64}
-              height={46}
-              rx={8}
-              fill={colors.accent}
-              stroke={colors.onAccent}
-              strokeWidth={3}
-            />
+            <Rect x={218} y={30} width={64} height={46} rx={8} {...highlight} />
             <Path d="M250 41V55M250 65v0.1" stroke={colors.onAccent} strokeWidth={6} />
             <Path d="M62 20a16 16 0 0 0 0 20M52 13a27 27 0 0 0 0 34" strokeWidth={4} {...ink} />
           </G>
@@ -54,16 +46,7 @@ export default function WalkerIllustration({ scene }: Props): ReactNode {
         <Path d="M118 99L186 161" stroke={colors.text} strokeWidth={3.5} />
         <Path d="M172 148L186 161" stroke={colors.danger} strokeWidth={4} />
         <Path d="M80 49Q94 48 106 60" stroke={colors.accent} strokeWidth={3} fill="none" />
-        <Rect
-          x={102}
-          y={58}
-          width={10}
-          height={26}
-          rx={3}
-          fill={colors.accent}
-          stroke={colors.onAccent}
-          strokeWidth={2}
-        />
+        <Rect x={102} y={58} width={10} height={26} rx={3} {...highlight} />
       </Svg>
     </View>
   );
