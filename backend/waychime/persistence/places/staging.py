@@ -8,6 +8,7 @@ from psycopg.types.json import Jsonb
 from sqlalchemy import Row, text
 from sqlalchemy.orm import Session
 
+from waychime.domain.geometry import METRES_PER_DEGREE
 from waychime.domain.places.category import Category
 
 BATCH_ROW_COUNT = 1000
@@ -17,8 +18,6 @@ STREET_GAP_DEG = 0.01
 ENTRANCE_TOLERANCE_DEG = 1e-7
 # A place without an address is told apart by the nearest street within this distance.
 NEAREST_STREET_DISTANCE_M = 50
-# Exceeds NEAREST_STREET_DISTANCE_M up to a latitude of 77 degrees.
-NEAREST_STREET_SEARCH_DEG = 0.002
 # About 200 m. One address within one such cell is one house.
 ADDRESS_CELL_DEG = 0.002
 
@@ -71,28 +70,28 @@ LEFT JOIN LATERAL (
     ORDER BY entrance_rank, object_id LIMIT 1
 ) AS entrance ON true"""
 
+_CREATE_WAYS = """
+CREATE TEMPORARY TABLE staged_ways AS
+SELECT street_key, names, geometry FROM staged_parts WHERE category = :street"""
+
 # A street that only addresses name, such as one beyond the extract's edge, consists of its houses.
 _CREATE_STREETS = """
 CREATE TEMPORARY TABLE staged_streets AS
-WITH ways AS (
-    SELECT street_key, names, geometry FROM staged_parts WHERE category = :street
-), parts AS (
-    SELECT *, true AS has_ways FROM ways
+WITH parts AS (
+    SELECT * FROM staged_ways
     UNION ALL
-    SELECT street_key, jsonb_build_object('name', street_name), geometry, false
+    SELECT street_key, jsonb_build_object('name', street_name), geometry
     FROM staged_objects AS house
     WHERE house_number IS NOT NULL
-      AND NOT EXISTS (SELECT FROM ways WHERE ways.street_key = house.street_key)
+      AND NOT EXISTS (SELECT FROM staged_ways WHERE staged_ways.street_key = house.street_key)
 ), clustered_parts AS (
     SELECT *,
            ST_ClusterDBSCAN(geometry, :street_gap_deg, 1) OVER (PARTITION BY street_key) AS cluster
     FROM parts
 )
-SELECT (array_agg(names ORDER BY length(names::text) DESC))[1] AS names, has_ways,
+SELECT (array_agg(names ORDER BY length(names::text) DESC))[1] AS names,
        ST_CollectionHomogenize(ST_Collect(geometry)) AS geometry
-FROM clustered_parts GROUP BY street_key, cluster, has_ways"""
-
-_INDEX_STREETS = "CREATE INDEX ON staged_streets USING gist (geometry)"
+FROM clustered_parts GROUP BY street_key, cluster"""
 
 _INSERT_ADDRESSES = """
 INSERT INTO addresses (region_id, street_name, house_number, street_key, number_key, geometry)
@@ -104,29 +103,30 @@ FROM (
              is_entrance DESC, category NULLS FIRST
 ) AS houses"""
 
+# Distances are measured as in proximity.py.
 _SELECT_PLACES = """
 SELECT :street AS category, names, NULL AS street_name, NULL AS house_number,
        ST_AsEWKT(geometry, 7) AS geometry
 FROM staged_streets
 UNION ALL
 SELECT category, names, coalesce(street_name, (
-           SELECT street.names ->> 'name'
-           FROM staged_streets AS street,
-                ST_DistanceSphere(street.geometry, place.geometry) AS distance_m
-           WHERE street.has_ways AND place.category <> :neighbourhood
-             AND ST_DWithin(street.geometry, place.geometry, :nearest_street_search_deg)
-             AND distance_m <= :nearest_street_distance_m
-           ORDER BY distance_m LIMIT 1
+           SELECT way.names ->> 'name'
+           FROM staged_ways AS way, ST_Distance(
+               ST_Scale(way.geometry, lon_scale, 1), ST_Scale(place.geometry, lon_scale, 1)
+           ) AS distance_deg
+           WHERE place.category <> :neighbourhood AND distance_deg <= :street_radius_deg
+             AND way.geometry && ST_Expand(place.geometry, :street_radius_deg / lon_scale)
+           ORDER BY distance_deg LIMIT 1
        )), house_number, ST_AsEWKT(geometry, 7)
-FROM staged_objects AS place WHERE category IS NOT NULL"""
+FROM staged_objects AS place, cos(radians(ST_Y(place.geometry))) AS lon_scale
+WHERE category IS NOT NULL"""
 
 _PARAMETERS = {
     "street": Category.STREET.value,
     "neighbourhood": Category.NEIGHBOURHOOD.value,
     "street_gap_deg": STREET_GAP_DEG,
     "entrance_tolerance_deg": ENTRANCE_TOLERANCE_DEG,
-    "nearest_street_distance_m": NEAREST_STREET_DISTANCE_M,
-    "nearest_street_search_deg": NEAREST_STREET_SEARCH_DEG,
+    "street_radius_deg": NEAREST_STREET_DISTANCE_M / METRES_PER_DEGREE,
     "address_cell_deg": ADDRESS_CELL_DEG,
 }
 
@@ -141,11 +141,12 @@ def stage_parts(session: Session, parts: Iterable[StagedPart]) -> None:
             copy.write_row(tuple({**part._asdict(), "names": Jsonb(part.names)}.values()))
     for statement in (
         _INDEX_ENTRANCES,
-        "ANALYZE staged_parts",
+        "ANALYZE staged_parts (category, entrance_rank, house_number)",
         _CREATE_OBJECTS,
+        _CREATE_WAYS,
+        "CREATE INDEX ON staged_ways USING gist (geometry)",
+        "ANALYZE staged_ways",
         _CREATE_STREETS,
-        _INDEX_STREETS,
-        "ANALYZE staged_objects, staged_streets",
     ):
         session.execute(text(statement), _PARAMETERS)
 
@@ -161,7 +162,7 @@ def read_staged_places(session: Session) -> Iterator[Sequence[Row[Any]]]:
 
 
 def finish_staging(session: Session) -> None:
-    session.execute(text("DROP TABLE staged_parts, staged_objects, staged_streets"))
+    session.execute(text("DROP TABLE staged_parts, staged_objects, staged_ways, staged_streets"))
     # Until it is merged into the index, every search would scan GIN's list of new entries.
     session.execute(text("SELECT gin_clean_pending_list('ix_places_search_keys')"))
     session.execute(text("ANALYZE places, addresses"))
