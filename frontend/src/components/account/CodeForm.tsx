@@ -19,7 +19,7 @@ type Props = { email: string; onChangeEmail: () => void; onBack: () => void };
 export default function CodeForm({ email, onChangeEmail, onBack }: Props): ReactNode {
   const { account } = useServices();
   const { t } = useFormatter();
-  const codeStyle = useTextStyle('heading');
+  const codeStyle = useTextStyle('button');
   const [code, setCode] = useState('');
   const [isIncomplete, setIsIncomplete] = useState(false);
   const signIn = useSignInMutation(email);
