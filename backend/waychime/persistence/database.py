@@ -5,7 +5,8 @@ from pathlib import Path
 from flask import Flask
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import MetaData
+from psycopg import Connection
+from sqlalchemy import MetaData, event
 from sqlalchemy.orm import DeclarativeBase
 
 MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
@@ -30,3 +31,12 @@ db = SQLAlchemy(metadata=Base.metadata)
 def init_database(app: Flask) -> None:
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    with app.app_context():
+        event.listen(db.engine, "connect", _configure_connection)
+
+
+def _configure_connection(connection: Connection, connection_record: object) -> None:
+    # PostGIS declares high costs for its functions, so the planner would compile short queries
+    # and start worker processes for them. Either takes far longer than the query itself.
+    connection.execute("SET jit = off; SET max_parallel_workers_per_gather = 0")
+    connection.commit()

@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from functools import lru_cache
 
 Words = tuple[str, ...]
 
@@ -33,6 +34,7 @@ _ABBREVIATIONS = {
 MAX_WORD_LENGTH = 40
 
 
+@lru_cache(maxsize=4096)
 def split_words(text: str) -> Words:
     """Return the words of `text` without case, accents or punctuation."""
     # Not casefold(): it turns ß into two letters, and a typo there into two typos.
