@@ -19,7 +19,9 @@ type Props = { services: Services };
 
 function createQueryClient(): QueryClient {
   // A failure is told at once, with a button to try again; silent retries would sound like a hang.
-  return new QueryClient({ defaultOptions: { queries: { retry: false, gcTime: 0 } } });
+  return new QueryClient({
+    defaultOptions: { queries: { retry: false, gcTime: 0 }, mutations: { gcTime: 0 } },
+  });
 }
 
 function Root(): ReactNode {

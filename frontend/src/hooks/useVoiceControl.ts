@@ -7,7 +7,11 @@ import { useServices } from '@/hooks/useServices';
 export const ControlLayerContext = createContext(0);
 
 /** Lets the user press a control by saying `label` while its screen is focused. */
-export function useVoiceControl(label: string | null, onPress: () => void): void {
+export function useVoiceControl(
+  label: string | null,
+  description: string,
+  onPress: () => void,
+): void {
   const { controls } = useServices();
   const layer = use(ControlLayerContext);
   const isFocused = useIsScreenFocused();
@@ -15,6 +19,6 @@ export function useVoiceControl(label: string | null, onPress: () => void): void
 
   useEffect(() => {
     if (label === null || !isFocused) return;
-    return controls.register({ label, layer, press: () => press() });
-  }, [controls, label, layer, isFocused]);
+    return controls.register({ label, description, layer, press: () => press() });
+  }, [controls, label, description, layer, isFocused]);
 }

@@ -1,6 +1,7 @@
 import { type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import Heading from '@/components/common/Heading';
 import Sheet from '@/components/common/Sheet';
@@ -8,6 +9,7 @@ import Text from '@/components/common/Text';
 import VoiceCommandButton from '@/components/voice/VoiceCommandButton';
 import { useDirection } from '@/hooks/useDirection';
 import { useServices } from '@/hooks/useServices';
+import { useSpokenMessage } from '@/hooks/useSpokenMessage';
 import { useTheme } from '@/hooks/useTheme';
 import { ControlLayerContext } from '@/hooks/useVoiceControl';
 import { spacing } from '@/styles/theme';
@@ -17,7 +19,9 @@ type Props = { title: string; message?: string; onDismiss: () => void; children:
 /** A modal bottom sheet that holds focus. It is shown while it is mounted. */
 export default function Dialog({ title, message, onDismiss, children }: Props): ReactNode {
   const { colors } = useTheme();
-  const { voiceCommands } = useServices();
+  const { voiceCommands, adapters } = useServices();
+  // A screen reader reads the heading when it takes focus.
+  useSpokenMessage(useStore(adapters.screenReader.isEnabled) ? null : title);
   const insets = useSafeAreaInsets();
   const direction = useDirection();
   const layer = use(ControlLayerContext) + 1;

@@ -37,7 +37,7 @@ export default function Touchable({
   children,
 }: Props): ReactNode {
   const isInactive = isDisabled || isBusy;
-  useVoiceControl(isInactive ? null : voiceLabel, onPress);
+  useVoiceControl(isInactive ? null : voiceLabel, label, onPress);
 
   return (
     <Pressable

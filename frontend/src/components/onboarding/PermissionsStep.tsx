@@ -38,7 +38,6 @@ export default function PermissionsStep({ navigation }: StepProps): ReactNode {
       );
     },
     networkMode: 'always',
-    gcTime: 0,
   });
 
   const footer = (

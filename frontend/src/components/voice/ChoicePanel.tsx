@@ -43,7 +43,7 @@ export default function ChoicePanel({ options, isListening }: Props): ReactNode 
             <ListRow
               key={index}
               icon={NUMBER_ICONS[index]}
-              title={option.label}
+              title={option.description}
               onPress={() => voiceCommands.pressControl(option)}
             />
           ))}

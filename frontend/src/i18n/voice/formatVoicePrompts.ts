@@ -31,11 +31,11 @@ export function formatDialogAnswers(t: TFunction, answers: Labeled[]): string {
   return t('voice.dialogAnswers', { phrases });
 }
 
-export function formatChoiceQuestion(t: TFunction, options: Labeled[]): string {
+export function formatChoiceQuestion(t: TFunction, options: { description: string }[]): string {
   return [
     t('voice.choice.title'),
-    ...options.map(({ label }, index) =>
-      t('voice.choice.spokenOption', { number: index + 1, label }),
+    ...options.map(({ description }, index) =>
+      t('voice.choice.spokenOption', { number: index + 1, label: description }),
     ),
   ].join(' ');
 }

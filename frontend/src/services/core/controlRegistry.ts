@@ -3,6 +3,8 @@ import type { Unsubscribe } from '@/ports/core';
 export type Control = {
   /** The control's name in the current language. Saying it presses the control. */
   label: string;
+  /** The full accessible name, which tells controls with the same label apart. */
+  description: string;
   /** A dialog's controls are on a higher layer than those of the screen behind it. */
   layer: number;
   press: () => void;

@@ -72,13 +72,18 @@ export function createVoiceCommands(
     messages.showToast({ text, tone: 'error' });
   }
 
-  /** Without a screen reader, nothing else would say that the command has opened a question. */
+  /** Without a screen reader, nothing else would read out the buttons of a dialog. */
   function speakDialogAnswers(pressedControl: Control): void {
     const answers = controls
       .getControls()
       .filter(({ layer }) => layer === pressedControl.layer + 1);
     if (answers.length === 0 || adapters.screenReader.isEnabled.getState()) return;
-    messages.speak(formatDialogAnswers(getFormatter().t, answers));
+    announcer.announce({
+      key: PROMPT_KEY,
+      kind: 'voicePrompt',
+      priority: 'information',
+      getText: () => formatDialogAnswers(getFormatter().t, answers),
+    });
   }
 
   function pressControl(control: Control): void {

@@ -8,7 +8,12 @@ export async function createVoiceScreen(labels = [], device = undefined) {
   const { controls, voiceCommands, messages } = context.services;
   const pressedLabels = [];
   const unregisterCalls = labels.map((label) =>
-    controls.register({ label, layer: 0, press: () => pressedLabels.push(label) }),
+    controls.register({
+      label,
+      description: label,
+      layer: 0,
+      press: () => pressedLabels.push(label),
+    }),
   );
   const navigator = {
     canGoBack: () => true,
