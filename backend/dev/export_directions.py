@@ -23,7 +23,9 @@ from waychime.persistence.database import db
 
 
 def plan_city_routes(app: Flask, data_directory: Path, city: str) -> list[Any]:
-    import_region(db.session(), city, data_directory / "osm" / f"{city}.osm.pbf")
+    # The requests run outside this context, so that each gets a database session of its own.
+    with app.app_context():
+        import_region(db.session(), city, data_directory / "osm" / f"{city}.osm.pbf")
     pairs = json.loads((data_directory / "valhalla" / f"{city}.json").read_text())["routes"]
     client = app.test_client()
     responses = (
@@ -52,10 +54,9 @@ def main() -> None:
         app = create_app({**config, "RATELIMIT_ENABLED": False})
         with app.app_context():
             upgrade()
-            routes = {
-                city: plan_city_routes(app, arguments.data_directory, city)
-                for city in arguments.cities
-            }
+        routes = {
+            city: plan_city_routes(app, arguments.data_directory, city) for city in arguments.cities
+        }
     finally:
         drop_database(database_url)
     json.dump(routes, sys.stdout)
