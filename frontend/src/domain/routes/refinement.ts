@@ -3,7 +3,7 @@ import type { RouteStep } from '@/domain/guidance/routePlan';
 import { type Breadcrumb, MAX_BREADCRUMB_ACCURACY_M } from '@/domain/routes/breadcrumb';
 import { correctPoint, INFLUENCE_DISTANCE_M } from '@/domain/routes/pointCorrection';
 import { isMapped } from '@/domain/routes/routePoints';
-import type { RouteGeometry, Timestamp } from '@/domain/routes/savedRoute';
+import type { RouteGeometry, RoutePoint, Timestamp } from '@/domain/routes/savedRoute';
 import { type Match, matchTrack } from '@/domain/routes/trackMatching';
 import {
   classifyCorner,
@@ -16,6 +16,8 @@ import {
 const MIN_KEPT_TURN_ANGLE_DEG = 25;
 /** A recorded turn moves to the next point when the line bends this much more there. */
 const TURN_MOVE_MARGIN_DEG = 15;
+/** A corner this near a step is taken to be that step. */
+const MIN_NEW_TURN_SPACING_M = 30;
 /** A step this near a point, along the route, is at that point. */
 const SAME_OFFSET_M = 1;
 
@@ -50,18 +52,36 @@ function selectMatchesNear(matches: Match[], offsetsM: number[], offsetM: number
   return matches.slice(firstIndex, findOffsetIndex(offsetsM, offsetM + INFLUENCE_DISTANCE_M) + 1);
 }
 
+function getCornerSizeDeg(line: RouteLine, offsetM: number): number {
+  return Math.abs(getCornerAngleDeg(line, offsetM));
+}
+
 /** Keeps a recorded `turn` on the corner of the refined `line`, near the point at `index`. */
 function moveTrackTurn(turn: RouteStep, line: RouteLine, index: number): RouteStep[] {
-  const getSizeDeg = (offsetM: number): number => Math.abs(getCornerAngleDeg(line, offsetM));
   const ownOffsetM = line.offsetsM[index]!;
   const sharperOffsetM = [line.offsetsM[index - 1], line.offsetsM[index + 1]].find(
     (offsetM) =>
-      offsetM !== undefined && getSizeDeg(offsetM) > getSizeDeg(ownOffsetM) + TURN_MOVE_MARGIN_DEG,
+      offsetM !== undefined &&
+      getCornerSizeDeg(line, offsetM) > getCornerSizeDeg(line, ownOffsetM) + TURN_MOVE_MARGIN_DEG,
   );
   const offsetM = sharperOffsetM ?? ownOffsetM;
-  if (getSizeDeg(offsetM) < MIN_KEPT_TURN_ANGLE_DEG) return [];
+  if (getCornerSizeDeg(line, offsetM) < MIN_KEPT_TURN_ANGLE_DEG) return [];
   const maneuver = classifyCorner(line, offsetM) ?? turn.maneuver;
   return [createStep(line, offsetM, maneuver, turn)];
+}
+
+/** Adds a turn at each corner of the GPS track that the first walk was too noisy to show. */
+function addMissingTurns(steps: RouteStep[], points: RoutePoint[], line: RouteLine): RouteStep[] {
+  const sharpestFirstM = line.offsetsM
+    .filter((offsetM, index) => !isMapped(points[index]!) && classifyCorner(line, offsetM))
+    .sort((first, second) => getCornerSizeDeg(line, second) - getCornerSizeDeg(line, first));
+  const allSteps = [...steps];
+  for (const offsetM of sharpestFirstM) {
+    if (allSteps.some((step) => Math.abs(step.offsetM - offsetM) < MIN_NEW_TURN_SPACING_M))
+      continue;
+    allSteps.push(createStep(line, offsetM, classifyCorner(line, offsetM)!));
+  }
+  return allSteps;
 }
 
 /** Two recorded turns can converge on one corner. */
@@ -111,10 +131,11 @@ export function refineGeometry(
     return moveTrackTurn(step, refinedLine, index);
   }
 
+  const steps = geometry.steps.flatMap(moveStep).filter(isDistinctStep);
   return {
     lengthM: refinedLine.lengthM,
     points,
-    steps: renumberSteps(geometry.steps.flatMap(moveStep).filter(isDistinctStep)),
+    steps: renumberSteps(addMissingTurns(steps, points, refinedLine)),
     crossings: geometry.crossings.map(moveFeature),
     intersections: geometry.intersections.map(moveFeature),
   };

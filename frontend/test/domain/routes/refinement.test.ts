@@ -133,6 +133,15 @@ test('a turn that later walks do not confirm is removed', () => {
   expect(steps.map(({ maneuver }) => maneuver)).toEqual(['depart', 'arrive']);
 });
 
+test('a turn that the first walk missed is added', () => {
+  const geometry = recordRoute();
+  const steps = geometry.steps.filter(({ maneuver }) => maneuver !== 'right');
+
+  const refined = applyWalks({ ...geometry, steps }, [walkPath(LIBRARY_PATH)]);
+
+  expect(refined.steps.map(({ maneuver }) => maneuver)).toEqual(['depart', 'right', 'arrive']);
+});
+
 test('five noisy walks halve the mean error and add no points', () => {
   let [recordedErrorM, refinedErrorM] = [0, 0];
   for (let seed = 0; seed < 30; seed++) {
