@@ -24,7 +24,10 @@ test('the mailed link restarts the app and signs in, also after a scanner opened
   await expect(page.getByText('Where to?')).toBeVisible();
 });
 
-test('a link that starts the app before onboarding returns to onboarding', async ({ app, page }) => {
+test('a link that starts the app before onboarding returns to onboarding', async ({
+  app,
+  page,
+}) => {
   await app.open({ settings: { isOnboarded: false } });
   const firstHeading = await page.getByRole('heading').first().innerText();
   await openSignInLink(app, { email: 'walker@example.org', code: '12345678' });

@@ -4,7 +4,11 @@ import type { RouteSummary } from '@/domain/routes/routeSummary';
 import { formatTimestamp } from '@/domain/routes/savedRoute';
 import { applyRemoteRoute, clampTimestamps } from '@/domain/sync/mergeRoute';
 import type { CoreAdapters } from '@/ports/core';
-import { readCheckpoint, type SyncCheckpoint, writeCheckpoint } from '@/services/account/syncCheckpoint';
+import {
+  readCheckpoint,
+  type SyncCheckpoint,
+  writeCheckpoint,
+} from '@/services/account/syncCheckpoint';
 import type { Refusal } from '@/services/account/syncState';
 import type { Credentials } from '@/services/account/tokenVault';
 import type { RouteRepository } from '@/services/routes/routeRepository';
