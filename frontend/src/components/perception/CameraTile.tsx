@@ -12,10 +12,10 @@ import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import { radii, spacing, tones } from '@/styles/theme';
 
-/** A narrower tile shows an icon in place of words and markers. */
+/** A narrower tile is the thumbnail on the map. */
 const MIN_LARGE_WIDTH = 240;
-/** A shorter tile has no room for words between the buttons and the caption laid over it. */
-const MIN_EXPLANATION_HEIGHT = 300;
+/** A shorter tile has no room for words or markers under the buttons and the caption. */
+const MIN_OVERLAY_HEIGHT = 300;
 
 /** The camera picture and the state of detection. It fills its parent. */
 export default function CameraTile(): ReactNode {
@@ -29,7 +29,7 @@ export default function CameraTile(): ReactNode {
   const { icon, tone } = STATUS_APPEARANCES[status];
   const foreground = tones[tone].foreground;
   const isLarge = size.width >= MIN_LARGE_WIDTH;
-  const hasExplanation = isLarge && size.height >= MIN_EXPLANATION_HEIGHT;
+  const hasOverlay = isLarge && size.height >= MIN_OVERLAY_HEIGHT;
   return (
     <View
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
@@ -40,7 +40,7 @@ export default function CameraTile(): ReactNode {
       ]}
     >
       {status !== 'noPermission' && <adapters.CameraPreview />}
-      {status === 'on' && isLarge && <ObstacleMarkers />}
+      {status === 'on' && hasOverlay && <ObstacleMarkers />}
       {status !== 'on' && (
         <View style={[styles.status, { backgroundColor: colors.scrim }]}>
           {isLarge ? (
@@ -48,7 +48,7 @@ export default function CameraTile(): ReactNode {
           ) : (
             <Icon name={icon} size={30} color={foreground} />
           )}
-          {hasExplanation && (
+          {hasOverlay && (
             <Text isCentered style={styles.explanation}>
               {t(`perception.explanation.${status}`)}
             </Text>

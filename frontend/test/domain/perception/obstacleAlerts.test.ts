@@ -1,15 +1,8 @@
 import { getSpatialPosition, selectAlerts } from '@/domain/perception/obstacleAlerts';
 import { INITIAL_TRACKER, updateTracker } from '@/domain/perception/tracking';
+import { PERSON } from '@test/fixtures/perception/sightings';
 
 const OPTIONS = { sensitivity: 'normal', hangingAlerts: true, isRoadsideMode: false };
-const PERSON = {
-  label: 'person',
-  bearingDeg: 0,
-  widthDeg: 10,
-  distanceM: 3,
-  heightBand: 'ground',
-  confidence: 0.8,
-};
 const SIGN = { ...PERSON, label: 'stopSign', heightBand: 'head' };
 
 function selectAt(timeMs, sightings, recentAlerts = [], nextId = 1) {

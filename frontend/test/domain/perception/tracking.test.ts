@@ -1,13 +1,6 @@
 import { INITIAL_TRACKER, updateTracker } from '@/domain/perception/tracking';
+import { PERSON } from '@test/fixtures/perception/sightings';
 
-const PERSON = {
-  label: 'person',
-  bearingDeg: 0,
-  widthDeg: 10,
-  distanceM: 3,
-  heightBand: 'ground',
-  confidence: 0.8,
-};
 const BOARD = { ...PERSON, label: 'obstacle', heightBand: 'body', distanceM: null };
 
 /** Feeds one list of sightings every 500 ms to a walker at `speedMps`. */
