@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import Button from '@/components/common/Button';
 import Screen from '@/components/common/Screen';
 import StatusView from '@/components/common/StatusView';
+import ReadFailureView from '@/components/routes/ReadFailureView';
 import type { SavedRouteState } from '@/hooks/routes/useSavedRoute';
 import { useFormatter } from '@/hooks/useFormatter';
 
@@ -30,15 +31,7 @@ export default function RouteUnavailable({ state }: Props): ReactNode {
         </StatusView>
       )}
       {state.status === 'failed' && (
-        <StatusView
-          isSpoken
-          icon="file-alert-outline"
-          tone="warning"
-          title={t('routes.detail.failed')}
-          message={t('routes.book.failed.message')}
-        >
-          <Button label={t('common.tryAgain')} onPress={state.retry} />
-        </StatusView>
+        <ReadFailureView title={t('routes.detail.failed')} onRetry={state.retry} />
       )}
     </Screen>
   );

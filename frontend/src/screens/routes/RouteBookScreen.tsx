@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import Button from '@/components/common/Button';
 import Screen from '@/components/common/Screen';
 import StatusView from '@/components/common/StatusView';
 import EmptyRouteBook from '@/components/routes/EmptyRouteBook';
+import ReadFailureView from '@/components/routes/ReadFailureView';
 import RouteBookNotices from '@/components/routes/RouteBookNotices';
 import RouteCard from '@/components/routes/RouteCard';
 import { useRouteActions } from '@/hooks/routes/useRouteActions';
@@ -24,15 +24,7 @@ export default function RouteBookScreen(): ReactNode {
     <Screen title={t('common.tabs.routeBook')} isScrollable={!hasRoutes}>
       {status === 'loading' && <StatusView title={t('routes.book.loading')} />}
       {status === 'failed' && (
-        <StatusView
-          isSpoken
-          icon="file-alert-outline"
-          tone="warning"
-          title={t('routes.book.failed.title')}
-          message={t('routes.book.failed.message')}
-        >
-          <Button label={t('common.tryAgain')} onPress={routeRepository.load} />
-        </StatusView>
+        <ReadFailureView title={t('routes.book.failed.title')} onRetry={routeRepository.load} />
       )}
       {status === 'ready' && !hasRoutes && (
         <>
