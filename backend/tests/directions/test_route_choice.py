@@ -73,7 +73,13 @@ def test_only_a_private_gate_blocks_a_path(import_map, tags, expected_m):
 
 
 @pytest.mark.parametrize(
-    "tags", [STAIRS, {"highway": "cycleway"}, build_road("Ring Road", "primary", sidewalk="no")]
+    "tags",
+    [
+        STAIRS,
+        {"highway": "cycleway"},
+        {"highway": "cycleway", "segregated": "yes"},
+        build_road("Ring Road", "primary", sidewalk="no"),
+    ],
 )
 def test_a_detour_of_one_third_avoids_a_hazardous_way(import_map, tags):
     city = import_map(DETOUR, {**DETOUR_WAYS, "BXC": tags}, cell_m=20)

@@ -113,23 +113,23 @@ def _list_parts(
 
 def _stop_at_kerb(parts: list[_Part]) -> None:
     """Shorten a route that would end where its path meets a street: in the middle of traffic."""
-    edge, is_forward = parts[-1].directed
-    if edge.carriageway and len(parts) > 1 and not parts[-2].directed.edge.carriageway:
-        if parts[-1].length_m > edge.carriageway.width_m / 2:
+    last = parts[-1]
+    street = last.directed.edge.carriageway
+    if street and is_street(street):
+        has_just_joined = len(parts) > 1 and not is_street(parts[-2].directed.edge.carriageway)
+        if not has_just_joined or last.length_m > street.width_m / 2:
             return
         parts.pop()
-        edge, is_forward = parts[-1].directed
-    last = parts[-1]
-    widths_m = [
-        arm.carriageway.width_m
-        for arm in last.directed.end.arms
-        if arm.carriageway and is_street(arm.carriageway)
-    ]
-    if widths_m and not edge.carriageway:
-        if is_forward:
-            last.to_m = max(min(last.to_m, edge.length_m - max(widths_m) / 2), last.from_m)
-        else:
-            last.to_m = min(max(last.to_m, max(widths_m) / 2), last.from_m)
+        last = parts[-1]
+    carriageways = (arm.carriageway for arm in last.directed.end.arms)
+    setback_m = max(
+        (item.width_m / 2 for item in carriageways if item and is_street(item)), default=0
+    )
+    edge, is_forward = last.directed
+    if is_forward:
+        last.to_m = max(min(last.to_m, edge.length_m - setback_m), last.from_m)
+    else:
+        last.to_m = min(max(last.to_m, setback_m), last.from_m)
 
 
 def _get_points(part: _Part) -> list[Point]:

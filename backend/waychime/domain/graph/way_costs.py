@@ -7,7 +7,7 @@ from waychime.domain.graph.node_tags import FOOT_ALLOWED_VALUES, Tags
 SEPARATE_SIDEWALK_COST_PER_M = 2.5
 # Open space offers no kerb or wall to follow.
 OPEN_SQUARE_COST_PER_M = 1.15
-CYCLEWAY_COST_PER_M = 2.0
+CYCLEWAY_COST_PER_M = 3.0
 SHARED_CYCLEWAY_COST_PER_M = 1.1
 LIVING_STREET_COST_PER_M = 1.1
 
@@ -60,6 +60,7 @@ def _get_base_cost_per_m(
         is_hostile = sidewalks == ("no", "no") or highway.startswith("trunk")
         return without_sidewalk if is_hostile else unmapped
     if highway == "cycleway":
-        is_shared = tags.get("foot") in FOOT_ALLOWED_VALUES or "segregated" in tags
+        # segregated=yes alone is also used for a cycle lane that is separated from cars.
+        is_shared = tags.get("foot") in FOOT_ALLOWED_VALUES or tags.get("segregated") == "no"
         return SHARED_CYCLEWAY_COST_PER_M if is_shared else CYCLEWAY_COST_PER_M
     return _PATH_COSTS_PER_M.get(highway, 1.0)

@@ -162,8 +162,8 @@ def _read_path_type(tags: Tags, carriageway: Carriageway | None) -> PathType | N
         return PathType.TUNNEL
     if tags.get("bridge", "no") != "no":
         return PathType.BRIDGE
-    is_for_walkers = tags.get("foot") == "designated" or tags.get("segregated") == "yes"
-    return PathType.FOOTWAY if is_for_walkers else path_type
+    has_foot_lane = tags.get("foot") in FOOT_ALLOWED_VALUES and tags.get("segregated") == "yes"
+    return PathType.FOOTWAY if has_foot_lane or tags.get("foot") == "designated" else path_type
 
 
 def _read_level(tags: Tags) -> int:
