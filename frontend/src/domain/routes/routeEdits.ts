@@ -11,6 +11,7 @@ import {
   type SavedRoute,
 } from '@/domain/routes/savedRoute';
 import { parseRouteName, truncateRouteName } from '@/domain/routes/userText';
+import { findLastChange } from '@/domain/sync/mergeRoute';
 
 const NO_GEOMETRY: RouteGeometry = {
   lengthM: 0,
@@ -69,8 +70,10 @@ export function renameRoute(route: SavedRoute, name: string, nowMs: number): Sav
 }
 
 export function createTombstone(route: SavedRoute, nowMs: number): SavedRoute {
-  const deletedAt = getNextUpdatedAt(route.updatedAt, nowMs);
-  return changeRoute(route, { ...NO_GEOMETRY, destination: null, hazards: [], deletedAt }, nowMs);
+  // A hazard newer than the tombstone would restore the route at the next sync.
+  const deletedAt = getNextUpdatedAt(findLastChange(route).updatedAt, nowMs);
+  const emptyRoute = { ...route, ...NO_GEOMETRY, destination: null, hazards: [] };
+  return { ...emptyRoute, deletedAt, updatedAt: deletedAt };
 }
 
 export type FirstWalk = {

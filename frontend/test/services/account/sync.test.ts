@@ -1,13 +1,9 @@
 import { FIRST_RETRY_DELAY_MS, POLL_INTERVAL_MS } from '@/services/account/syncSession';
 import { getSyncStatus } from '@/services/account/syncState';
 import { flushPromises } from '@dev/simulation/simulatedClock';
+import { SILENT_FEED } from '@dev/standIns/account/createAccountStandIns';
 import { buildRoute, storeRoute } from '@test/support/routeFixtures';
-import {
-  createSignedInPhone,
-  createTestBackend,
-  EMAIL,
-  SILENT_FEED,
-} from '@test/support/syncPhone';
+import { createSignedInPhone, createTestBackend, EMAIL } from '@test/support/syncPhone';
 
 const DAY_MS = 86_400_000;
 let backend, walker, helper;
@@ -169,6 +165,18 @@ test('an edit from a clock that is a day behind replaces the version it has seen
   await flushPromises();
 
   expect(walker.listNames()).toEqual(['Renamed']);
+});
+
+test('a deletion from a clock that is a day behind outranks the hazards it has seen', async () => {
+  const routeId = await shareRoute();
+  await walker.addHazard(routeId, 'Open trench');
+  await backend.clock.advance(1000);
+  helper.clockSkewMs = -DAY_MS;
+
+  await helper.routeBook.deleteRoute(routeId);
+  await flushPromises();
+
+  expect([walker.listNames(), helper.listNames()]).toEqual([[], []]);
 });
 
 test('full storage does not advance the cursor past the route it could not store', async () => {
