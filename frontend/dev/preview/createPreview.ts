@@ -1,4 +1,5 @@
 import type { Settings } from '@/domain/settings/settings';
+import { socketChangeFeed } from '@/platform/account/socketChangeFeed';
 import { createServices, type Services } from '@/services/createServices';
 import { browserStorage } from '@dev/preview/browserStorage';
 import { createPreviewNetwork } from '@dev/preview/previewNetwork';
@@ -47,6 +48,7 @@ export async function createPreview(options: PreviewOptions): Promise<Preview> {
     storage: browserStorage,
     MapView: StreetMapView,
   });
+  standIns.changeFeed = socketChangeFeed;
   Object.assign(standIns.permissions.statuses, options.permissions);
 
   const services = await createServices(standIns);

@@ -7,16 +7,13 @@ import Text from '@/components/common/Text';
 import Touchable from '@/components/common/Touchable';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
-import { radii, spacing } from '@/styles/theme';
+import { MAX_TAB_LABEL_SCALE, radii, spacing } from '@/styles/theme';
 
 const TABS = [
   { name: 'Home', icon: 'home', labelKey: 'common.tabs.home' },
   { name: 'RouteBook', icon: 'book-open-page-variant', labelKey: 'common.tabs.routeBook' },
   { name: 'Settings', icon: 'cog', labelKey: 'common.tabs.settings' },
 ] as const;
-
-/** Three labels share the width; Home repeats each tab at full text size. */
-const MAX_LABEL_SCALE = 1.2;
 
 export default function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useFormatter();
@@ -50,7 +47,7 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
               variant={isSelected ? 'chip' : 'caption'}
               color={color}
               isCentered
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              maxFontSizeMultiplier={MAX_TAB_LABEL_SCALE}
             >
               {t(labelKey)}
             </Text>

@@ -92,3 +92,13 @@ export const typography = {
 } as const;
 
 export type TextVariant = keyof typeof typography;
+
+/** Large type grows less with the system text size, or a single word would not fit a line. */
+export const maxTextScales: Partial<Record<TextVariant, number>> = {
+  distance: 1.3,
+  title: 1.3,
+  heading: 1.5,
+};
+
+/** Three labels share the width; Home repeats each tab at full text size. */
+export const MAX_TAB_LABEL_SCALE = 1.2;

@@ -1,7 +1,8 @@
 import { test as base, expect } from '@playwright/test';
 
 import { createUniqueEmail } from '@dev/inbox';
-import { createSignedInPhone, SILENT_FEED } from '@test/support/syncPhone';
+import { SILENT_FEED } from '@dev/standIns/account/createAccountStandIns';
+import { createSignedInPhone } from '@test/support/syncPhone';
 import { runSyncSimulation } from '@test/support/syncSimulation';
 
 import { createRealBackend } from './support/realBackend';

@@ -1,6 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { MAX_TAB_LABEL_SCALE, maxTextScales, typography } from '@/styles/theme';
+
 import { test as base, expect } from '../e2e/support/fixtures';
 
 const MIN_TARGET_SIZE = 48;
@@ -8,14 +10,23 @@ const LAYOUT_SETTLE_MS = 400;
 
 /** Browsers have no system text size, so this scales text as the phone would. */
 function scaleText(page: Page, scale: number) {
-  return page.evaluate((factor) => {
-    for (const element of document.querySelectorAll('body [style*="line-height"]')) {
-      if (element.dataset.isScaled) continue;
-      element.dataset.isScaled = 'true';
-      element.style.fontSize = `${parseFloat(element.style.fontSize) * factor}px`;
-      element.style.lineHeight = `${parseFloat(element.style.lineHeight) * factor}px`;
-    }
-  }, scale);
+  const maxScaleBySize = Object.fromEntries(
+    Object.entries(maxTextScales).map(([variant, max]) => [typography[variant].fontSize, max]),
+  );
+  return page.evaluate(
+    ([scale, maxScaleBySize, maxTabScale]) => {
+      for (const element of document.querySelectorAll('body [style*="line-height"]')) {
+        if (element.dataset.isScaled) continue;
+        element.dataset.isScaled = 'true';
+        const fontSize = parseFloat(element.style.fontSize);
+        const maxScale = element.closest('[role=tab]') ? maxTabScale : maxScaleBySize[fontSize];
+        const factor = Math.min(scale, maxScale ?? scale);
+        element.style.fontSize = `${fontSize * factor}px`;
+        element.style.lineHeight = `${parseFloat(element.style.lineHeight) * factor}px`;
+      }
+    },
+    [scale, maxScaleBySize, MAX_TAB_LABEL_SCALE],
+  );
 }
 
 function findSmallTargets(page: Page) {

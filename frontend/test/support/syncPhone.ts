@@ -10,8 +10,6 @@ import { toCoordinate } from './buildPlan';
 import { LIBRARY, LIBRARY_PLAN } from './routeFixtures';
 
 export const EMAIL = 'walker@example.org';
-export const SILENT_FEED = { watchChanges: () => () => {} };
-
 /** The fake backend with the members that the real one has in test/e2e/support/realBackend.ts. */
 export function createTestBackend() {
   const clock = createSimulatedClock(Date.UTC(2027, 0, 11, 9, 41));

@@ -1,8 +1,9 @@
-import { socketChangeFeed } from '@/platform/account/socketChangeFeed';
-import type { AccountAdapters } from '@/ports/account';
+import type { AccountAdapters, ChangeFeed } from '@/ports/account';
 import type { Environment } from '@dev/standIns/environment';
 
-export const SECURE_KEY_PREFIX = 'secure/';
+const SECURE_KEY_PREFIX = 'secure/';
+
+export const SILENT_FEED: ChangeFeed = { watchChanges: () => () => {} };
 
 export function createAccountStandIns({ storage }: Environment): AccountAdapters {
   return {
@@ -10,6 +11,6 @@ export function createAccountStandIns({ storage }: Environment): AccountAdapters
       getItem: (key) => storage.getItem(SECURE_KEY_PREFIX + key),
       setItem: (key, value) => storage.setItem(SECURE_KEY_PREFIX + key, value),
     },
-    changeFeed: socketChangeFeed,
+    changeFeed: SILENT_FEED,
   };
 }

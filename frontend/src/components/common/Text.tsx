@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps } from 'react-native';
 
 import { useTextStyle } from '@/hooks/useTextStyle';
 import { useTheme } from '@/hooks/useTheme';
-import type { ColorName, TextVariant } from '@/styles/theme';
+import { type ColorName, maxTextScales, type TextVariant } from '@/styles/theme';
 
 type Props = TextProps & { variant?: TextVariant; color?: ColorName; isCentered?: boolean };
 
@@ -20,6 +20,7 @@ export default function Text({
   const textAlign = isCentered ? 'center' : 'left';
   return (
     <NativeText
+      maxFontSizeMultiplier={maxTextScales[variant]}
       {...textProps}
       android_hyphenationFrequency="normal"
       style={[textStyle, { color: colors[color], textAlign, flexShrink: 1 }, style]}

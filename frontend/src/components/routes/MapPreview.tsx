@@ -12,11 +12,15 @@ export default function MapPreview({ points, hazards, height }: Props): ReactNod
   const { MapView } = useServices().adapters;
   return (
     <View aria-hidden style={[styles.map, { height }]}>
-      <MapView points={points} hazards={hazards} focus={points} walker={null} />
+      <View style={styles.overhang}>
+        <MapView points={points} hazards={hazards} focus={points} walker={null} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   map: { borderRadius: radii.card, overflow: 'hidden', pointerEvents: 'none' },
+  // A map keeps its credit clear of the sheet that overlaps it on other screens.
+  overhang: { flex: 1, marginBottom: -radii.sheet },
 });

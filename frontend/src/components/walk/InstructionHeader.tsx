@@ -29,18 +29,12 @@ export default function InstructionHeader({
   return (
     <View ref={viewRef} accessible role="heading" style={styles.header}>
       <View style={styles.row}>
-        <Icon name={ICONS[icon]} size={76} color={isOffRoute ? 'danger' : 'accent'} />
+        <Icon name={ICONS[icon]} size={64} color={isOffRoute ? 'danger' : 'accent'} />
         <View style={styles.texts}>
-          <Text
-            variant={isDistance ? 'distance' : 'title'}
-            color={isOffRoute ? 'danger' : 'text'}
-            maxFontSizeMultiplier={1.4}
-          >
+          <Text variant={isDistance ? 'distance' : 'title'} color={isOffRoute ? 'danger' : 'text'}>
             {headline}
           </Text>
-          <Text variant="heading" maxFontSizeMultiplier={1.5}>
-            {instruction}
-          </Text>
+          <Text variant="heading">{instruction}</Text>
         </View>
       </View>
       {!!detail && <Text color="secondaryText">{detail}</Text>}

@@ -35,7 +35,7 @@ export default function UtteranceCaption(): ReactNode {
       style={[styles.caption, { backgroundColor: colors.text }]}
     >
       <Icon name="volume-high" color="background" />
-      <Text variant="label" color="background" numberOfLines={3}>
+      <Text variant="label" color="background" numberOfLines={2} maxFontSizeMultiplier={1.3}>
         {text}
       </Text>
     </AccessibleGroup>

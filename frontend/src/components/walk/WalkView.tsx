@@ -51,7 +51,7 @@ export default function WalkView({ walk }: Props): ReactNode {
 const styles = StyleSheet.create({
   view: {
     flexGrow: 1,
-    minHeight: 150,
+    minHeight: 210,
     padding: spacing.md,
     marginBottom: -radii.sheet,
     overflow: 'hidden',
