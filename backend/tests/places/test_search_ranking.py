@@ -43,6 +43,15 @@ def test_prefix_that_resembles_a_category_is_found_beyond_that_category(place_ma
     assert search("cafel")[0]["name"] == "Cafeliz"
 
 
+def test_misspelled_street_is_found_beside_eight_poor_matches_as_typed(place_map, search):
+    for index in range(8):
+        tags = {"addr:street": "Carrer de Casp"}
+        place_map.add_shop(f"Estanc {index}", (20 * index, 110), tags)
+    place_map.add_street("Carrer de Casp", [(0, 100), (200, 100)])
+
+    assert "Carrer de Casp" in list_names(search("carrer e casp"))
+
+
 def test_search_reaches_30_km(place_map, search):
     place_map.add_shop("Alepa", (29_900, 0))
     place_map.add_shop("Alepa", (30_100, 0))

@@ -84,7 +84,7 @@ class _Search:
         matches = self._find_as_typed(
             _build_exact_conditions(interpretations), interpretations, NEARBY_RADIUS_M
         )
-        if len(matches) < MAX_RESULT_COUNT:
+        if sum(match.cost < TYPO_COST for match in matches) < MAX_RESULT_COUNT:
             matches = self._find_with_typos(interpretations)
         if len(matches) >= MAX_RESULT_COUNT:
             # However many nearer places contain the words, the exact name is a candidate.
