@@ -2,7 +2,7 @@ const { AndroidConfig, withAndroidManifest, withInfoPlist } = require('expo/conf
 
 /**
  * Notifee declares its service as `shortService`, which Android ends after three minutes.
- * It stops with the task, because expo-speech shuts its engine down with the activity.
+ * It stops when the user closes the app, as the location service does.
  */
 function addNotifeeService(config) {
   const application = AndroidConfig.Manifest.getMainApplicationOrThrow(config.modResults);

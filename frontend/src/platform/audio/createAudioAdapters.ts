@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import { AudioContext } from 'react-native-audio-api';
 
 import { createAndroidAudioSession } from '@/platform/audio/androidAudioSession';
+import { createAndroidSpeech } from '@/platform/audio/androidSpeech';
 import { createAudioOutput } from '@/platform/audio/audioOutput';
 import { haptics } from '@/platform/audio/haptics';
 import { createIosAudioSession } from '@/platform/audio/iosAudioSession';
@@ -19,9 +20,10 @@ export function createAudioAdapters(): AudioAdapters {
       : createAndroidAudioSession(loadAudioSystem(), (callback, delayMs) =>
           setStreamTimer(context, callback, delayMs),
         );
+  const pannedSpeech = createPannedSpeech(context, loadSpeechFile());
   return {
-    speech,
-    pannedSpeech: createPannedSpeech(context, loadSpeechFile()),
+    speech: Platform.OS === 'ios' ? speech : createAndroidSpeech(loadAudioSystem(), pannedSpeech),
+    pannedSpeech,
     audioOutput: createAudioOutput(context, session),
     haptics,
   };

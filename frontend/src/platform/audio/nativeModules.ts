@@ -7,14 +7,17 @@ export type SpeechFileModule = {
 };
 
 /** modules/audio-system on iOS */
-export type IosAudioSystem = { isOtherAudioPlaying(): boolean };
+export type IosAudioSystem = {
+  isOtherAudioPlaying(): boolean;
+  addListener(eventName: 'onHeadsetButton', listener: () => void): { remove(): void };
+};
 
 /** modules/audio-system on Android, where react-native-audio-api reports none of this. */
 export type AndroidAudioSystem = {
   isInCall(): boolean;
   setHeadsetButtonEnabled(isEnabled: boolean): Promise<void>;
   addListener(
-    eventName: 'onHeadphonesDisconnected' | 'onHeadsetButton',
+    eventName: 'onHeadphonesDisconnected' | 'onHeadsetButton' | 'onActivityDestroyed',
     listener: () => void,
   ): { remove(): void };
 };

@@ -1,6 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import type { AudioBuffer, AudioContext } from 'react-native-audio-api';
 
+import type { SpatialPosition } from '@/domain/announcements/announcement';
 import type { SpeechFileModule } from '@/platform/audio/nativeModules';
 import { playBuffer } from '@/platform/audio/playBuffer';
 import { setStreamTimer, watchSourceEnd } from '@/platform/audio/sourceNodes';
@@ -12,10 +13,20 @@ const SYNTHESIS_TIMEOUT_MS = 400;
 /** About 12 MB of two-second phrases at 48 kHz. */
 const MAX_CACHED_PHRASES = 32;
 
+export interface FileSpeech extends PannedSpeechOutput {
+  /** Rejects before any sound when the synthesis takes longer than `timeoutMs`. */
+  speak(
+    sentence: string,
+    options: SpeechOptions,
+    position: SpatialPosition,
+    timeoutMs?: number,
+  ): Promise<void>;
+}
+
 export function createPannedSpeech(
   context: AudioContext,
   speechFile: SpeechFileModule,
-): PannedSpeechOutput {
+): FileSpeech {
   /** From least to most recently used. */
   const buffers = new Map<string, Promise<AudioBuffer>>();
   let fileCount = 0;
@@ -43,18 +54,22 @@ export function createPannedSpeech(
   }
 
   /** Resolves null when `stop` is called first. */
-  function waitForBuffer(sentence: string, options: SpeechOptions): Promise<AudioBuffer | null> {
+  function waitForBuffer(
+    sentence: string,
+    options: SpeechOptions,
+    timeoutMs: number,
+  ): Promise<AudioBuffer | null> {
     return new Promise((resolve, reject) => {
-      const error = new Error(`Speech synthesis took over ${SYNTHESIS_TIMEOUT_MS} ms`);
-      setStreamTimer(context, () => reject(error), SYNTHESIS_TIMEOUT_MS);
+      const error = new Error(`Speech synthesis took over ${timeoutMs} ms`);
+      setStreamTimer(context, () => reject(error), timeoutMs);
       stopSpeech = () => resolve(null);
       loadBuffer(sentence, options).then(resolve, reject);
     });
   }
 
   return {
-    speak: async (sentence, options, position) => {
-      const buffer = await waitForBuffer(sentence, options);
+    speak: async (sentence, options, position, timeoutMs = SYNTHESIS_TIMEOUT_MS) => {
+      const buffer = await waitForBuffer(sentence, options, timeoutMs);
       if (buffer === null) return;
       await new Promise<void>((resolve) => {
         const stopSource = watchSourceEnd(playBuffer(context, buffer, position), resolve);

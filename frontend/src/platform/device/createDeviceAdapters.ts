@@ -24,7 +24,7 @@ export function createDeviceAdapters(): DeviceAdapters {
     },
     permissions: createPermissionProvider(),
     walkNotification: isIos
-      ? createIosWalkNotification()
+      ? createIosWalkNotification(loadAudioSystem())
       : createAndroidWalkNotification(loadAudioSystem(), getTexts),
     support: createSupport(),
     setSystemTexts: (texts) => (systemTexts = texts),

@@ -1,5 +1,6 @@
 import { type PlaybackControlName, PlaybackNotificationManager } from 'react-native-audio-api';
 
+import type { IosAudioSystem } from '@/platform/audio/nativeModules';
 import type { WalkNotification } from '@/ports/walkNotification';
 
 /** The library enables the track controls by default. A double press must not end a walk. */
@@ -15,7 +16,7 @@ const CONTROLS: Record<PlaybackControlName, boolean> = {
 };
 
 /** The lock-screen media controls: play and pause repeat the instruction, stop ends the walk. */
-export function createIosWalkNotification(): WalkNotification {
+export function createIosWalkNotification(audioSystem: IosAudioSystem): WalkNotification {
   let isShown = false;
 
   return {
@@ -37,6 +38,7 @@ export function createIosWalkNotification(): WalkNotification {
         manager.addEventListener('playbackNotificationPlay', () => listener('repeat')),
         manager.addEventListener('playbackNotificationPause', () => listener('repeat')),
         manager.addEventListener('playbackNotificationStop', () => listener('end')),
+        audioSystem.addListener('onHeadsetButton', () => listener('repeat')),
       ];
       return () => subscriptions.forEach((subscription) => subscription.remove());
     },

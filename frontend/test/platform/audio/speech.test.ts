@@ -1,6 +1,7 @@
 import { getAvailableVoicesAsync, speak } from 'expo-speech';
 import { AppState, Platform, Vibration } from 'react-native';
 
+import { createAndroidSpeech } from '@/platform/audio/androidSpeech';
 import { haptics } from '@/platform/audio/haptics';
 import { createPannedSpeech } from '@/platform/audio/pannedSpeech';
 import { speech } from '@/platform/audio/speech';
@@ -57,6 +58,37 @@ test('a phrase is synthesized once, played from its position and its file delete
   expect(synthesize.mock.calls).toEqual([['Pole.', 'en', 1, 'file:///cache/speech-0.wav']]);
   expect(context.panners.map(({ pan }) => pan.value)).toEqual([0.5, -1]);
   expect(mockDeleteFile).toHaveBeenCalledTimes(1);
+});
+
+function createSpeechWithActivity() {
+  const context = createFakeAudioContext();
+  const addListener = jest.fn();
+  const fileSpeech = createPannedSpeech(context, { synthesize: async () => {} });
+  const androidSpeech = createAndroidSpeech({ addListener }, fileSpeech);
+  speak.mockClear();
+  const { onActivityDestroyed } = Object.fromEntries(addListener.mock.calls);
+  return { context, androidSpeech, destroyActivity: onActivityDestroyed };
+}
+
+test('Android speaks through expo-speech while its first activity lives', () => {
+  void createSpeechWithActivity().androidSpeech.speak('Turn left.', OPTIONS);
+
+  expect(speak).toHaveBeenCalledTimes(1);
+});
+
+test('Android speaks from a file, centered, after the activity was destroyed', async () => {
+  const { context, androidSpeech, destroyActivity } = createSpeechWithActivity();
+  destroyActivity();
+  const playback = androidSpeech.speak('Turn left.', OPTIONS);
+  await flushPromises();
+  androidSpeech.stop();
+  await playback;
+
+  const [timeoutSource, speechSource] = context.sources;
+  expect(speak).not.toHaveBeenCalled();
+  expect(context.panners.map(({ pan }) => pan.value)).toEqual([0]);
+  expect(timeoutSource.stop).toHaveBeenCalledWith(context.currentTime + 5);
+  expect(speechSource.stop).toHaveBeenCalledTimes(1);
 });
 
 test('slow synthesis rejects before any sound', async () => {

@@ -105,11 +105,22 @@ test('iOS shows the instruction and enables only play, pause and stop', () => {
 
 test('on iOS play and pause repeat, and stop ends', () => {
   const actions = [];
-  createIosWalkNotification().watchActions((action) => actions.push(action));
+  createIosWalkNotification({ addListener: jest.fn() }).watchActions((action) =>
+    actions.push(action),
+  );
   const handlers = Object.fromEntries(PlaybackNotificationManager.addEventListener.mock.calls);
   handlers.playbackNotificationPlay();
   handlers.playbackNotificationPause();
   handlers.playbackNotificationStop();
 
   expect(actions).toEqual(['repeat', 'repeat', 'end']);
+});
+
+test("on iOS a wired headset's button repeats", () => {
+  const addListener = jest.fn();
+  const listener = jest.fn();
+  createIosWalkNotification({ addListener }).watchActions(listener);
+  Object.fromEntries(addListener.mock.calls).onHeadsetButton();
+
+  expect(listener.mock.calls).toEqual([['repeat']]);
 });
