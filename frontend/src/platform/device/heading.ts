@@ -11,6 +11,7 @@ type Rotation = { alpha: number; beta: number; gamma: number };
 /** Calibration level 2 of 3: an error under 35° on iOS. */
 const MIN_COMPASS_ACCURACY = 2;
 const MOTION_INTERVAL_MS = 100;
+const COMPASS_RESTART_DELAY_MS = 2000;
 
 function isReliable({ accuracy, trueHeading, magHeading }: LocationHeadingObject): boolean {
   // Both systems report -1 without a position. Android's declination can give other negatives.
@@ -28,11 +29,31 @@ function getForwardHeadingDeg({ alpha, beta, gamma }: Rotation): number {
   return (Math.atan2(-rightNorth, rightEast) * 180) / Math.PI;
 }
 
+/** expo-location ends the iOS heading stream on any error, such as magnetic interference. */
 export function watchIosHeading(listener: HeadingListener): Unsubscribe {
-  return subscribeAsync(
-    watchHeadingAsync((heading) => listener(isReliable(heading) ? heading.trueHeading : null)),
-    () => listener(null),
-  );
+  let restartTimer: ReturnType<typeof setTimeout> | undefined;
+  let stopCompass = startCompass();
+
+  function startCompass(): Unsubscribe {
+    return subscribeAsync(
+      watchHeadingAsync(
+        (heading) => listener(isReliable(heading) ? heading.trueHeading : null),
+        scheduleRestart,
+      ),
+      () => listener(null),
+    );
+  }
+
+  function scheduleRestart(): void {
+    stopCompass();
+    restartTimer = setTimeout(() => (stopCompass = startCompass()), COMPASS_RESTART_DELAY_MS);
+    listener(null);
+  }
+
+  return () => {
+    clearTimeout(restartTimer);
+    stopCompass();
+  };
 }
 
 /**

@@ -17,6 +17,7 @@ const FIX_OPTIONS = {
 };
 /** Both systems start with the last known position, which can be from another street. */
 const MAX_FIX_AGE_MS = 10_000;
+const START_RETRY_DELAY_MS = 3000;
 
 function toFix({ coords, timestamp }: Location.LocationObject): LocationFix | null {
   const { latitude, longitude, accuracy, speed, heading } = coords;
@@ -39,10 +40,14 @@ function deliverLocation(listener: LocationListener, location: Location.Location
   if (fix) listener.onFix(fix);
 }
 
+async function isLocationAvailable(): Promise<boolean> {
+  const { granted } = await Location.getForegroundPermissionsAsync();
+  return granted && Location.hasServicesEnabledAsync();
+}
+
 /** iOS also reports an error when it merely has no fix yet, so the cause is checked. */
 async function reportIfUnavailable(listener: LocationListener): Promise<void> {
-  const { granted } = await Location.getForegroundPermissionsAsync();
-  if (!granted || !(await Location.hasServicesEnabledAsync())) listener.onUnavailable();
+  if (!(await isLocationAvailable())) listener.onUnavailable();
 }
 
 export function watchPosition(listener: LocationListener): Unsubscribe {
@@ -63,9 +68,11 @@ export function createPositionTracker(
   const listeners = new Set<LocationListener>();
   const mutex = new Mutex();
 
-  function startTask(): Promise<void> {
+  async function startTask(): Promise<void> {
+    // With location off, Android registers the task but never requests updates for it.
+    if (!(await isLocationAvailable())) throw new Error('Location is off or not permitted');
     const { appName, locationInUse } = getTexts();
-    return Location.startLocationUpdatesAsync(TASK_NAME, {
+    await Location.startLocationUpdatesAsync(TASK_NAME, {
       ...FIX_OPTIONS,
       activityType: Location.ActivityType.Fitness,
       // Contrary to the documentation the default is true, which stops fixes at a kerb.
@@ -97,13 +104,22 @@ export function createPositionTracker(
   });
 
   return (listener) => {
+    let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+    /** Android's quick settings turn location on without any event that the app could await. */
+    function startWithRetry(): void {
+      mutex.runExclusive(startTask).catch(() => {
+        if (!listeners.has(listener)) return;
+        const isFirstFailure = retryTimer === undefined;
+        retryTimer = setTimeout(startWithRetry, START_RETRY_DELAY_MS);
+        if (isFirstFailure) listener.onUnavailable();
+      });
+    }
+
     listeners.add(listener);
-    mutex
-      .runExclusive(startTask)
-      // Android starts the task without complaint when location is switched off.
-      .then(() => reportIfUnavailable(listener))
-      .catch(() => listeners.has(listener) && listener.onUnavailable());
+    startWithRetry();
     return () => {
+      clearTimeout(retryTimer);
       listeners.delete(listener);
       void stopUnusedTask();
     };

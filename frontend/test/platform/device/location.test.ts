@@ -24,11 +24,14 @@ jest.mock('expo-location', () => ({
 
 beforeEach(() => {
   jest.resetAllMocks();
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
   Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
   Location.hasServicesEnabledAsync.mockResolvedValue(true);
   Location.hasStartedLocationUpdatesAsync.mockResolvedValue(true);
   Location.watchHeadingAsync.mockResolvedValue({ remove: jest.fn() });
 });
+
+afterEach(() => jest.useRealTimers());
 
 const createListener = () => ({ onFix: jest.fn(), onUnavailable: jest.fn() });
 
@@ -88,6 +91,28 @@ test('location that is switched off is reported at the start', async () => {
   expect((await startTracking()).listener.onUnavailable).toHaveBeenCalledTimes(1);
 });
 
+test('tracking starts once location is switched on, after one report', async () => {
+  Location.hasServicesEnabledAsync.mockResolvedValue(false);
+  const { listener } = await startTracking();
+  await jest.advanceTimersByTimeAsync(10_000);
+  expect(Location.startLocationUpdatesAsync).not.toHaveBeenCalled();
+
+  Location.hasServicesEnabledAsync.mockResolvedValue(true);
+  await jest.advanceTimersByTimeAsync(10_000);
+  expect(Location.startLocationUpdatesAsync).toHaveBeenCalledTimes(1);
+  expect(listener.onUnavailable).toHaveBeenCalledTimes(1);
+});
+
+test('a rejected start is retried until the walk ends', async () => {
+  Location.startLocationUpdatesAsync.mockRejectedValue(new Error('App is in the background'));
+  const { stopTracking } = await startTracking();
+  await jest.advanceTimersByTimeAsync(3000);
+  stopTracking();
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(Location.startLocationUpdatesAsync).toHaveBeenCalledTimes(2);
+});
+
 test('the task stops with its last listener', async () => {
   (await startTracking()).stopTracking();
   await flushPromises();
@@ -128,6 +153,26 @@ test('an uncalibrated iOS compass gives no heading', () => {
   emitHeading({ trueHeading: 90, magHeading: 82, accuracy: 1 });
 
   expect(headings).toEqual([90, null]);
+});
+
+test('an iOS compass error clears the heading and restarts the compass', async () => {
+  const headings = [];
+  watchIosHeading((headingDeg) => headings.push(headingDeg));
+  const [, emitError] = Location.watchHeadingAsync.mock.lastCall;
+  emitError('Magnetic interference');
+  await jest.advanceTimersByTimeAsync(2000);
+  Location.watchHeadingAsync.mock.calls[1][0]({ trueHeading: 90, magHeading: 82, accuracy: 3 });
+
+  expect(headings).toEqual([null, 90]);
+});
+
+test('an iOS compass that is stopped after an error does not restart', async () => {
+  const stopWatching = watchIosHeading(jest.fn());
+  Location.watchHeadingAsync.mock.lastCall[1]('Magnetic interference');
+  stopWatching();
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(Location.watchHeadingAsync).toHaveBeenCalledTimes(1);
 });
 
 test('heading listeners share one compass, which stops with the last of them', async () => {
