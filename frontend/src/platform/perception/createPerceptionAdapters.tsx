@@ -1,8 +1,9 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { NativePreviewView, VisionCamera } from 'react-native-vision-camera';
+import { VisionCamera } from 'react-native-vision-camera';
 
+import { useIsScreenFocused } from '@/hooks/useIsScreenFocused';
+import AttachedPreview from '@/platform/perception/AttachedPreview';
 import { watchDeviceTilt } from '@/platform/perception/deviceTilt';
 import { createFrameSource } from '@/platform/perception/frameSource';
 import { loadTfliteModel } from '@/platform/perception/tfliteModel';
@@ -22,15 +23,8 @@ export function createPerceptionAdapters(): PerceptionAdapters {
   const previewOutput = VisionCamera.createPreviewOutput();
 
   function CameraPreview(): ReactNode {
-    // Android's default SurfaceView cannot be clipped to the tile's rounded corners.
-    return (
-      <NativePreviewView
-        previewOutput={previewOutput}
-        resizeMode="cover"
-        implementationMode="compatible"
-        style={StyleSheet.absoluteFill}
-      />
-    );
+    // Android detaches the views of a covered screen without unmounting them.
+    return useIsScreenFocused() && <AttachedPreview previewOutput={previewOutput} />;
   }
 
   return {
