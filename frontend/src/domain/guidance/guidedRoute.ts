@@ -10,7 +10,7 @@ import type {
 } from '@/domain/guidance/routePlan';
 
 /** Steps closer than this are spoken together, and a turn this close to a kerb is anchored to it. */
-export const CHAIN_DISTANCE_M = 15;
+const CHAIN_DISTANCE_M = 15;
 export const ARRIVAL_DISTANCE_M = 10;
 const MAX_BEARING_CHORD_M = 8;
 const MIN_BEARING_CHORD_M = 3;

@@ -6,9 +6,8 @@ export const QUIET_ZONE_DISTANCE_M = 5;
 export const SHORT_LEG_M = 25;
 
 const MAX_EXECUTE_DISTANCE_M = 20;
-/** Centres the prompt between 20 m and the corner, which GPS error hits least often. */
-const EXECUTE_BASE_DISTANCE_M = 10;
-const EXECUTE_TRAVEL_FACTOR = 0.8;
+/** Where the prompt is to end: about two standard deviations of GPS error before the corner. */
+const EXECUTE_BASE_DISTANCE_M = 9.5;
 const EARCON_DURATION_S = 0.3;
 const PLAIN_PROMPT_DURATION_S = 1.7;
 const LONG_PROMPT_DURATION_S = 3.3;
@@ -27,7 +26,7 @@ export function getExecuteDistanceM(steps: GuidedStep[], { motion, preferences }
   const speechS = isPlain ? PLAIN_PROMPT_DURATION_S : LONG_PROMPT_DURATION_S;
   const travelM = motion.paceMps * (EARCON_DURATION_S + speechS / preferences.speechRate);
   const quietZoneM = steps.some(isCrossingStep) ? QUIET_ZONE_LEAD_M : 0;
-  const distanceM = EXECUTE_BASE_DISTANCE_M + EXECUTE_TRAVEL_FACTOR * travelM + quietZoneM;
+  const distanceM = EXECUTE_BASE_DISTANCE_M + travelM + quietZoneM;
   return Math.min(distanceM, MAX_EXECUTE_DISTANCE_M);
 }
 

@@ -97,14 +97,14 @@ test('a turn onto a sidewalk is anchored to the kerb', async () => {
   const request = buildWalkRequest(ROUTE_L, { steps: { 1: { pathType: 'sidewalk' } } });
   const { device, getTexts } = await startTestWalk(request);
   await walkPath(device, line([0, 0], [0, 100]));
-  expect(getTexts('execute')).toEqual(['In 10 metres, at the kerb, turn right without crossing.']);
+  expect(getTexts('execute')).toEqual(['In 15 metres, at the kerb, turn right without crossing.']);
 });
 
 test('a turn on a centre line warns that the side is unknown', async () => {
   const request = buildWalkRequest(ROUTE_L, { steps: { 1: { followsCenterLine: true } } });
   const { device, getTexts } = await startTestWalk(request);
   await walkPath(device, line([0, 0], [0, 100]));
-  expect(getTexts('execute')).toEqual(['Turn right in 10 metres. You may need to cross.']);
+  expect(getTexts('execute')).toEqual(['Turn right in 15 metres. You may need to cross.']);
 });
 
 test('scenario 7: a sidewalk that shifts 3 m at three crosswalks gives no turn', async () => {

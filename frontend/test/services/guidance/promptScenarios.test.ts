@@ -84,7 +84,7 @@ test('scenario 6: two turns 4 m apart share one prompt', async () => {
   const jog = line([0, 0], [0, 100], [-4, 100], [-4, 200]);
   const { device, getTexts } = await startTestWalk(buildWalkRequest(jog));
   await walkPath(device, jog);
-  expect(getTexts('execute')).toEqual(['In 10 metres, turn left, then right.']);
+  expect(getTexts('execute')).toEqual(['In 15 metres, turn left, then right.']);
 });
 
 test('three close turns are never spoken together', async () => {
