@@ -4,6 +4,7 @@ import { createFakePlaces } from '@dev/fakePlaces';
 import { readExactFix } from '@dev/simulation/gpsError';
 import { createSimulatedDevice } from '@dev/simulation/createSimulatedDevice';
 import { buildPlan, ORIGIN, ROUTE_L } from '@test/support/buildPlan';
+import { pressLabel } from '@test/support/pressLabel';
 import { renderApp } from '@test/support/renderApp';
 
 const PLAN = buildPlan(ROUTE_L, {
@@ -83,4 +84,17 @@ test('with location denied, Home offers Free walk and no search', async () => {
 
   expect(screen.getByRole('button', { name: /^Free walk/ })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Search for a place or address' })).toBeNull();
+});
+
+test('Start asks before it replaces a walk in progress', async () => {
+  await openPreview();
+  await pressLabel('Start');
+  await pressLabel('Go to Home; the walk goes on');
+  await pressLabel('Search for a place or address');
+  fireEvent.changeText(screen.getByLabelText('Place or address'), 'café');
+  await pressLabel(/^Library Café/);
+
+  await pressLabel('Start');
+
+  expect(screen.getByText('End your current walk?')).toBeOnTheScreen();
 });

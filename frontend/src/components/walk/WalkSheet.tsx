@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import Button from '@/components/common/Button';
 import ControlTile from '@/components/common/ControlTile';
@@ -19,7 +20,8 @@ type Props = { walk: Walk; canFinish: boolean };
 
 export default function WalkSheet({ walk, canFinish }: Props): ReactNode {
   const { t } = useFormatter();
-  const { navigationSession, adapters } = useServices();
+  const { navigationSession, hazardQuestion, adapters } = useServices();
+  const hasQuestion = useStore(hazardQuestion.store) !== null;
   const { remainingM, etaAtMs } = walk;
   const hasArrived = walk.status === 'arrived';
 
@@ -40,7 +42,7 @@ export default function WalkSheet({ walk, canFinish }: Props): ReactNode {
           onPress={navigationSession.finishWalk}
         />
       )}
-      {!hasArrived && remainingM !== null && etaAtMs !== null && (
+      {!hasArrived && !hasQuestion && remainingM !== null && etaAtMs !== null && (
         <WalkProgress remainingM={remainingM} etaAtMs={etaAtMs} />
       )}
       <WrapRow gap={spacing.md}>

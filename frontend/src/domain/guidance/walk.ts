@@ -37,3 +37,7 @@ export type Walk = {
   crossingMode: CrossingMode | null;
   isReplanning: boolean;
 };
+
+export function isWalkInProgress(walk: Walk | null): boolean {
+  return walk !== null && walk.status !== 'arrived';
+}

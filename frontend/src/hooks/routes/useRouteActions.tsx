@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import ConfirmDialog from '@/components/common/ConfirmDialog';
 import RenameRouteDialog from '@/components/routes/RenameRouteDialog';
+import { isWalkInProgress } from '@/domain/guidance/walk';
 import type { RouteSummary } from '@/domain/routes/routeSummary';
 import { useRouteChange } from '@/hooks/routes/useRouteChange';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -57,7 +58,7 @@ export function useRouteActions(onDeleted?: () => void): RouteActions {
     canWalk,
     walkRoute: (route) => {
       const { walk } = navigationSession.store.getState();
-      if (walk && walk.status !== 'arrived') setOpenDialog({ kind: 'replaceWalk', route });
+      if (isWalkInProgress(walk)) setOpenDialog({ kind: 'replaceWalk', route });
       else startWalk(route);
     },
     renameRoute: (route) => setOpenDialog({ kind: 'rename', route }),

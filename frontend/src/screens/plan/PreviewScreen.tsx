@@ -1,25 +1,23 @@
 import type { ReactNode } from 'react';
 
-import Button from '@/components/common/Button';
 import Heading from '@/components/common/Heading';
 import StatusView from '@/components/common/StatusView';
 import MapScreen from '@/components/map/MapScreen';
 import PositionStatusView from '@/components/plan/PositionStatusView';
 import RequestErrorView from '@/components/plan/RequestErrorView';
 import RouteOverview from '@/components/plan/RouteOverview';
+import StartWalkButton from '@/components/plan/StartWalkButton';
 import StepList from '@/components/plan/StepList';
 import StepPager from '@/components/plan/StepPager';
 import SaveAsRouteButton from '@/components/routes/SaveAsRouteButton';
 import { useDirections } from '@/hooks/queries/directionQueries';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePositionStatus } from '@/hooks/usePositionStatus';
-import { useServices } from '@/hooks/useServices';
 import type { ScreenProps } from '@/navigators/stack';
 
 export default function PreviewScreen({ navigation, route }: ScreenProps<'Preview'>): ReactNode {
   const { destination } = route.params;
   const { t } = useFormatter();
-  const { navigationSession } = useServices();
   const positionStatus = usePositionStatus();
   const {
     data: plan,
@@ -54,11 +52,7 @@ export default function PreviewScreen({ navigation, route }: ScreenProps<'Previe
       footer={
         plan && (
           <>
-            <Button
-              label={t('plan.preview.start')}
-              icon="navigation"
-              onPress={() => navigationSession.startWalk({ destination, plan, routeId: null })}
-            />
+            <StartWalkButton destination={destination} plan={plan} />
             <SaveAsRouteButton destination={destination} plan={plan} />
           </>
         )
