@@ -10,14 +10,12 @@ const BRAND_COLOR = '#0A4A4F';
 const LOCALES_DIRECTORY = path.join(__dirname, 'src/i18n/locales');
 const NOTIFEE_DIRECTORY = path.dirname(require.resolve('@notifee/react-native/package.json'));
 
-const languages = readdirSync(LOCALES_DIRECTORY, { withFileTypes: true })
-  .filter((entry) => entry.isDirectory())
-  .map(({ name }) => name);
+const languages = readdirSync(LOCALES_DIRECTORY).map((fileName) => path.parse(fileName).name);
 const googleMapsKey = process.env.GOOGLE_MAPS_API_KEY;
 
 function readPermissionTexts(language: string): Record<string, string> {
-  const filePath = path.join(LOCALES_DIRECTORY, language, 'audio.json');
-  return JSON.parse(readFileSync(filePath, 'utf8')).iosPermissions;
+  const filePath = path.join(LOCALES_DIRECTORY, `${language}.json`);
+  return JSON.parse(readFileSync(filePath, 'utf8')).audio.iosPermissions;
 }
 
 /** iOS names a Chinese localization by its script. */

@@ -14,7 +14,7 @@ after(() => rmSync(outputDirectory, { recursive: true }));
 const readOutput = (name) => readFileSync(path.join(outputDirectory, name), 'utf8');
 const localesDirectory = path.join(PROJECT_DIRECTORY, 'src/i18n/locales');
 const readPermissionTexts = (language) =>
-  JSON.parse(readFileSync(path.join(localesDirectory, language, 'audio.json'), 'utf8'))
+  JSON.parse(readFileSync(path.join(localesDirectory, `${language}.json`), 'utf8')).audio
     .iosPermissions;
 
 const infoPlist = plist.parse(readOutput('ios/Waychime/Info.plist'));
@@ -45,7 +45,7 @@ test("iOS asks for exactly the permissions that the app uses, in the app's words
 });
 
 test('iOS has well-formed permission texts in every language', () => {
-  const languages = readdirSync(localesDirectory).filter((name) => !name.includes('.'));
+  const languages = readdirSync(localesDirectory).map((name) => path.parse(name).name);
   for (const language of languages) {
     const name = language === 'zh' ? 'zh-Hans' : language;
     const strings = readOutput(`ios/Waychime/Supporting/${name}.lproj/InfoPlist.strings`);

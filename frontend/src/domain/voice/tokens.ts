@@ -4,8 +4,8 @@ export type Token = { word: string; start: number; end: number };
 // Chinese and Japanese are written without spaces, so each character is a token.
 const CJK = '[\\u3041-\\u3096\\u30a1-\\u30fa\\u30fc\\u3400-\\u9fff]';
 const TOKEN_PATTERN = new RegExp(`${CJK}\\p{M}*|(?:(?!${CJK})[\\p{L}\\p{M}\\p{N}])+`, 'gu');
-// Accents and Arabic vowel marks only: Devanagari and kana marks distinguish words.
-const DIACRITICS_PATTERN = /[\u0300-\u036f\u0640\u064b-\u065f\u0670]/g;
+// Accents, Arabic vowel marks and the optional nukta: other Devanagari and kana marks distinguish words.
+const DIACRITICS_PATTERN = /[\u0300-\u036f\u0640\u064b-\u065f\u0670\u093c]/g;
 const LETTERS_WITHOUT_DECOMPOSITION: Record<string, string> = { ß: 'ss', ı: 'i', ł: 'l', œ: 'oe' };
 
 function normalizeWord(word: string): string {

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import audioTexts from '@/i18n/locales/en/audio.json';
+import en from '@/i18n/locales/en.json';
 import { loadAudioSystem } from '@/platform/audio/nativeModules';
 import { createAndroidWalkNotification } from '@/platform/device/androidWalkNotification';
 import { shareHeading, watchAndroidHeading, watchIosHeading } from '@/platform/device/heading';
@@ -13,7 +13,7 @@ import type { DeviceAdapters, SystemTexts } from '@/ports/device';
 /** Call this before the entry point's first `await`, because it registers background tasks. */
 export function createDeviceAdapters(): DeviceAdapters {
   const isIos = Platform.OS === 'ios';
-  let systemTexts: SystemTexts = audioTexts.system;
+  let systemTexts: SystemTexts = en.audio.system;
   const getTexts = (): SystemTexts => systemTexts;
 
   return {
