@@ -15,6 +15,7 @@ export type StepPrompt = {
 export type Prompt =
   | StepPrompt
   | { kind: 'depart'; isNewRoute: boolean; hasSummary: boolean; stepIndex: number }
+  | { kind: 'summary'; startsAtKerb: boolean }
   | { kind: 'progress'; isOverdue: boolean }
   | { kind: 'intersection'; intersection: Intersection }
   | { kind: 'nearbyCrossing'; crossing: NearbyCrossing }
@@ -23,7 +24,6 @@ export type Prompt =
   | { kind: 'repeat'; isRequested: boolean }
   | {
       kind:
-        | 'summary'
         | 'missedTurn'
         | 'wrongWay'
         | 'offRoute'

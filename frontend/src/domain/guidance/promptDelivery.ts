@@ -70,7 +70,9 @@ export function getPromptDelivery(prompt: Prompt, route: GuidedRoute | null): Pr
     priority: isInformation ? 'information' : 'turnPrompt',
     isResumable: prompt.kind === 'summary',
     earcon: KIND_EARCONS[prompt.kind],
-    isAudibleWhileCrossing: AUDIBLE_WHILE_CROSSING.includes(prompt.kind),
+    isAudibleWhileCrossing:
+      AUDIBLE_WHILE_CROSSING.includes(prompt.kind) ||
+      (prompt.kind === 'summary' && prompt.startsAtKerb),
     stepIndexes: getStepIndexes(prompt, route),
     ...('stepIndexes' in prompt && getStepDelivery(prompt, route)),
   };

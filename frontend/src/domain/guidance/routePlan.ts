@@ -68,6 +68,10 @@ export type Crossing = Coordinate &
     offsetM: number;
     lengthM: number;
     secondStageDirection: 'left' | 'straight' | 'right' | null;
+    /** Tram or rail tracks lie between the kerbs of a road. */
+    hasTracks?: boolean | null;
+    /** On a road's centre line: only a walker on this side of the road crosses here. */
+    onlyOnSide?: 'left' | 'right' | null;
   };
 
 /** A mapped intersection beside the route that the route does not cross. */

@@ -1,4 +1,5 @@
 import { type LineProjection, projectOntoRange } from '@/domain/geo/routeLine';
+import { isInQuietZone } from '@/domain/guidance/crossingMode';
 import { getOffRouteDistanceM } from '@/domain/guidance/deviation';
 import { isWeakFix } from '@/domain/guidance/gpsSignal';
 import type {
@@ -79,7 +80,8 @@ function approachRoute(
   ];
   return {
     phase: { ...phase, isOffRoute: false, needsReplan: false, guidedAtMs: context.nowMs },
-    prompts: origin === 'planned' ? [...prompts, { kind: 'summary' }] : prompts,
+    prompts:
+      origin === 'planned' ? [...prompts, { kind: 'summary', startsAtKerb: false }] : prompts,
   };
 }
 
@@ -115,5 +117,6 @@ export function startRoute(
     { kind: 'depart', isNewRoute, hasSummary, stepIndex: phase.passedIndex },
   ];
   // With a step close ahead, the totals wait in the queue behind that step's prompt.
-  return { phase, prompts: hasSummary || isNewRoute ? prompts : [...prompts, { kind: 'summary' }] };
+  const summary: Prompt = { kind: 'summary', startsAtKerb: isInQuietZone(phase) };
+  return { phase, prompts: hasSummary || isNewRoute ? prompts : [...prompts, summary] };
 }

@@ -43,6 +43,8 @@ const crossingSchema = coordinateSchema.extend({
   offsetM: z.number(),
   lengthM: z.number(),
   secondStageDirection: z.enum(['left', 'straight', 'right']).nullable(),
+  hasTracks: mappedFlag.optional(),
+  onlyOnSide: z.enum(['left', 'right']).nullish(),
 });
 
 const routeFeatureShape = {

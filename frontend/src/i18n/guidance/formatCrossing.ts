@@ -2,7 +2,7 @@ import type { Crossing, CrossingFeatures } from '@/domain/guidance/routePlan';
 import type { Formatter } from '@/i18n/formatter';
 import { joinSentences } from '@/i18n/guidance/sentences';
 
-type DescribedCrossing = CrossingFeatures & Partial<Pick<Crossing, 'secondStageDirection'>>;
+type DescribedCrossing = CrossingFeatures & Partial<Crossing>;
 
 function formatControl({ t }: Formatter, crossing: CrossingFeatures): string | null {
   const { controlType, hasAcousticSignal } = crossing;
@@ -19,6 +19,14 @@ function formatIsland({ t }: Formatter, crossing: DescribedCrossing): string | n
   return crossing.hasIsland ? t('guidance.feature.island') : null;
 }
 
+/** Without this, a walker on the other side is told to cross a street that is not there. */
+export function formatCrossingSide(
+  { t }: Formatter,
+  { onlyOnSide }: DescribedCrossing,
+): string | null {
+  return onlyOnSide ? t(`guidance.feature.onlyOnSide.${onlyOnSide}`) : null;
+}
+
 /**
  * Returns what is mapped at `crossing`, or "" when nothing is. The control and the island decide
  * how to cross, so only the paving depends on `isDetailed`.
@@ -29,7 +37,9 @@ export function formatCrossingFeatures(
   isDetailed: boolean,
 ): string {
   return joinSentences([
+    formatCrossingSide(formatter, crossing),
     formatControl(formatter, crossing),
+    !!crossing.hasTracks && crossing.kind === 'road' && formatter.t('guidance.feature.tracks'),
     isDetailed && crossing.hasTactilePaving && formatter.t('guidance.feature.tactilePaving'),
     formatIsland(formatter, crossing),
   ]);

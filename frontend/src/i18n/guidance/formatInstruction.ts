@@ -1,5 +1,6 @@
 import type { FollowingPhase } from '@/domain/guidance/guidanceState';
 import type { GuidedStep } from '@/domain/guidance/guidedRoute';
+import type { Crossing } from '@/domain/guidance/routePlan';
 import { findNextCrossing } from '@/domain/guidance/stepTiming';
 import type { Formatter } from '@/i18n/formatter';
 import {
@@ -9,7 +10,7 @@ import {
   getCrossingKey,
   getStepCrossing,
 } from '@/i18n/guidance/formatAction';
-import { formatCrossingFeatures } from '@/i18n/guidance/formatCrossing';
+import { formatCrossingFeatures, formatCrossingSide } from '@/i18n/guidance/formatCrossing';
 import { capitalize, joinSentences } from '@/i18n/guidance/sentences';
 
 /** GPS cannot resolve a shorter distance, so none is spoken. */
@@ -148,6 +149,11 @@ function formatTurnFirst(context: Context, step: GuidedStep, next?: GuidedStep):
   return formatWithDistance(context, step, next);
 }
 
+function formatCrossingDetail({ formatter, style }: Context, crossing: Crossing): string | null {
+  if (style.crossingDetail === 'none') return formatCrossingSide(formatter, crossing);
+  return formatCrossingFeatures(formatter, crossing, style.crossingDetail === 'all');
+}
+
 /** Returns the instruction for one or two `steps`, from the walker's current position. */
 export function formatInstruction(
   formatter: Formatter,
@@ -158,14 +164,14 @@ export function formatInstruction(
   const context = { formatter, phase, style };
   const [step, next] = steps as [GuidedStep, GuidedStep?];
   const format = step.maneuver === 'cross' ? formatCrossingFirst : formatTurnFirst;
-  const crossing = style.crossingDetail === 'none' ? null : (next?.crossing ?? step.crossing);
+  const crossing = next?.crossing ?? step.crossing;
   const hasUnknownSide =
     style.isImminent &&
     steps.some(({ anchor }) => anchor === 'centerLine') &&
     steps.every(({ maneuver }) => maneuver !== 'cross');
   return joinSentences([
     format(context, step, next),
-    crossing && formatCrossingFeatures(formatter, crossing, style.crossingDetail === 'all'),
+    crossing && formatCrossingDetail(context, crossing),
     hasUnknownSide && formatter.t('guidance.instruction.mayNeedToCross'),
   ]);
 }

@@ -164,3 +164,33 @@ test('two crossings around a corner and the turn after them are all given before
   ]);
   expect(getWalkedM(lines.at(-1)!.endedAtMs)).toBeLessThan(95);
 });
+
+test('a walk that starts at a kerb still gives its distance and arrival time', async () => {
+  const { device, getTexts } = await startTestWalk(
+    buildWalkRequest(line([0, 0], [0, 300]), { crossings: [{ offsetM: 2 }] }),
+  );
+  await standAt(device, [0, 0], 20);
+  expect(getTexts('depart').join(' ')).toMatch(/300 metres in all, arriving at \d+:\d\d/);
+});
+
+test('a crossing on one side of the street only says so', async () => {
+  const crossings = [{ offsetM: 100, controlType: null, onlyOnSide: 'left' as const }];
+  const { device, getTexts } = await startTestWalk(
+    buildWalkRequest(line([0, 0], [0, 300]), { crossings }),
+  );
+  await walkPath(device, line([0, 0], [0, 100]));
+  expect(getTexts('crossing')).toEqual([
+    'Crossing Market Street in 25 metres. This crossing is only on the left side of the street.',
+  ]);
+});
+
+test('tracks within a road crossing are announced', async () => {
+  const crossings = [{ offsetM: 100, hasTracks: true }];
+  const { device, getTexts } = await startTestWalk(
+    buildWalkRequest(line([0, 0], [0, 300]), { crossings }),
+  );
+  await walkPath(device, line([0, 0], [0, 100]));
+  expect(getTexts('crossing')).toEqual([
+    'Crossing Market Street in 25 metres. Lights with sound. With tracks.',
+  ]);
+});
