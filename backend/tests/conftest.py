@@ -31,6 +31,11 @@ def build_environment(database_url):
     return {"DATABASE_URL": database_url, "SECRET_KEY": "test-secret-key-" * 4}
 
 
+def dispose_engines():
+    for engine in db.engines.values():
+        engine.dispose()
+
+
 @pytest.fixture(scope="session")
 def database_url():
     """The address of a freshly created and migrated database."""
@@ -65,7 +70,7 @@ def app(environment):
             db.session.execute(table.delete())
         db.session.commit()
         db.session.close()
-        db.engine.dispose()
+        dispose_engines()
 
 
 @pytest.fixture

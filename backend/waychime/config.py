@@ -13,6 +13,8 @@ DATABASE_CONNECT_TIMEOUT_S = 3
 DATABASE_NETWORK_TIMEOUT_MS = 30_000
 DATABASE_POOL_SIZE = 10
 DATABASE_POOL_TIMEOUT_S = 10
+MAX_CONCURRENT_ROUTE_COUNT = 4
+TILE_BIND_KEY = "tiles"
 RATE_LIMIT_STORAGE_TIMEOUT_S = 1
 DEFAULT_MAIL_PORT = 587
 MAIL_SECURITY_MODES = ("starttls", "tls", "none")
@@ -55,18 +57,31 @@ def parse_database_url(database_url: str) -> URL:
 
 def _read_database_config(variables: Mapping[str, str]) -> dict[str, Any]:
     url = parse_database_url(_read_required(variables, "DATABASE_URL"))
+    engine_options = {
+        "connect_args": {
+            "connect_timeout": DATABASE_CONNECT_TIMEOUT_S,
+            "tcp_user_timeout": DATABASE_NETWORK_TIMEOUT_MS,
+        },
+        "hide_parameters": True,
+        "max_overflow": 0,
+        "pool_timeout": DATABASE_POOL_TIMEOUT_S,
+    }
     return {
         "SQLALCHEMY_DATABASE_URI": url.render_as_string(hide_password=False),
         "SQLALCHEMY_ENGINE_OPTIONS": {
-            "connect_args": {
-                "connect_timeout": DATABASE_CONNECT_TIMEOUT_S,
-                "tcp_user_timeout": DATABASE_NETWORK_TIMEOUT_MS,
-            },
-            "hide_parameters": True,
+            **engine_options,
             "pool_pre_ping": True,
             "pool_size": DATABASE_POOL_SIZE,
-            "max_overflow": 0,
-            "pool_timeout": DATABASE_POOL_TIMEOUT_S,
+        },
+        "SQLALCHEMY_BINDS": {
+            # Without BEGIN, ROLLBACK and a ping, a tile query is one round trip instead of four.
+            TILE_BIND_KEY: {
+                **engine_options,
+                "url": url,
+                "isolation_level": "AUTOCOMMIT",
+                "skip_autocommit_rollback": True,
+                "pool_size": MAX_CONCURRENT_ROUTE_COUNT,
+            }
         },
     }
 

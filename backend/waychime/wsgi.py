@@ -1,5 +1,7 @@
 """The production entry point, which gunicorn loads in each of its processes."""
 
+import gc
+
 from gunicorn.errors import AppImportError
 
 from waychime.app import create_app
@@ -10,3 +12,6 @@ try:
 except ConfigurationError as error:
     # After any other kind of exit, gunicorn would restart the process forever.
     raise AppImportError(str(error)) from error
+
+# Otherwise each full collection scans every imported module, which stalls a request.
+gc.freeze()

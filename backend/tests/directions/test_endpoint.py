@@ -2,6 +2,7 @@ import pytest
 import schemathesis
 from hypothesis import given
 from hypothesis import strategies as st
+from sqlalchemy import text
 
 from tests.directions.ascii_map import FOOTWAY
 
@@ -77,6 +78,19 @@ def test_the_limit_applies_to_the_route_and_not_to_the_straight_line(import_map)
     city = import_map(positions, {"ABCD": FOOTWAY})
 
     assert get_error(city.request_route("A", "D")) == (422, "route_too_long")
+
+
+def test_request_succeeds_after_the_database_closed_its_connections(city, session):
+    expected_route = city.plan_route("A", "B")
+    session.execute(
+        text(
+            "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
+            " WHERE datname = current_database() AND query LIKE '%FROM graph_tiles%'"
+            " AND pid <> pg_backend_pid()"
+        )
+    )
+
+    assert city.plan_route("A", "B") == expected_route
 
 
 @pytest.fixture

@@ -7,7 +7,7 @@ import polyline
 import pytest
 
 from dev.prepare import get_seed_map_path
-from tests.conftest import build_environment
+from tests.conftest import build_environment, dispose_engines
 from waychime.app import create_app
 from waychime.application.import_region import import_region
 from waychime.config import load_config
@@ -38,7 +38,7 @@ def routes(database_url):
     with app.app_context():
         delete_region(db.session(), "helsinki")
         db.session.commit()
-        db.engine.dispose()
+        dispose_engines()
     return [response.json for response in responses]
 
 

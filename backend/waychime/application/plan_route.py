@@ -1,6 +1,6 @@
 """Plans a walk between two points."""
 
-from sqlalchemy.orm import Session
+from sqlalchemy import Engine
 
 from waychime.domain.directions.corridor import is_direct_enough, list_margins, list_tile_keys
 from waychime.domain.directions.describe_route import describe_route
@@ -26,18 +26,18 @@ MAP_REACH_M = 2000
 
 
 def plan_route(
-    session: Session, origin: Point, destination: Point, heading_deg: float | None = None
+    engine: Engine, origin: Point, destination: Point, heading_deg: float | None = None
 ) -> Directions:
     straight_distance_m = measure_distance(origin, destination)
     if straight_distance_m > MAX_ROUTE_LENGTH_M:
-        _check_on_map(session, "from", origin)
-        _check_on_map(session, "to", destination)
+        _check_on_map(engine, "from", origin)
+        _check_on_map(engine, "to", destination)
         raise RouteTooLongError(f"from and to are more than {MAX_ROUTE_LENGTH_M} m apart.")
 
     route = None
     for margin_m in list_margins(straight_distance_m):
-        regions = find_tiles(session, list_tile_keys(origin, destination, margin_m))
-        route = _find_route(session, regions, (origin, destination), margin_m, heading_deg)
+        regions = find_tiles(engine, list_tile_keys(origin, destination, margin_m))
+        route = _find_route(engine, regions, (origin, destination), margin_m, heading_deg)
         if route and is_direct_enough(route.line.length_m, straight_distance_m, margin_m):
             break
     if route is None:
@@ -48,7 +48,7 @@ def plan_route(
 
 
 def _find_route(
-    session: Session,
+    engine: Engine,
     regions: list[list[Tile]],
     ends: tuple[Point, Point],
     margin_m: float,
@@ -66,7 +66,7 @@ def _find_route(
     if not candidates and radius_m == MAX_SNAP_DISTANCE_M:
         for parameter, point, snaps in zip(("from", "to"), ends, (starts, finishes), strict=True):
             if not any(snaps):
-                _check_on_map(session, parameter, point)
+                _check_on_map(engine, parameter, point)
                 raise TooFarFromPathError(
                     f"{parameter} is more than {MAX_SNAP_DISTANCE_M} m from any path."
                 )
@@ -79,6 +79,6 @@ def _find_route(
     return None
 
 
-def _check_on_map(session: Session, parameter: str, point: Point) -> None:
-    if not has_tiles(session, list_tile_keys(point, point, MAP_REACH_M)):
+def _check_on_map(engine: Engine, parameter: str, point: Point) -> None:
+    if not has_tiles(engine, list_tile_keys(point, point, MAP_REACH_M)):
         raise OutsideMapError(f"{parameter} lies outside the imported regions.")

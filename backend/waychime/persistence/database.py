@@ -32,7 +32,8 @@ def init_database(app: Flask) -> None:
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     with app.app_context():
-        event.listen(db.engine, "connect", _configure_connection)
+        for engine in db.engines.values():
+            event.listen(engine, "connect", _configure_connection)
 
 
 def _configure_connection(connection: Connection, connection_record: object) -> None:

@@ -10,6 +10,9 @@ from waychime.domain.geometry import Point
 from waychime.domain.graph.model import ControlType, CrossingKind, PathType, Side
 from waychime.presentation.schemas import CamelCaseSchema, Latitude, Longitude
 
+_LATITUDE = Latitude()
+_LONGITUDE = Longitude()
+
 
 class LatLon(fields.String):
     """Reads "LAT,LON" as a Point."""
@@ -18,7 +21,7 @@ class LatLon(fields.String):
         parts = super()._deserialize(value, attr, data, **kwargs).split(",")
         if len(parts) != 2:
             raise ValidationError("Must have the form LAT,LON.")
-        return Longitude().deserialize(parts[1]), Latitude().deserialize(parts[0])
+        return _LONGITUDE.deserialize(parts[1]), _LATITUDE.deserialize(parts[0])
 
 
 def _build_enum_field(enum: type[StrEnum], description: str, allow_none: bool) -> fields.String:
@@ -41,7 +44,8 @@ def _build_name_field(description: str) -> fields.String:
 class DirectionsQuerySchema(CamelCaseSchema):
     origin = LatLon(required=True, data_key="from", metadata={"example": "60.17155,24.94057"})
     destination = LatLon(required=True, data_key="to", metadata={"example": "60.16744,24.93915"})
-    heading = fields.Float(
+    heading_deg = fields.Float(
+        data_key="heading",
         validate=validate.Range(0, 360),
         metadata={"description": "Degrees from north. The route avoids turning back from it."},
     )
