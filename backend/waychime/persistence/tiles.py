@@ -6,7 +6,7 @@ from threading import Lock
 from typing import Any
 
 from cachetools import LRUCache
-from sqlalchemy import Engine, Row, TextClause, text
+from sqlalchemy import Engine
 from sqlalchemy.exc import DBAPIError
 
 from waychime.domain.errors import ServiceUnavailableError
@@ -15,13 +15,13 @@ from waychime.domain.graph.tiles import PackedTile, Tile
 
 TILE_CACHE_BYTES = 128 * 1024 * 1024
 
-_LIST_TILES = text(
+_LIST_TILES = (
     "SELECT CAST(id AS text), region_id FROM graph_tiles"
-    " WHERE key = ANY (CAST(:values AS bigint[])) ORDER BY key"
+    " WHERE key = ANY (CAST(%s AS bigint[])) ORDER BY key"
 )
-_READ_TILES = text(
+_READ_TILES = (
     "SELECT CAST(id AS text), schema_version, key, summaries, transitions, records"
-    " FROM graph_tiles WHERE id = ANY (CAST(:values AS uuid[]))"
+    " FROM graph_tiles WHERE id = ANY (CAST(%s AS uuid[]))"
 )
 
 # A re-import gives its tiles new ids, so an entry is never stale.
@@ -63,15 +63,15 @@ def _get_tiles(engine: Engine, tile_ids: list[str]) -> dict[str, Tile]:
 
 
 def _fetch_rows(
-    engine: Engine, query: TextClause, values: list[int] | list[str]
-) -> Sequence[Row[Any]]:
+    engine: Engine, query: str, values: list[int] | list[str]
+) -> Sequence[Sequence[Any]]:
     """Retry once if the pooled connection was closed, since `engine` does not ping it first."""
     # Keys and UUIDs need no quoting, and psycopg adapts a list element by element in Python.
     array_literal = "{" + ",".join(map(str, values)) + "}"
 
-    def execute_query() -> Sequence[Row[Any]]:
+    def execute_query() -> Sequence[Sequence[Any]]:
         with engine.connect() as connection:
-            return connection.execute(query, {"values": array_literal}).all()
+            return connection.exec_driver_sql(query, (array_literal,)).all()
 
     try:
         return execute_query()

@@ -33,8 +33,8 @@ def leaves_street(passage: Passage) -> bool:
 def find_fork_branch(passage: Passage) -> ForkBranch | None:
     turns_deg = [
         (arm, turn_deg)
-        for arm in list_alternatives(passage)
-        if abs(turn_deg := passage.measure_turn_to(arm)) <= MAX_FORK_ANGLE_DEG
+        for arm in passage.other_arms
+        if arm.is_walkable and abs(turn_deg := passage.measure_turn_to(arm)) <= MAX_FORK_ANGLE_DEG
     ]
     if not turns_deg or passage.outgoing.edge.path_type is PathType.SQUARE:
         return None

@@ -106,12 +106,10 @@ def _find_kerb(route: Route, stage: Stage, direction: int) -> float:
         for section in route.find_sections(start_m, end_m)
         for kerb_m in section.edge.kerb_offsets_m
     ]
-    way_ends_m = [
-        offset_m
-        for offset_m, passage in route.find_junctions(start_m, end_m)
-        if (passage.incoming.edge.path_type is PathType.CROSSING)
-        != (passage.outgoing.edge.path_type is PathType.CROSSING)
-    ]
-    distances_m = (direction * (offset_m - stage.offset_m) for offset_m in kerbs_m + way_ends_m)
+    for offset_m, passage in route.find_junctions(start_m, end_m):
+        before, after = passage.incoming.edge.path_type, passage.outgoing.edge.path_type
+        if before is not after and PathType.CROSSING in (before, after):
+            kerbs_m.append(offset_m)
+    distances_m = [direction * (kerb_m - stage.offset_m) for kerb_m in kerbs_m]
     mapped_m = [item for item in distances_m if MIN_KERB_DISTANCE_M < item <= end_m - start_m]
-    return stage.offset_m + direction * min(mapped_m, default=half_width_m)
+    return stage.offset_m + direction * (min(mapped_m) if mapped_m else half_width_m)

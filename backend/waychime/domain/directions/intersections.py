@@ -27,12 +27,13 @@ def find_intersections(route: Route, crossings: list[RouteCrossing]) -> list[Rou
 
     intersections: list[RouteIntersection] = []
     for point, (_, offset_m, street_names) in sorted(nearest.items(), key=lambda item: item[1][1]):
+        if intersections and offset_m - intersections[-1].offset_m < MIN_SPACING_M:
+            continue
         is_crossed = any(
             crossing.near_m - MIN_SPACING_M < offset_m < crossing.far_m + MIN_SPACING_M
             for crossing in crossings
         )
-        is_repeated = intersections and offset_m - intersections[-1].offset_m < MIN_SPACING_M
-        if not is_crossed and not is_repeated:
+        if not is_crossed:
             followed_name = route.get_main_name(offset_m - MIN_SPACING_M, offset_m)
             name = next((name for name in street_names if name != followed_name), None)
             intersections.append(RouteIntersection(offset_m, point, name))

@@ -32,7 +32,8 @@ def describe_leg(route: Route, actions: list[Action], index: int) -> Leg:
         return Leg(name, onward.street_name, PathType.CROSSING, onward.follows_center_line)
     leg = _describe_span(route, action.offset_m, end_m)
     next_name = None if leg.street_name else _find_next_name(route, actions, index)
-    return leg._replace(next_street_name=next_name, path_type=action.path_type or leg.path_type)
+    path_type = action.path_type or leg.path_type
+    return Leg(leg.street_name, next_name, path_type, leg.follows_center_line)
 
 
 def _describe_span(route: Route, start_m: float, end_m: float) -> Leg:
@@ -46,14 +47,15 @@ def _describe_span(route: Route, start_m: float, end_m: float) -> Leg:
     ):
         named, paths = [], [part for part in paths if not part[0].edge.name]
 
-    lengths_m: dict[Leg, float] = defaultdict(float)
+    lengths_m: dict[tuple[str | None, PathType, bool], float] = defaultdict(float)
     for section, length_m in named or paths or parts:
         edge = section.edge
         is_center_line = bool(
             edge.carriageway and edge.carriageway.traffic_class is not TrafficClass.DRIVEWAY
         )
-        lengths_m[Leg(edge.name, None, edge.path_type, is_center_line)] += length_m
-    return max(lengths_m, key=lengths_m.__getitem__)
+        lengths_m[edge.name, edge.path_type, is_center_line] += length_m
+    name, path_type, is_center_line = max(lengths_m, key=lengths_m.__getitem__)
+    return Leg(name, None, path_type, is_center_line)
 
 
 def _find_next_name(route: Route, actions: list[Action], index: int) -> str | None:

@@ -53,7 +53,7 @@ def find_path(
         tile_index = bisect_right(first_states, state) - 1
         position, is_backward = divmod(state - first_states[tile_index], 2)
         path.append(DirectedEdge(tiles[tile_index].get_edge(position), not is_backward))
-        state = int(predecessors[state])
+        state = predecessors.item(state)
     return path[::-1]
 
 
