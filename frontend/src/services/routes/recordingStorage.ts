@@ -4,10 +4,13 @@ import { z } from 'zod';
 import type { Recording, RecordingChunk } from '@/domain/routes/recording';
 import { coordinateSchema, destinationSchema, routePlanSchema } from '@/domain/routes/routeSchemas';
 import type { KeyValueStorage } from '@/ports/core';
-import { readStoredValue, writeStoredValue } from '@/services/core/storedValue';
+import { listKeys, readStoredValue, writeStoredValue } from '@/services/core/storedValue';
 
-const HEADER_KEY_PREFIX = 'recordings/header/';
-const CHUNK_KEY_PREFIX = 'recordings/chunk/';
+const KEY_PREFIX = 'recordings/';
+const HEADER_KEY_PREFIX = `${KEY_PREFIX}header/`;
+const CHUNK_KEY_PREFIX = `${KEY_PREFIX}chunk/`;
+/** In both kinds of key, the recording's id follows the prefix. */
+const ID_SEGMENT_INDEX = 2;
 
 const headerSchema = z.object({
   id: z.string(),
@@ -15,7 +18,6 @@ const headerSchema = z.object({
   destination: destinationSchema.nullable(),
   startedAtMs: z.number(),
   hasArrived: z.boolean(),
-  chunkCount: z.number(),
 });
 
 const chunkSchema = z.object({
@@ -40,26 +42,36 @@ export function createRecordingStorage(storage: KeyValueStorage): RecordingStora
   // Chunks are immutable, so identity tells whether one is stored.
   const storedChunks = new WeakSet<RecordingChunk>();
 
-  async function listKeys(keyPrefix: string): Promise<string[]> {
-    return (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+  async function listRecordingIds(): Promise<string[]> {
+    const keys = await listKeys(storage, KEY_PREFIX);
+    return [...new Set(keys.map((key) => key.split('/')[ID_SEGMENT_INDEX]!))];
   }
 
-  async function readRecording(headerKey: string): Promise<Recording[]> {
-    const storedHeader = await readStoredValue(storage, headerKey, headerSchema);
-    if (!storedHeader) return [];
-    const { chunkCount, ...header } = storedHeader;
+  async function readChunks(recordingId: string): Promise<RecordingChunk[]> {
+    const keyPrefix = getChunkKey(recordingId, '');
+    const keys = await listKeys(storage, keyPrefix);
+    const chunkCount = Math.max(0, ...keys.map((key) => Number(key.slice(keyPrefix.length)) + 1));
     const chunks = await Promise.all(
       Array.from({ length: chunkCount }, (_, chunkIndex) =>
-        readStoredValue(storage, getChunkKey(header.id, chunkIndex), chunkSchema),
+        readStoredValue(storage, getChunkKey(recordingId, chunkIndex), chunkSchema),
       ),
     );
-    const emptyChunk = { newPlan: null, breadcrumbs: [] };
-    return [{ ...header, chunks: chunks.map((chunk) => chunk ?? emptyChunk) }];
+    // An unreadable chunk leaves an empty one, so that the later chunks keep their keys.
+    return chunks.map((chunk) => chunk ?? { newPlan: null, breadcrumbs: [] });
+  }
+
+  async function readRecording(id: string): Promise<Recording[]> {
+    const header = await readStoredValue(storage, HEADER_KEY_PREFIX + id, headerSchema);
+    const chunks = await readChunks(id);
+    if (header) return [{ ...header, chunks }];
+    // An unreadable header costs the destination's name; the path is in the chunks.
+    const startedAtMs = chunks.flatMap(({ breadcrumbs }) => breadcrumbs)[0]?.timestampMs;
+    if (startedAtMs === undefined) return [];
+    return [{ id, ownerId: null, destination: null, startedAtMs, hasArrived: false, chunks }];
   }
 
   async function write({ chunks, ...header }: Recording): Promise<void> {
-    const storedHeader = { ...header, chunkCount: chunks.length };
-    await writeStoredValue(storage, HEADER_KEY_PREFIX + header.id, storedHeader);
+    await writeStoredValue(storage, HEADER_KEY_PREFIX + header.id, header);
     for (const [chunkIndex, chunk] of chunks.entries()) {
       if (storedChunks.has(chunk)) continue;
       await writeStoredValue(storage, getChunkKey(header.id, chunkIndex), chunk);
@@ -68,15 +80,15 @@ export function createRecordingStorage(storage: KeyValueStorage): RecordingStora
   }
 
   async function remove(recordingId: string): Promise<void> {
-    // The header goes last, so that an interrupted removal leaves no unreachable location data.
-    for (const key of await listKeys(getChunkKey(recordingId, ''))) await storage.removeItem(key);
+    const chunkKeys = await listKeys(storage, getChunkKey(recordingId, ''));
+    for (const key of chunkKeys) await storage.removeItem(key);
     await storage.removeItem(HEADER_KEY_PREFIX + recordingId);
   }
 
   return {
     readAll: async () => {
-      const headerKeys = await listKeys(HEADER_KEY_PREFIX);
-      return (await Promise.all(headerKeys.map(readRecording))).flat();
+      const recordingIds = await listRecordingIds();
+      return (await Promise.all(recordingIds.map(readRecording))).flat();
     },
     write: (recording) => mutex.runExclusive(() => write(recording)),
     remove: (recordingId) => mutex.runExclusive(() => remove(recordingId)),

@@ -10,6 +10,7 @@ import {
   readRouteRecord,
   readRouteSummaries,
   removeRouteRecord,
+  removeRouteSummary,
   writeRouteRecord,
 } from '@/services/routes/routeStorage';
 
@@ -78,9 +79,9 @@ export function createRouteRepository(storage: KeyValueStorage): RouteRepository
 
   async function readRecord(routeId: string): Promise<RouteRecord | null> {
     const record = await readRouteRecord(storage, routeId);
-    const wasSetAside = !record && store.getState().summaries.some(({ id }) => id === routeId);
-    if (wasSetAside) {
-      await removeRouteRecord(storage, routeId);
+    const isUnreadable = !record && store.getState().summaries.some(({ id }) => id === routeId);
+    if (isUnreadable) {
+      await removeRouteSummary(storage, routeId);
       replaceSummary(routeId, null);
       store.setState({ unreadableCount: await countUnacknowledgedRecords(storage) });
     }

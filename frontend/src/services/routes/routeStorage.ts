@@ -9,9 +9,10 @@ import {
 import type { RouteRecord } from '@/domain/routes/savedRoute';
 import type { KeyValueStorage } from '@/ports/core';
 import {
+  countUnreadableValues,
+  listKeys,
   parseStoredValue,
   readStoredValue,
-  UNREADABLE_KEY_PREFIX,
   writeStoredValue,
 } from '@/services/core/storedValue';
 
@@ -34,27 +35,31 @@ async function cacheSummary(storage: KeyValueStorage, record: RouteRecord): Prom
   return summary;
 }
 
+export function removeRouteSummary(storage: KeyValueStorage, routeId: string): Promise<void> {
+  return storage.removeItem(SUMMARY_KEY_PREFIX + routeId);
+}
+
 export async function writeRouteRecord(
   storage: KeyValueStorage,
   record: RouteRecord,
 ): Promise<RouteSummary> {
   // Validating first keeps a readable record from being replaced by an unreadable one.
   const validRecord = routeRecordSchema.parse(record);
-  await storage.removeItem(SUMMARY_KEY_PREFIX + record.route.id);
+  await removeRouteSummary(storage, record.route.id);
   await writeStoredValue(storage, RECORD_KEY_PREFIX + record.route.id, validRecord);
   return cacheSummary(storage, validRecord);
 }
 
 export async function removeRouteRecord(storage: KeyValueStorage, routeId: string): Promise<void> {
-  await storage.removeItem(SUMMARY_KEY_PREFIX + routeId);
+  await removeRouteSummary(storage, routeId);
   await storage.removeItem(RECORD_KEY_PREFIX + routeId);
 }
 
 /** Returns the summary of every record. Reads a record only when its summary is missing. */
 export async function readRouteSummaries(storage: KeyValueStorage): Promise<RouteSummary[]> {
-  const summaryKeys = (await storage.getAllKeys())
-    .filter((key) => key.startsWith(RECORD_KEY_PREFIX))
-    .map((key) => key.replace(RECORD_KEY_PREFIX, SUMMARY_KEY_PREFIX));
+  const summaryKeys = (await listKeys(storage, RECORD_KEY_PREFIX)).map((key) =>
+    key.replace(RECORD_KEY_PREFIX, SUMMARY_KEY_PREFIX),
+  );
 
   const summaries: RouteSummary[] = [];
   for (const [key, text] of await storage.multiGet(summaryKeys)) {
@@ -69,9 +74,9 @@ export async function readRouteSummaries(storage: KeyValueStorage): Promise<Rout
   return summaries;
 }
 
-async function countUnreadableRecords(storage: KeyValueStorage): Promise<number> {
-  const keyPrefix = UNREADABLE_KEY_PREFIX + RECORD_KEY_PREFIX;
-  return (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix)).length;
+/** Includes the acknowledged records, so the count only grows. */
+export function countUnreadableRecords(storage: KeyValueStorage): Promise<number> {
+  return countUnreadableValues(storage, RECORD_KEY_PREFIX);
 }
 
 export async function countUnacknowledgedRecords(storage: KeyValueStorage): Promise<number> {

@@ -3,15 +3,16 @@ import { MAX_POINT_COUNT } from '@/domain/routes/savedRoute';
 import { formatRouteError } from '@/i18n/routes/formatRouteError';
 import type { BaseServices } from '@/services/createBaseServices';
 import type { GuidanceServices } from '@/services/guidance/createGuidanceServices';
+import { reportWalkError } from '@/services/routes/reportWalkError';
 import type { RouteBook } from '@/services/routes/routeBook';
 import { observeWalks } from '@/services/routes/walkEvents';
 
 /** Counts each walk of a saved route that arrives, and refines the route with it. */
 export function watchCompletedWalks(
-  { navigationSession, messages, getFormatter }: BaseServices & GuidanceServices,
+  services: BaseServices & GuidanceServices,
   routeBook: RouteBook,
 ): void {
-  observeWalks(navigationSession, ({ routeId }) => {
+  observeWalks(services.navigationSession, ({ routeId }) => {
     if (routeId === null) return {};
     const breadcrumbs: Breadcrumb[] = [];
     return {
@@ -21,7 +22,7 @@ export function watchCompletedWalks(
       },
       onArrival: () =>
         routeBook.completeWalk(routeId, [...breadcrumbs]).catch((error: unknown) => {
-          messages.showToast({ text: formatRouteError(getFormatter(), error), tone: 'error' });
+          reportWalkError(services, formatRouteError(services.getFormatter(), error));
         }),
     };
   });

@@ -15,6 +15,7 @@ import type { BaseServices } from '@/services/createBaseServices';
 import type { GuidanceServices } from '@/services/guidance/createGuidanceServices';
 import type { DraftRoutes } from '@/services/routes/draftRoutes';
 import { createRecordingStorage } from '@/services/routes/recordingStorage';
+import { reportWalkError } from '@/services/routes/reportWalkError';
 import type { RouteRepository } from '@/services/routes/routeRepository';
 import { observeWalks, type WalkObserver } from '@/services/routes/walkEvents';
 
@@ -57,7 +58,8 @@ export async function createWalkRecorder(
 
   /** A Free walk becomes a route only when a hazard was marked on it. */
   function isWorthSaving(recording: Recording): boolean {
-    if (!recording.destination && countHazards(recording.id) === 0) return false;
+    const isFreeWalk = recording.chunks.every(({ newPlan }) => newPlan === null);
+    if (isFreeWalk && !recording.destination && countHazards(recording.id) === 0) return false;
     return buildRecordedGeometry(recording, formatTimestamp(recording.startedAtMs)) !== null;
   }
 
@@ -83,7 +85,7 @@ export async function createWalkRecorder(
     function reportOnce(problem: 'writeFailed' | 'limitReached'): void {
       if (reportedProblems.has(problem)) return;
       reportedProblems.add(problem);
-      messages.showToast({ text: getFormatter().t(`routes.recording.${problem}`), tone: 'error' });
+      reportWalkError(services, getFormatter().t(`routes.recording.${problem}`));
     }
 
     function publish(recording: Recording): void {
