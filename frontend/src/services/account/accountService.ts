@@ -96,10 +96,10 @@ export async function createAccountService(
     const { token, userId, email } = await api.verifyCode({ email: typedEmail, code });
     const user = { id: userId, email };
     const otherUsers = store.getState().knownUsers.filter(({ id }) => id !== userId);
-    await vault.replaceCredentials({ userId, token });
+    await vault.replaceCredentials({ userId, email, token });
     const knownUsers = [...otherUsers, user];
     await saveState({ status: 'signedIn', user, knownUsers, codeRequest: null });
-    startSync({ userId, token });
+    startSync({ userId, email, token });
   }
 
   async function signOut(): Promise<void> {
@@ -109,9 +109,13 @@ export async function createAccountService(
     await vault.replaceCredentials(null);
   }
 
+  function hasRecords(userId: string): boolean {
+    return routeRepository.listSummaries().some(({ ownerId }) => ownerId === userId);
+  }
+
   /** Drops the last account, and its address too unless it still owns hidden records. */
   async function forgetUser(userId: string): Promise<void> {
-    const ownsRecords = routeRepository.listSummaries().some(({ ownerId }) => ownerId === userId);
+    const ownsRecords = hasRecords(userId);
     const knownUsers = store.getState().knownUsers.filter(({ id }) => ownsRecords || id !== userId);
     await saveState({ status: 'signedOut', user: null, knownUsers });
   }
@@ -143,7 +147,18 @@ export async function createAccountService(
     await forgetUser(credentials.userId);
   }
 
+  /** Rebuilds an unreadable account record from the keychain. An uninstall leaves no routes. */
+  async function recoverState(): Promise<void> {
+    const credentials = await vault.readCredentials();
+    if (!credentials || !hasRecords(credentials.userId)) return;
+    const user = { id: credentials.userId, email: credentials.email };
+    store.setState({ status: 'signedIn', user, knownUsers: [user] });
+    // After a failed write, the next start recovers it again.
+    await saveState({}).catch(() => {});
+  }
+
   async function restoreSession(): Promise<void> {
+    if (!storedState) await recoverState();
     const { status, user } = store.getState();
     showState({ status: status === 'signedIn' ? 'expired' : status });
     const credentials = await vault.readCredentials();

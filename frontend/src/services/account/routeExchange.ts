@@ -4,6 +4,7 @@ import type { RouteSummary } from '@/domain/routes/routeSummary';
 import { formatTimestamp } from '@/domain/routes/savedRoute';
 import { applyRemoteRoute, clampTimestamps } from '@/domain/sync/mergeRoute';
 import type { CoreAdapters } from '@/ports/core';
+import { runConcurrently } from '@/services/account/runConcurrently';
 import {
   readCheckpoint,
   type SyncCheckpoint,
@@ -12,6 +13,10 @@ import {
 import type { Refusal } from '@/services/account/syncState';
 import type { Credentials } from '@/services/account/tokenVault';
 import type { RouteRepository } from '@/services/routes/routeRepository';
+import { countUnreadableRecords } from '@/services/routes/routeStorage';
+
+/** Overlaps the round trips, and leaves one of Android's 5 connections per host for a replan. */
+const MAX_CONCURRENT_UPLOADS = 4;
 
 export type SyncDependencies = {
   adapters: CoreAdapters;
@@ -66,7 +71,7 @@ export function createRouteExchange(
   }
 
   async function pullChanges(): Promise<{ checkpoint: SyncCheckpoint; serverTimeMs: number }> {
-    const { unreadableCount } = routeRepository.store.getState();
+    const unreadableCount = await countUnreadableRecords(storage);
     const previous = await readCheckpoint(storage, userId);
     // Pulling everything again restores a record that has become unreadable.
     let cursor = previous?.unreadableCount === unreadableCount ? previous.cursor : null;
@@ -107,11 +112,11 @@ export function createRouteExchange(
     const routeIds = listPendingUploads()
       .map(({ id }) => id)
       .sort((first, second) => getAttemptCount(first) - getAttemptCount(second));
-    for (const routeId of routeIds) {
+    await runConcurrently(routeIds, MAX_CONCURRENT_UPLOADS, async (routeId) => {
       attemptCounts.set(routeId, getAttemptCount(routeId) + 1);
       await uploadRoute(routeId, serverTimeMs + Math.max(0, clock.getNowMs() - pulledAtMs));
       attemptCounts.delete(routeId);
-    }
+    });
     await storeCheckpoint({ ...checkpoint, syncedAtMs: clock.getNowMs() });
   }
 

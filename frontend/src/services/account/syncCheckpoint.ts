@@ -7,7 +7,7 @@ const KEY_PREFIX = 'sync/';
 
 const checkpointSchema = z.object({
   cursor: z.string(),
-  /** The repository's count of unreadable records when `cursor` was stored. */
+  /** The number of records ever found unreadable when `cursor` was stored. */
   unreadableCount: z.number(),
   /** The end of the last pass that both pulled and uploaded. */
   syncedAtMs: z.number().nullable(),

@@ -89,6 +89,8 @@ export function startSyncSession(
   }
 
   function handleConnectivityChange(): void {
+    // Passes without a connection say nothing about the server.
+    retryDelayMs = FIRST_RETRY_DELAY_MS;
     closeFeed?.();
     closeFeed = isOnline.getState()
       ? adapters.changeFeed.watchChanges(adapters.apiUrl, credentials.token, requestPass)

@@ -8,7 +8,7 @@ const STORAGE_KEY = 'session';
 /** Keeps the entry under 2 kB, above which some iOS versions reject it. */
 const MAX_RETIRED_TOKEN_COUNT = 5;
 
-const credentialsSchema = z.object({ userId: z.string(), token: z.string() });
+const credentialsSchema = z.object({ userId: z.string(), email: z.string(), token: z.string() });
 const vaultSchema = z.object({
   schemaVersion: z.literal(1),
   credentials: credentialsSchema.nullable(),
@@ -27,13 +27,20 @@ export interface TokenVault {
   revokeRetiredTokens(): Promise<void>;
 }
 
+/** A corrupt entry holds no usable token, and must not prevent storing a new one. */
+function parseVault(text: string | null): Vault {
+  try {
+    return vaultSchema.parse(JSON.parse(text ?? 'null'));
+  } catch {
+    return { schemaVersion: 1, credentials: null, retiredTokens: [] };
+  }
+}
+
 export function createTokenVault(storage: SecureStorage, api: AccountApi): TokenVault {
   const mutex = new Mutex();
 
   async function readVault(): Promise<Vault> {
-    const text = await storage.getItem(STORAGE_KEY);
-    const vault = vaultSchema.safeParse(JSON.parse(text ?? 'null')).data;
-    return vault ?? { schemaVersion: 1, credentials: null, retiredTokens: [] };
+    return parseVault(await storage.getItem(STORAGE_KEY));
   }
 
   function updateVault(getChanges: (vault: Vault) => Partial<Vault>): Promise<void> {
