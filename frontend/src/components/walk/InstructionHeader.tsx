@@ -30,20 +30,18 @@ export default function InstructionHeader({
     <View ref={viewRef} accessible role="heading" style={styles.header}>
       <View style={styles.row}>
         <Icon name={ICONS[icon]} size={64} color={isOffRoute ? 'danger' : 'accent'} />
-        <View style={styles.texts}>
-          <Text variant={isDistance ? 'distance' : 'title'} color={isOffRoute ? 'danger' : 'text'}>
-            {headline}
-          </Text>
-          <Text variant="heading">{instruction}</Text>
-        </View>
+
+        <Text variant={isDistance ? 'distance' : 'title'} color={isOffRoute ? 'danger' : 'text'}>
+          {headline}
+        </Text>
       </View>
+      <Text variant="heading">{instruction}</Text>
       {!!detail && <Text color="secondaryText">{detail}</Text>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm },
+  header: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1 },
 });

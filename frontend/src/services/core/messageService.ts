@@ -26,15 +26,16 @@ export interface MessageService {
 }
 
 export function createMessageService(
-  { clock, screenReader }: CoreAdapters,
+  { clock, screenReader, isForeground }: CoreAdapters,
   announcer: Announcer,
 ): MessageService {
   const toastStore = createStore<Toast | null>(() => null);
   let messageCount = 0;
   let cancelTimer: Unsubscribe | undefined;
 
-  function say(text: string, key: string): void {
-    if (screenReader.isEnabled.getState()) {
+  function say(text: string, key: string, isError = false): void {
+    // A screen reader ignores announcements from an app in the background.
+    if (screenReader.isEnabled.getState() && isForeground.getState()) {
       screenReader.announce(text);
       return;
     }
@@ -43,7 +44,7 @@ export function createMessageService(
       kind: 'message',
       priority: 'information',
       getText: () => text,
-      expiresAtMs: clock.getNowMs() + SPEECH_EXPIRY_MS,
+      expiresAtMs: isError ? undefined : clock.getNowMs() + SPEECH_EXPIRY_MS,
     });
   }
 
@@ -64,7 +65,7 @@ export function createMessageService(
     cancelTimer?.();
     toastStore.setState(toast, true);
     cancelTimer = clock.setTimer(hideToast, TOAST_DURATION_MS);
-    say(toast.text, 'toast');
+    say(toast.text, `toast/${toast.tone}`, toast.tone === 'error');
   }
 
   return { toast: toastStore, speak, showToast, hideToast };
