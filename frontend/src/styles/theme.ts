@@ -102,3 +102,6 @@ export const maxTextScales: Partial<Record<TextVariant, number>> = {
 
 /** Three labels share the width; Home repeats each tab at full text size. */
 export const MAX_TAB_LABEL_SCALE = 1.2;
+
+/** For pictures of real space: the walker's left stays left in every language. */
+export const leftToRight = { direction: 'ltr' } as const;

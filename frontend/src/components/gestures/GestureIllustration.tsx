@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Icon from '@/components/common/Icon';
 import type { HeadGesture } from '@/domain/gestures/recognizeGesture';
 import { useTheme } from '@/hooks/useTheme';
-import { radii, spacing } from '@/styles/theme';
+import { leftToRight, radii, spacing } from '@/styles/theme';
 
 const ARROWS = {
   nod: ['arrow-up-bold', 'arrow-down-bold'],
@@ -19,7 +19,9 @@ export default function GestureIllustration({ gesture }: Props): ReactNode {
   const [firstArrow, secondArrow] = ARROWS[gesture];
   const flexDirection = gesture === 'nod' ? 'column' : 'row';
   return (
-    <View style={[styles.circle, { backgroundColor: colors.primaryTint, flexDirection }]}>
+    <View
+      style={[styles.circle, leftToRight, { backgroundColor: colors.primaryTint, flexDirection }]}
+    >
       <Icon name={firstArrow} size={32} color="primary" />
       <View style={[styles.face, { backgroundColor: colors.accent }]}>
         <Icon name="face-man-outline" size={64} color="onAccent" />
@@ -33,7 +35,6 @@ const styles = StyleSheet.create({
   circle: {
     width: 176,
     height: 176,
-    direction: 'ltr',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

@@ -11,7 +11,7 @@ import { isHanging } from '@/domain/perception/tracking';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
 import { formatObjectName } from '@/i18n/perception/formatPerception';
-import { spacing } from '@/styles/theme';
+import { leftToRight, spacing } from '@/styles/theme';
 
 const MAX_MARKERS_PER_SIDE = 2;
 
@@ -47,7 +47,7 @@ export default function ObstacleMarkers(): ReactNode {
   );
 
   return (
-    <View style={styles.sides}>
+    <View style={[styles.sides, leftToRight]}>
       {SIDES.map((side) => (
         <View key={side} style={styles.side}>
           {nearestFirst
@@ -73,7 +73,6 @@ export default function ObstacleMarkers(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // The camera's left is the walker's left in every language.
-  sides: { flex: 1, flexDirection: 'row', direction: 'ltr' },
+  sides: { flex: 1, flexDirection: 'row' },
   side: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
 });

@@ -53,7 +53,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: 210,
     padding: spacing.md,
-    marginBottom: -radii.sheet,
     overflow: 'hidden',
   },
   backdrop: { position: 'absolute', inset: 0, pointerEvents: 'none' },

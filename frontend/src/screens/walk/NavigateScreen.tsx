@@ -11,7 +11,7 @@ import WalkView from '@/components/walk/WalkView';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
-import { spacing } from '@/styles/theme';
+import { radii, spacing } from '@/styles/theme';
 
 export default function NavigateScreen(): ReactNode {
   const { t } = useFormatter();
@@ -23,7 +23,7 @@ export default function NavigateScreen(): ReactNode {
   return (
     <ScreenFrame background="sheet">
       <View style={{ height: insets.top, backgroundColor: colors.background }} />
-      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+      <ScrollView bounces={false} style={styles.top} contentContainerStyle={styles.content}>
         <View style={[styles.header, { backgroundColor: colors.background }]}>
           {walk.plan && banner ? (
             <InstructionHeader {...banner} />
@@ -38,6 +38,8 @@ export default function NavigateScreen(): ReactNode {
           <WalkChips walk={walk} />
         </View>
         <WalkView walk={walk} />
+      </ScrollView>
+      <ScrollView bounces={false} style={styles.controls}>
         <WalkSheet walk={walk} canFinish={banner?.canFinish ?? false} />
       </ScrollView>
     </ScreenFrame>
@@ -45,6 +47,9 @@ export default function NavigateScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  top: { flex: 1, marginBottom: -radii.sheet },
+  // The controls keep their position under the thumb; with large text they scroll by themselves.
+  controls: { flexGrow: 0, flexShrink: 0, maxHeight: '55%' },
   content: { flexGrow: 1 },
   header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });
