@@ -14,7 +14,9 @@ export function renderPreview(preview: Preview): void {
       <App services={preview.services} />
     </SafeAreaInsetsContext>
   ));
+}
 
+export function renderControlPanel(preview: Preview): void {
   const panel = document.documentElement.appendChild(document.createElement('aside'));
   panel.id = 'panel';
   createRoot(panel).render(<ControlPanel preview={preview} />);
