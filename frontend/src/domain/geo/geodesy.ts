@@ -4,6 +4,8 @@ import { distance } from '@turf/distance';
 
 import type { Coordinate } from '@/domain/geo/types';
 
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+
 export function getDistanceM(from: Coordinate, to: Coordinate): number {
   return distance([from.lon, from.lat], [to.lon, to.lat], { units: 'meters' });
 }

@@ -1,4 +1,9 @@
-import { getAngleBetweenDeg, getBearingDeg, getDistanceM } from '@/domain/geo/geodesy';
+import {
+  getAngleBetweenDeg,
+  getBearingDeg,
+  getDistanceM,
+  RADIANS_PER_DEGREE,
+} from '@/domain/geo/geodesy';
 import { getPointAtOffset, projectOntoRange } from '@/domain/geo/routeLine';
 import type { LocationFix } from '@/domain/geo/types';
 import { isWeakFix } from '@/domain/guidance/gpsSignal';
@@ -44,7 +49,7 @@ export function hasMissedTurn(phase: FollowingPhase, { fix, motion }: FixContext
 
   const corner = getPointAtOffset(line, step.offsetM);
   const angleDeg = getAngleBetweenDeg(step.incomingDeg, getBearingDeg(corner, fix));
-  const overshootM = getDistanceM(corner, fix) * Math.cos((angleDeg * Math.PI) / 180);
+  const overshootM = getDistanceM(corner, fix) * Math.cos(angleDeg * RADIANS_PER_DEGREE);
   const [fromM, toM] = [step.offsetM - CORNER_RANGE_M, step.offsetM + CORNER_RANGE_M];
   const { distanceM } = projectOntoRange(line, fix, fromM, toM);
   const thresholdM = Math.max(MISSED_TURN_DISTANCE_M, MISSED_TURN_ACCURACY_FACTOR * fix.accuracyM);

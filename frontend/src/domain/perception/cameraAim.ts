@@ -1,6 +1,5 @@
-import { getTurnAngleDeg } from '@/domain/geo/geodesy';
+import { getTurnAngleDeg, RADIANS_PER_DEGREE } from '@/domain/geo/geodesy';
 import type { Walk } from '@/domain/guidance/walk';
-import { RADIANS_PER_DEGREE } from '@/domain/perception/cameraGeometry';
 
 const MAX_AIM_ERROR_DEG = 45;
 export const TURN_AWAY_DELAY_MS = 1500;

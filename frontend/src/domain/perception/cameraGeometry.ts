@@ -1,3 +1,4 @@
+import { RADIANS_PER_DEGREE } from '@/domain/geo/geodesy';
 import type { Box, CameraView, HeightBand } from '@/domain/perception/types';
 
 /** A chest or neck mount on an adult. */
@@ -13,7 +14,6 @@ export const HEADROOM_M = 2.1;
 /** An object of unknown distance is judged as if it were this near. */
 export const ASSUMED_DISTANCE_M = 2;
 
-export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const FULL_FRAME: Box = { left: 0, top: 0, right: 1, bottom: 1 };
 
 /** A point's offset from the camera, in level axes, per metre along the optical axis. */

@@ -1,3 +1,4 @@
+import { RADIANS_PER_DEGREE } from '@/domain/geo/geodesy';
 import {
   ASSUMED_DISTANCE_M,
   getAngularExtent,
@@ -5,7 +6,6 @@ import {
   getGroundDistanceM,
   getHeightAtM,
   getHeightBand,
-  RADIANS_PER_DEGREE,
 } from '@/domain/perception/cameraGeometry';
 import { createDepthGrid } from '@/domain/perception/depthGrid';
 import {

@@ -1,3 +1,4 @@
+import { RADIANS_PER_DEGREE } from '@/domain/geo/geodesy';
 import {
   ASSUMED_DISTANCE_M,
   BODY_BAND_START_M,
@@ -5,7 +6,6 @@ import {
   getHeightAtM,
   getPlaneSize,
   HEADROOM_M,
-  RADIANS_PER_DEGREE,
 } from '@/domain/perception/cameraGeometry';
 import { findRegions, type Region } from '@/domain/perception/connectedRegions';
 import { convertCellsToBox, type DepthGrid, GRID_SIZE } from '@/domain/perception/depthGrid';

@@ -1,9 +1,9 @@
+import { RADIANS_PER_DEGREE } from '@/domain/geo/geodesy';
 import {
   getAngularExtent,
   getCoveredFraction,
   getPlaneSize,
   projectPoint,
-  RADIANS_PER_DEGREE,
 } from '@/domain/perception/cameraGeometry';
 import { cropImage } from '@/domain/perception/image';
 import { findLamps, hasLitColor } from '@/domain/perception/lamps';

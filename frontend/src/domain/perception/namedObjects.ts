@@ -1,3 +1,4 @@
+import { RADIANS_PER_DEGREE } from '@/domain/geo/geodesy';
 import {
   getAngularExtent,
   getGroundDistanceM,
@@ -5,7 +6,6 @@ import {
   getHeightBand,
   getSlope,
   HEADROOM_M,
-  RADIANS_PER_DEGREE,
 } from '@/domain/perception/cameraGeometry';
 import { type ClassLabel, OBJECT_CLASSES } from '@/domain/perception/objectClasses';
 import { clamp } from '@/domain/perception/statistics';

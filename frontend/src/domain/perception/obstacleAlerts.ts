@@ -1,5 +1,6 @@
+import { RADIANS_PER_DEGREE } from '@/domain/geo/geodesy';
 import type { SpatialPosition } from '@/domain/announcements/announcement';
-import { ASSUMED_DISTANCE_M, RADIANS_PER_DEGREE } from '@/domain/perception/cameraGeometry';
+import { ASSUMED_DISTANCE_M } from '@/domain/perception/cameraGeometry';
 import { OBJECT_CLASSES } from '@/domain/perception/objectClasses';
 import { clamp } from '@/domain/perception/statistics';
 import {

@@ -1,4 +1,9 @@
-import { getBearingDeg, getTurnAngleDeg, moveCoordinate } from '@/domain/geo/geodesy';
+import {
+  getBearingDeg,
+  getTurnAngleDeg,
+  moveCoordinate,
+  RADIANS_PER_DEGREE,
+} from '@/domain/geo/geodesy';
 import { getChordBearingDeg, type RouteLine } from '@/domain/geo/routeLine';
 import { isMapped, MIN_TRACK_ACCURACY_M, roundCoordinate } from '@/domain/routes/routePoints';
 import type { RoutePoint, Timestamp } from '@/domain/routes/savedRoute';
@@ -13,7 +18,6 @@ const MIN_CORNER_ANGLE_DEG = 40;
 const MAX_CORNER_ANGLE_DEG = 140;
 /** Walkers cut corners, so breadcrumbs this near one say nothing about either leg. */
 const CORNER_CLEARANCE_M = 4;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Where one walk puts a point, relative to the point, and how accurately. */
 type Observation = { distanceM: number; bearingDeg: number; accuracyM: number };
