@@ -26,10 +26,17 @@ export type Settings = z.infer<typeof settingsSchema>;
 export type Language = Settings['language'];
 export type Units = Settings['units'];
 
-/** Returns the settings of a new install: the first supported of `languageCodes`, else English. */
+function isLanguage(code: string): code is Language {
+  return LANGUAGES.some((language) => language === code);
+}
+
+/** Returns the first supported of `languageCodes`, else English. */
+export function selectLanguage(languageCodes: string[]): Language {
+  return languageCodes.find(isLanguage) ?? 'en';
+}
+
 export function createDefaultSettings(languageCodes: string[], units: Units): Settings {
-  const language = languageCodes.find((code) => LANGUAGES.some((supported) => supported === code));
-  return settingsSchema.parse({ language: language ?? 'en', units });
+  return settingsSchema.parse({ language: selectLanguage(languageCodes), units });
 }
 
 export function isRightToLeft(language: Language): boolean {

@@ -1,24 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
-import { getCalendars, getLocales } from 'expo-localization';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { AccessibilityInfo, AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
 import { getApiUrl } from '@/platform/core/getApiUrl';
+import { readLocale } from '@/platform/core/readLocale';
 import { selectMapView } from '@/platform/core/selectMapView';
 import { systemClock } from '@/platform/core/systemClock';
-import type { CoreAdapters, DeviceLocale, Observable, ScreenReader } from '@/ports/core';
-
-function readLocale(): DeviceLocale {
-  const locales = getLocales();
-  return {
-    languageCodes: locales.flatMap(({ languageCode }) => languageCode ?? []),
-    units: locales[0].measurementSystem === 'us' ? 'feet' : 'meters',
-    uses24HourClock: getCalendars()[0].uses24hourClock ?? true,
-  };
-}
+import type { CoreAdapters, Observable, ScreenReader } from '@/ports/core';
 
 async function observeConnection(): Promise<Observable<boolean>> {
   const { isConnected } = await getNetworkStateAsync();

@@ -3,6 +3,8 @@ import { type ComponentType, type ReactNode, Suspense, use, useEffect } from 're
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import App from '@/App';
+import ErrorBoundary from '@/components/common/ErrorBoundary';
+import StartFailureScreen from '@/platform/core/StartFailureScreen';
 import type { Services } from '@/services/createServices';
 
 /** Returns the root component, which keeps the splash screen until `services` are ready. */
@@ -17,9 +19,11 @@ export function createPhoneRoot(services: Promise<Services>): ComponentType {
   return function PhoneRoot(): ReactNode {
     return (
       <SafeAreaProvider>
-        <Suspense>
-          <LoadedApp />
-        </Suspense>
+        <ErrorBoundary renderFallback={() => <StartFailureScreen />}>
+          <Suspense>
+            <LoadedApp />
+          </Suspense>
+        </ErrorBoundary>
       </SafeAreaProvider>
     );
   };
