@@ -45,8 +45,21 @@ export function createHazardAlerts(
     });
   }
 
+  /** A walker who is used to hazard alerts would take their absence to mean a clear path. */
+  async function reloadRoutesOrWarn(): Promise<void> {
+    await repository.load();
+    if (repository.store.getState().status === 'ready') return;
+    announcer.announce({
+      key: `${KEY_PREFIX}unavailable`,
+      kind: 'hazard',
+      priority: 'turnPrompt',
+      getText: () => getFormatter().t('routes.book.hazardsUnavailable'),
+    });
+  }
+
   observeWalks(navigationSession, () => {
     announcedIds.clear();
+    if (repository.store.getState().status === 'failed') void reloadRoutesOrWarn();
     return {
       onFix: (fix) => {
         for (const hazard of findNearbyHazards(repository.store.getState().visibleRoutes, fix)) {
