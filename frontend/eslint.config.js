@@ -46,6 +46,6 @@ module.exports = defineConfig([
   },
   restrictImports(['src/**'], [TOOLING, DEVICE_LIBRARIES]),
   restrictImports(['index.ts', 'src/platform/**'], [TOOLING]),
-  restrictImports(['src/{services,stores,api}/**'], [TOOLING, DEVICE_LIBRARIES, USER_INTERFACE]),
+  restrictImports(['src/{services,api}/**'], [TOOLING, DEVICE_LIBRARIES, USER_INTERFACE]),
   restrictImports(['src/domain/**'], [TOOLING, DEVICE_LIBRARIES, USER_INTERFACE, OUTER_LAYERS]),
 ]);

@@ -12,10 +12,10 @@ import type { Match } from '@/domain/routes/trackMatching';
 /** Breadcrumbs within this distance along the route inform a point, the nearer ones more. */
 export const INFLUENCE_DISTANCE_M = 20;
 export const MAX_SHIFT_M = 5;
-/** A point whose two legs differ by more than this is a corner. */
-const MIN_CORNER_ANGLE_DEG = 40;
+/** A point whose two legs differ by more than this is corrected by intersecting them. */
+const MIN_INTERSECTED_ANGLE_DEG = 40;
 /** The legs of a sharper corner are nearly parallel, so their intersection is ill-defined. */
-const MAX_CORNER_ANGLE_DEG = 140;
+const MAX_INTERSECTED_ANGLE_DEG = 140;
 /** Walkers cut corners, so breadcrumbs this near one say nothing about either leg. */
 const CORNER_CLEARANCE_M = 4;
 
@@ -71,8 +71,8 @@ function observePoint(line: RouteLine, index: number, matches: Match[]): Observa
   const incomingDeg = getChordBearingDeg(line, line.offsetsM[index - 1] ?? offsetM, offsetM);
   const outgoingDeg = getChordBearingDeg(line, offsetM, line.offsetsM[index + 1] ?? offsetM);
   const angleDeg = getTurnAngleDeg(incomingDeg, outgoingDeg);
-  if (Math.abs(angleDeg) > MAX_CORNER_ANGLE_DEG) return null;
-  if (Math.abs(angleDeg) > MIN_CORNER_ANGLE_DEG) {
+  if (Math.abs(angleDeg) > MAX_INTERSECTED_ANGLE_DEG) return null;
+  if (Math.abs(angleDeg) > MIN_INTERSECTED_ANGLE_DEG) {
     return observeCorner(matches, offsetM, incomingDeg, angleDeg);
   }
   const estimate = estimateLateral(matches, offsetM);

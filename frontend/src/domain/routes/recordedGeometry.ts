@@ -26,7 +26,7 @@ const MIN_TURN_SPACING_M = 10;
 
 /** A planned section, or a track whose ends coincide with those of its neighbours. */
 type Stretch = { vertices: Coordinate[]; accuracyM: number; section?: PlanSection };
-type PlacedStretch = Stretch & { vertexOffsetsM: number[] };
+type MeasuredStretch = Stretch & { vertexOffsetsM: number[] };
 
 function createTrack(
   breadcrumbs: Breadcrumb[],
@@ -51,7 +51,7 @@ function listStretches(recording: Recording): Stretch[] {
   return [...stretches, ...createTrack(tail, stretches.at(-1)?.vertices ?? [], [])];
 }
 
-function placeStretches(stretches: Stretch[], line: RouteLine): PlacedStretch[] {
+function measureStretches(stretches: Stretch[], line: RouteLine): MeasuredStretch[] {
   const offsetsM = [...line.offsetsM];
   return stretches.map((stretch) => ({
     ...stretch,
@@ -60,8 +60,8 @@ function placeStretches(stretches: Stretch[], line: RouteLine): PlacedStretch[] 
 }
 
 /** Returns the `features` of a planned stretch that were walked, with offsets along the new line. */
-function carryOver<Feature extends { offsetM: number }>(
-  { section, vertexOffsetsM }: PlacedStretch,
+function transferFeatures<Feature extends { offsetM: number }>(
+  { section, vertexOffsetsM }: MeasuredStretch,
   selectFeatures: (section: PlanSection) => Feature[],
 ): Feature[] {
   if (!section) return [];
@@ -95,8 +95,10 @@ function findStreetAtStart(section: PlanSection | undefined): RouteStep | undefi
     .at(-1);
 }
 
-function createSteps(stretches: PlacedStretch[], line: RouteLine): RouteStep[] {
-  const plannedSteps = stretches.flatMap((stretch) => carryOver(stretch, selectPlannedSteps));
+function createSteps(stretches: MeasuredStretch[], line: RouteLine): RouteStep[] {
+  const plannedSteps = stretches.flatMap((stretch) =>
+    transferFeatures(stretch, selectPlannedSteps),
+  );
   const turns: RouteStep[] = [
     createStep(line, 0, 'depart', findStreetAtStart(stretches[0]?.section)),
   ];
@@ -139,14 +141,16 @@ export function buildRecordedGeometry(recording: Recording, t: Timestamp): Route
   const line = createRouteLine(stretches.flatMap(({ vertices }) => vertices));
   if (line.lengthM < MIN_ROUTE_LENGTH_M) return null;
 
-  const placed = placeStretches(stretches, line);
+  const measuredStretches = measureStretches(stretches, line);
   return {
     lengthM: line.lengthM,
     points: createPoints(stretches, t),
-    steps: createSteps(placed, line),
-    crossings: placed.flatMap((stretch) => carryOver(stretch, ({ plan }) => plan.crossings)),
-    intersections: placed.flatMap((stretch) =>
-      carryOver(stretch, ({ plan }) => plan.intersections),
+    steps: createSteps(measuredStretches, line),
+    crossings: measuredStretches.flatMap((stretch) =>
+      transferFeatures(stretch, ({ plan }) => plan.crossings),
+    ),
+    intersections: measuredStretches.flatMap((stretch) =>
+      transferFeatures(stretch, ({ plan }) => plan.intersections),
     ),
   };
 }

@@ -16,9 +16,9 @@ export function isMapped({ accuracyM }: RoutePoint): boolean {
 }
 
 export function roundCoordinate({ lat, lon }: Coordinate): Coordinate {
-  const round = (degrees: number): number =>
+  const roundDegrees = (degrees: number): number =>
     Math.round(degrees * COORDINATE_SCALE) / COORDINATE_SCALE;
-  return { lat: round(lat), lon: round(lon) };
+  return { lat: roundDegrees(lat), lon: roundDegrees(lon) };
 }
 
 export function createRoutePoints(

@@ -37,7 +37,7 @@ export function collapseStops(breadcrumbs: Breadcrumb[]): Coordinate[] {
   return points;
 }
 
-/** Skips from each point to its last revisit, which removes the scribble of a short stop. */
+/** Skips from each point to its last revisit, which removes the drift of a short stop. */
 function removeDrift(points: Coordinate[]): Coordinate[] {
   const keptPoints: Coordinate[] = [];
   for (let index = 0; index < points.length - 1;) {

@@ -37,7 +37,9 @@ function snapOffset({ steps, crossings }: RoutePlan, offsetM: number): number {
   );
   const candidatesM = crossing
     ? [crossing.offsetM, crossing.offsetM + crossing.lengthM]
-    : steps.map((step) => step.offsetM).filter((m) => Math.abs(m - offsetM) <= SNAP_DISTANCE_M);
+    : steps
+        .map((step) => step.offsetM)
+        .filter((stepM) => Math.abs(stepM - offsetM) <= SNAP_DISTANCE_M);
   candidatesM.sort((first, second) => Math.abs(first - offsetM) - Math.abs(second - offsetM));
   return candidatesM[0] ?? offsetM;
 }
@@ -82,7 +84,7 @@ function matchLegs(recording: Recording): WalkSections {
   return { sections, tail: unmatched };
 }
 
-function staysNear(breadcrumbs: Breadcrumb[], line: RouteLine, offsetM: number): boolean {
+function areAllNearOffset(breadcrumbs: Breadcrumb[], line: RouteLine, offsetM: number): boolean {
   const point = getPointAtOffset(line, offsetM);
   return breadcrumbs.every((breadcrumb) => getDistanceM(breadcrumb, point) <= END_TOLERANCE_M);
 }
@@ -93,11 +95,11 @@ export function splitWalk(recording: Recording): WalkSections {
   const [first, last] = [sections[0], sections.at(-1)];
   if (!first || !last) return { sections, tail };
 
-  if (staysNear(first.approach, first.line, first.fromM)) {
+  if (areAllNearOffset(first.approach, first.line, first.fromM)) {
     first.approach = [];
     if (first.fromM <= END_TOLERANCE_M) first.fromM = 0;
   }
-  if (!staysNear(tail, last.line, last.toM)) return { sections, tail };
+  if (!areAllNearOffset(tail, last.line, last.toM)) return { sections, tail };
   if (recording.hasArrived && last.line.lengthM - last.toM <= END_TOLERANCE_M) {
     last.toM = last.line.lengthM;
   }

@@ -33,7 +33,7 @@ export function createMessageService(
   let messageCount = 0;
   let cancelTimer: Unsubscribe | undefined;
 
-  function say(text: string, key: string, isError = false): void {
+  function deliverText(text: string, key: string, isError = false): void {
     // A screen reader ignores announcements from an app in the background.
     if (screenReader.isEnabled.getState() && isForeground.getState()) {
       screenReader.announce(text);
@@ -52,7 +52,7 @@ export function createMessageService(
     messageCount += 1;
     const key = `message/${messageCount}/`;
     announcer.cancel('message/');
-    say(text, key);
+    deliverText(text, key);
     return () => announcer.cancel(key);
   }
 
@@ -65,7 +65,7 @@ export function createMessageService(
     cancelTimer?.();
     toastStore.setState(toast, true);
     cancelTimer = clock.setTimer(hideToast, TOAST_DURATION_MS);
-    say(toast.text, `toast/${toast.tone}`, toast.tone === 'error');
+    deliverText(toast.text, `toast/${toast.tone}`, toast.tone === 'error');
   }
 
   return { toast: toastStore, speak, showToast, hideToast };

@@ -70,7 +70,7 @@ export function createRecordingStorage(storage: KeyValueStorage): RecordingStora
     return [{ id, ownerId: null, destination: null, startedAtMs, hasArrived: false, chunks }];
   }
 
-  async function write({ chunks, ...header }: Recording): Promise<void> {
+  async function writeRecording({ chunks, ...header }: Recording): Promise<void> {
     await writeStoredValue(storage, HEADER_KEY_PREFIX + header.id, header);
     for (const [chunkIndex, chunk] of chunks.entries()) {
       if (storedChunks.has(chunk)) continue;
@@ -79,7 +79,7 @@ export function createRecordingStorage(storage: KeyValueStorage): RecordingStora
     }
   }
 
-  async function remove(recordingId: string): Promise<void> {
+  async function removeRecording(recordingId: string): Promise<void> {
     const chunkKeys = await listKeys(storage, getChunkKey(recordingId, ''));
     for (const key of chunkKeys) await storage.removeItem(key);
     await storage.removeItem(HEADER_KEY_PREFIX + recordingId);
@@ -90,7 +90,7 @@ export function createRecordingStorage(storage: KeyValueStorage): RecordingStora
       const recordingIds = await listRecordingIds();
       return (await Promise.all(recordingIds.map(readRecording))).flat();
     },
-    write: (recording) => mutex.runExclusive(() => write(recording)),
-    remove: (recordingId) => mutex.runExclusive(() => remove(recordingId)),
+    write: (recording) => mutex.runExclusive(() => writeRecording(recording)),
+    remove: (recordingId) => mutex.runExclusive(() => removeRecording(recordingId)),
   };
 }

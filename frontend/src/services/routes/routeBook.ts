@@ -59,7 +59,7 @@ export function createRouteBook(
   }: BaseServices & GuidanceServices,
   repository: RouteRepository,
 ): RouteBook {
-  const getNow = (): string => formatTimestamp(clock.getNowMs());
+  const getTimestamp = (): string => formatTimestamp(clock.getNowMs());
 
   function editRoute(
     routeId: string,
@@ -128,11 +128,12 @@ export function createRouteBook(
       editRoute(routeId, (route, nowMs) => addHazard(route, createUuid(), input, nowMs)),
     editHazard: async (hazard, { type, note, temporary }) => {
       // The 14 days until "still there?" count from when the hazard became temporary.
-      const confirmation = temporary && !hazard.temporary ? { confirmedAt: getNow() } : {};
+      const confirmation = temporary && !hazard.temporary ? { confirmedAt: getTimestamp() } : {};
       await updateHazard(hazard, { type, temporary, note: parseHazardNote(note), ...confirmation });
     },
     resolveHazard: (hazard) => updateHazard(hazard, { status: 'resolved' }),
-    confirmHazard: (hazard) => updateHazard(hazard, { status: 'active', confirmedAt: getNow() }),
-    deleteHazard: (hazard) => updateHazard(hazard, { note: null, deletedAt: getNow() }),
+    confirmHazard: (hazard) =>
+      updateHazard(hazard, { status: 'active', confirmedAt: getTimestamp() }),
+    deleteHazard: (hazard) => updateHazard(hazard, { note: null, deletedAt: getTimestamp() }),
   };
 }

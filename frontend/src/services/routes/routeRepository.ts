@@ -64,7 +64,7 @@ export function createRouteRepository(storage: KeyValueStorage): RouteRepository
     publishSummaries(summary ? [...otherSummaries, summary] : otherSummaries);
   }
 
-  async function load(): Promise<void> {
+  async function loadSummaries(): Promise<void> {
     store.setState({ status: 'loading' });
     try {
       publishSummaries(await readRouteSummaries(storage));
@@ -98,7 +98,7 @@ export function createRouteRepository(storage: KeyValueStorage): RouteRepository
 
   return {
     store,
-    load: () => mutex.runExclusive(load),
+    load: () => mutex.runExclusive(loadSummaries),
     readRecord: (routeId) => mutex.runExclusive(() => readRecord(routeId)),
     updateRecord: (routeId, update) => mutex.runExclusive(() => updateRecord(routeId, update)),
     listSummaries: () => store.getState().summaries,

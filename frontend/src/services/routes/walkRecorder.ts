@@ -51,69 +51,69 @@ export async function createWalkRecorder(
 
   const findRecording = (recordingId: string): Recording | undefined =>
     store.getState().recordings.find(({ id }) => id === recordingId);
-  const listOthers = (recordingId: string): Recording[] =>
+  const listOtherRecordings = (recordingId: string): Recording[] =>
     store.getState().recordings.filter(({ id }) => id !== recordingId);
   const countHazards = (recordingId: string): number =>
     repository.listSummaries().find(({ id }) => id === recordingId)?.activeHazards.length ?? 0;
 
   /** A Free walk becomes a route only when a hazard was marked on it. */
-  function isWorthSaving(recording: Recording): boolean {
+  function isSaveable(recording: Recording): boolean {
     const isFreeWalk = recording.chunks.every(({ newPlan }) => newPlan === null);
     if (isFreeWalk && !recording.destination && countHazards(recording.id) === 0) return false;
     return buildRecordedGeometry(recording, formatTimestamp(recording.startedAtMs)) !== null;
   }
 
-  async function remove(recordingId: string): Promise<void> {
-    store.setState({ recordings: listOthers(recordingId) });
+  async function removeRecording(recordingId: string): Promise<void> {
+    store.setState({ recordings: listOtherRecordings(recordingId) });
     // A recording that stays in storage is offered again at the next start.
     await storage.remove(recordingId).catch(() => {});
   }
 
-  async function discard(recordingId: string): Promise<void> {
+  async function discardRecording(recordingId: string): Promise<void> {
     const count = countHazards(recordingId);
     if (count > 0) {
       const text = getFormatter().t('routes.recording.hazardsKept', { count });
       messages.showToast({ text, tone: 'success' });
     }
-    await remove(recordingId);
+    await removeRecording(recordingId);
   }
 
   function recordWalk({ id, routeId, destination, startedAtMs }: Walk): WalkObserver {
     if (routeId !== null) return {};
     const reportedProblems = new Set<string>();
 
-    function reportOnce(problem: 'writeFailed' | 'limitReached'): void {
+    function reportProblemOnce(problem: 'writeFailed' | 'limitReached'): void {
       if (reportedProblems.has(problem)) return;
       reportedProblems.add(problem);
       reportWalkError(services, getFormatter().t(`routes.recording.${problem}`));
     }
 
-    function publish(recording: Recording): void {
-      store.setState({ recordings: [...listOthers(id), recording] });
-      storage.write(recording).catch(() => reportOnce('writeFailed'));
+    function publishRecording(recording: Recording): void {
+      store.setState({ recordings: [...listOtherRecordings(id), recording] });
+      storage.write(recording).catch(() => reportProblemOnce('writeFailed'));
     }
 
-    function extend(change: (recording: Recording) => Recording | null): void {
+    function updateRecording(change: (recording: Recording) => Recording | null): void {
       const recording = findRecording(id);
       const changedRecording = recording && !recording.hasArrived && change(recording);
-      if (changedRecording) publish(changedRecording);
+      if (changedRecording) publishRecording(changedRecording);
     }
 
     const { ownerId } = repository.store.getState();
-    publish(
+    publishRecording(
       findRecording(id) ?? { id, ownerId, destination, startedAtMs, hasArrived: false, chunks: [] },
     );
     return {
-      onPlan: (plan) => extend((recording) => appendPlan(recording, plan)),
+      onPlan: (plan) => updateRecording((recording) => appendPlan(recording, plan)),
       onFix: (fix) =>
-        extend((recording) => {
+        updateRecording((recording) => {
           const breadcrumb = createBreadcrumb(fix, recording.chunks.at(-1)?.breadcrumbs.at(-1));
           const isFull = countBreadcrumbs(recording) >= MAX_POINT_COUNT;
-          if (isFull && destination) reportOnce('limitReached');
+          if (isFull && destination) reportProblemOnce('limitReached');
           return breadcrumb && !isFull ? appendBreadcrumb(recording, breadcrumb) : null;
         }),
       onArrival: () => {
-        extend((recording) => ({ ...recording, hasArrived: true }));
+        updateRecording((recording) => ({ ...recording, hasArrived: true }));
         announcer.announce({
           key: 'saveOffer',
           kind: 'saveOffer',
@@ -125,22 +125,22 @@ export async function createWalkRecorder(
         const recording = findRecording(id);
         if (!recording) return;
         // The arrival sheet has offered to save already, and leaving it declines.
-        if (!recording.hasArrived && isWorthSaving(recording)) store.setState({ promptedId: id });
-        else void discard(id);
+        if (!recording.hasArrived && isSaveable(recording)) store.setState({ promptedId: id });
+        else void discardRecording(id);
       },
     };
   }
 
-  /** Removes what killed walks left behind, unless it can be resumed or is worth saving. */
+  /** Removes what killed walks left behind, unless it can be resumed or saved. */
   function pruneRecordings(): void {
     const { walk, interruptedWalk } = navigationSession.store.getState();
     for (const recording of store.getState().recordings) {
       const isInUse = recording.id === walk?.id || recording.id === interruptedWalk?.id;
-      if (!isInUse && !isWorthSaving(recording)) void remove(recording.id);
+      if (!isInUse && !isSaveable(recording)) void removeRecording(recording.id);
     }
   }
 
-  // Without the route book, a Free walk's hazards are unknown and it would look worthless.
+  // Without the route book, a Free walk's hazards are unknown and it would seem not to be saveable.
   if (repository.store.getState().status === 'ready') pruneRecordings();
   observeWalks(navigationSession, recordWalk);
   navigationSession.store.subscribe(({ interruptedWalk }, previous) => {
@@ -149,10 +149,10 @@ export async function createWalkRecorder(
 
   return {
     store,
-    discard,
+    discard: discardRecording,
     save: async (recording, name) => {
       await draftRoutes.saveRecording(recording, name);
-      await remove(recording.id);
+      await removeRecording(recording.id);
     },
     clearPrompt: () => store.setState({ promptedId: null }),
   };

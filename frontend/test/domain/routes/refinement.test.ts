@@ -113,7 +113,7 @@ test('GPS that is always 8 m to one side moves a mapped sidewalk by less than 1.
   expect(eastM).toBeLessThan(1.5);
 });
 
-test('mapped turns and crossings stay in place, and their offsets follow the line', () => {
+test('mapped turns and crossings do not move, and their offsets follow the line', () => {
   const refined = applyWalks(recordRoute(LIBRARY_PLAN), Array(50).fill(walkDisplaced(6, 6)));
 
   const line = createRouteLine(refined.points);

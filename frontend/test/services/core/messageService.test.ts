@@ -22,7 +22,7 @@ test("in the background, a toast is said in the app's voice despite the screen r
   expect(getSpokenTexts()).toEqual(['You were signed out.']);
 });
 
-test('an error waits out a 60 s crossing', async () => {
+test('an error is spoken after a 60 s crossing', async () => {
   const { services, device, getSpokenTexts } = await createTestServices();
   services.announcer.setCrossing(true);
   services.messages.showToast({ tone: 'error', text: 'That could not be saved.' });

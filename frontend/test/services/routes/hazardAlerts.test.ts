@@ -150,19 +150,27 @@ describe('still there?', () => {
     expect([status, Date.parse(confirmedAt)]).toEqual(['active', app.device.clock.getNowMs()]);
   });
 
-  test('no resolves the hazard, and Undo brings it back', async () => {
+  test('no resolves the hazard', async () => {
     const app = await startWalk(OVERDUE);
     await app.walk('0,0 0,65');
 
     app.hazardQuestion.answer(false);
+
     expect((await app.readHazard()).status).toBe('resolved');
+  });
+
+  test('Undo reopens a hazard that no resolved', async () => {
+    const app = await startWalk(OVERDUE);
+    await app.walk('0,0 0,65');
+    app.hazardQuestion.answer(false);
     await app.device.clock.advance(0);
+
     app.messages.toast.getState().action.onPress();
 
     expect((await app.readHazard()).status).toBe('active');
   });
 
-  test('no answer keeps the hazard, and a late answer changes nothing', async () => {
+  test('an answer after 30 s leaves the hazard unchanged', async () => {
     const app = await startWalk(OVERDUE);
     await app.walk('0,0 0,65');
 

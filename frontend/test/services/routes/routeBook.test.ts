@@ -14,7 +14,7 @@ import { walkPath } from '@test/support/walkPath';
 
 const HAZARD_INPUT = { type: 'steps', note: '', temporary: false, position: toCoordinate([0, 30]) };
 
-async function setUp(overrides = {}) {
+async function startWithRoute(overrides = {}) {
   const { services, device, getSpokenTexts } = await createTestServices();
   await storeRoute(
     services.routeRepository,
@@ -26,7 +26,7 @@ async function setUp(overrides = {}) {
 }
 
 test('a saved plan is a draft with walkCount 0 that belongs to the signed-in account', async () => {
-  const { routeBook, routeRepository } = await setUp();
+  const { routeBook, routeRepository } = await startWithRoute();
   routeRepository.setOwner('user-1');
 
   const routeId = await routeBook.savePlan(LIBRARY, LIBRARY_PLAN);
@@ -42,7 +42,7 @@ test('a saved plan is a draft with walkCount 0 that belongs to the signed-in acc
 });
 
 test('a plan of more than 10,000 points is refused', async () => {
-  const { routeBook } = await setUp();
+  const { routeBook } = await startWithRoute();
   const points = Array.from({ length: 10_001 }, (_, index) => ({ lat: 52 + index / 1e5, lon: 13 }));
 
   await expect(routeBook.savePlan(LIBRARY, { ...LIBRARY_PLAN, points })).rejects.toMatchObject({
@@ -51,7 +51,7 @@ test('a plan of more than 10,000 points is refused', async () => {
 });
 
 test('a rename is newer than the previous version even when the clock is behind', async () => {
-  const { routeBook, readRecord } = await setUp({ updatedAt: '2030-01-01T00:00:00.000Z' });
+  const { routeBook, readRecord } = await startWithRoute({ updatedAt: '2030-01-01T00:00:00.000Z' });
 
   await routeBook.renameRoute('route-1', ' Library ');
 
@@ -68,7 +68,7 @@ test.each([
   ['confirming', (routeBook) => routeBook.confirmHazard(buildHazard())],
   ['deleting', (routeBook) => routeBook.deleteHazard(buildHazard())],
 ])('%s a hazard advances its updatedAt and not that of the route', async (_, changeHazard) => {
-  const { routeBook, readRecord, device } = await setUp();
+  const { routeBook, readRecord, device } = await startWithRoute();
 
   await changeHazard(routeBook);
 
@@ -79,7 +79,9 @@ test.each([
 });
 
 test('a deleted hazard is a tombstone without its note', async () => {
-  const { routeBook, readRecord } = await setUp({ hazards: [buildHazard({ note: 'Barrier' })] });
+  const { routeBook, readRecord } = await startWithRoute({
+    hazards: [buildHazard({ note: 'Barrier' })],
+  });
 
   await routeBook.deleteHazard(buildHazard());
 
@@ -90,7 +92,7 @@ test('a deleted hazard is a tombstone without its note', async () => {
 
 test('hazard 501 is refused until one is deleted', async () => {
   const hazards = Array.from({ length: 500 }, (_, index) => buildHazard({ id: `hazard-${index}` }));
-  const { routeBook } = await setUp({ hazards });
+  const { routeBook } = await startWithRoute({ hazards });
   await expect(routeBook.addHazard('route-1', HAZARD_INPUT)).rejects.toMatchObject({
     code: 'tooManyHazards',
   });
@@ -100,8 +102,8 @@ test('hazard 501 is refused until one is deleted', async () => {
   await expect(routeBook.addHazard('route-1', HAZARD_INPUT)).resolves.toBeUndefined();
 });
 
-test('deleting a route of an account leaves a tombstone without places', async () => {
-  const { routeBook, readRecord } = await setUp({ ownerId: 'user-1' });
+test('deleting a route of an account leaves a tombstone without positions', async () => {
+  const { routeBook, readRecord } = await startWithRoute({ ownerId: 'user-1' });
 
   await routeBook.deleteRoute('route-1');
 
@@ -112,7 +114,7 @@ test('deleting a route of an account leaves a tombstone without places', async (
 });
 
 test('deleting a route without an owner leaves nothing in storage', async () => {
-  const { routeBook, device } = await setUp();
+  const { routeBook, device } = await startWithRoute();
 
   await routeBook.deleteRoute('route-1');
 
@@ -120,13 +122,13 @@ test('deleting a route without an owner leaves nothing in storage', async () => 
 });
 
 test('the route of another account cannot be opened', async () => {
-  const { routeBook } = await setUp({ ownerId: 'user-2' });
+  const { routeBook } = await startWithRoute({ ownerId: 'user-2' });
 
   expect(await routeBook.readRoute('route-1')).toBeNull();
 });
 
 test('a completed walk is counted and refines the route', async () => {
-  const { routeBook, device } = await setUp();
+  const { routeBook, device } = await startWithRoute();
   const routeId = await routeBook.savePlan(LIBRARY, LIBRARY_PLAN);
   const draft = await routeBook.readRoute(routeId);
 
@@ -142,7 +144,7 @@ test('a completed walk is counted and refines the route', async () => {
 });
 
 test('a walk that ends early leaves the route as it was', async () => {
-  const { routeBook, navigationSession, device, readRecord } = await setUp();
+  const { routeBook, navigationSession, device, readRecord } = await startWithRoute();
   const record = await readRecord();
 
   await routeBook.startWalk('route-1');
@@ -159,7 +161,7 @@ test.each([
   'a walk of a route from %s (accuracy %d m) warns of unannounced crossings: %s',
   async (_, accuracyM, isWarned) => {
     const points = buildRoute().points.map((point) => ({ ...point, accuracyM }));
-    const { routeBook, device, getSpokenTexts } = await setUp({ points });
+    const { routeBook, device, getSpokenTexts } = await startWithRoute({ points });
 
     await routeBook.startWalk('route-1');
     await walkPath(device, parsePath('0,0 0,25'));

@@ -53,6 +53,15 @@ test('a walk to arrival is saved with walkCount 1', async () => {
     destination: LIBRARY,
     lengthM: expect.closeTo(250, 0),
   });
+});
+
+test('a saved recording is removed from storage', async () => {
+  const app = await startApp();
+  app.startNewWalk();
+  await walkPath(app.device, LIBRARY_PATH);
+
+  await app.walkRecorder.save(app.listRecordings()[0], 'Library');
+
   expect(listRecordingKeys(app.device)).toEqual([]);
 });
 
@@ -68,16 +77,25 @@ test('leaving the arrival sheet without saving removes the recording', async () 
   expect(app.listRoutes()).toEqual([]);
 });
 
-test('ending early prompts to save, and the route does not claim the destination', async () => {
+test('ending early prompts to save', async () => {
   const app = await startApp();
   app.startNewWalk();
   await walkPath(app.device, parsePath('0,0 0,80'));
 
   app.navigationSession.endWalk();
+
+  expect(app.walkRecorder.store.getState().promptedId).toBe(app.listRecordings()[0].id);
+});
+
+test('the route of a walk that ended early has no destination', async () => {
+  const app = await startApp();
+  app.startNewWalk();
+  await walkPath(app.device, parsePath('0,0 0,80'));
+  app.navigationSession.endWalk();
   const [recording] = app.listRecordings();
+
   await app.walkRecorder.save(recording, 'Halfway');
 
-  expect(app.walkRecorder.store.getState().promptedId).toBe(recording.id);
   expect((await app.routeBook.readRoute(recording.id)).destination).toBeNull();
 });
 
@@ -117,13 +135,21 @@ test('a resumed walk continues its recording', async () => {
   expect(lengthM).toBeCloseTo(250, 0);
 });
 
-test('a full storage is reported, and the recording is stored whole once there is space', async () => {
+test('a full storage is reported', async () => {
   const app = await startApp();
   app.startNewWalk();
   app.device.storage.isFull = true;
+
   await walkPath(app.device, parsePath('0,0 0,5'));
+
   expect(app.getToastText()).toMatch('The recording cannot be stored');
-  await walkPath(app.device, parsePath('0,5 0,100 100,100'));
+});
+
+test('a recording is stored whole once a full storage has space again', async () => {
+  const app = await startApp();
+  app.startNewWalk();
+  app.device.storage.isFull = true;
+  await walkPath(app.device, parsePath('0,0 0,100 100,100'));
 
   app.device.storage.isFull = false;
   await walkPath(app.device, parsePath('100,100 110,100'));
