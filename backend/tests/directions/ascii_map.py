@@ -1,4 +1,4 @@
-"""Writes a map that is drawn in text as an .osm file.
+"""Converts an ASCII drawing of a map to an .osm file.
 
 Each letter or digit is a node, and other characters only illustrate. North is up.
 A way is named by its nodes in order: {"ABC": {"highway": "footway"}}.

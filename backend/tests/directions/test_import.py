@@ -59,21 +59,27 @@ def test_requests_read_the_old_region_during_every_phase_of_an_import(
 
     import_region(session, "test", new_path, track_progress)
 
-    assert names == ["Old Street"] * 4
+    assert names == ["Old Street"] * 6
     assert get_street_name(city) == "New Street"
 
 
-def test_regions_coexist_and_are_deleted_singly(import_map, run_command):
+def test_deleting_a_region_keeps_the_others(import_map, run_command):
     north = import_map(LINE, {"AB": build_road("North Street")}, name="north")
     south = import_map(
         LINE, {"AB": build_road("South Street")}, name="south", origin=(-58.4, -34.6)
     )
-    assert run_command("list-maps").output.split()[::2] == ["north", "south"]
 
     run_command("delete-map", "north")
 
     assert north.request_route("A", "B").json["code"] == "outside_map"
     assert get_street_name(south) == "South Street"
+
+
+def test_list_maps_prints_the_regions_sorted_by_name(import_map, run_command):
+    for name in ("south", "north"):
+        import_map(LINE, {"AB": FOOTWAY}, name=name)
+
+    assert run_command("list-maps").output.split()[::2] == ["north", "south"]
 
 
 def test_of_two_overlapping_regions_the_one_that_reaches_both_ends_is_used(import_map):
@@ -84,7 +90,7 @@ def test_of_two_overlapping_regions_the_one_that_reaches_both_ends_is_used(impor
 
 
 @pytest.mark.parametrize(
-    ("corrupt", "expected_message"),
+    ("corrupt_content", "expected_message"),
     [
         (lambda content: content[:-30], "Cannot read"),
         (lambda content: b"", "Cannot read"),
@@ -93,12 +99,12 @@ def test_of_two_overlapping_regions_the_one_that_reaches_both_ends_is_used(impor
         (lambda content: content.replace(b"highway", b"waterway"), "no walkable way"),
     ],
 )
-def test_a_bad_file_is_refused_and_leaves_the_region_whole(
-    import_map, run_command, tmp_path, corrupt, expected_message
+def test_an_invalid_file_is_rejected_and_leaves_the_region_unchanged(
+    import_map, run_command, tmp_path, corrupt_content, expected_message
 ):
     city = import_map(LINE, {"AB": build_road("Old Street")})
     path = tmp_path / "test.osm"
-    path.write_bytes(corrupt(path.read_bytes()))
+    path.write_bytes(corrupt_content(path.read_bytes()))
 
     result = run_command("import-map", path)
 
@@ -148,7 +154,7 @@ def test_a_name_with_sql_and_copy_syntax_stays_text(import_map):
     assert get_street_name(import_map(LINE, {"AB": build_road(name)})) == name
 
 
-def test_a_tile_of_a_later_schema_version_is_refused(import_map, session):
+def test_a_tile_of_a_later_schema_version_is_rejected(import_map, session):
     city = import_map(LINE, {"AB": FOOTWAY})
     session.execute(update(GraphTile).values(schema_version=GraphTile.schema_version + 1))
     session.commit()
@@ -156,7 +162,7 @@ def test_a_tile_of_a_later_schema_version_is_refused(import_map, session):
     assert city.request_route("A", "B").json["code"] == "service_unavailable"
 
 
-def test_a_file_that_lists_most_nodes_after_their_ways_is_refused(run_command, tmp_path):
+def test_a_file_that_lists_most_nodes_after_their_ways_is_rejected(run_command, tmp_path):
     names = "ABCDEFGHIJKL"
     ways = {start + end: FOOTWAY for start, end in pairwise(names)}
     path = AsciiMap(names, ways).write_file(tmp_path / "overpass.osm")

@@ -1,4 +1,4 @@
-"""What must hold for every route, checked on seeded walks through central Helsinki."""
+"""Invariants of every route, checked on seeded routes through central Helsinki."""
 
 import random
 from itertools import pairwise
@@ -24,14 +24,14 @@ def routes(database_url):
     app = create_app({**load_config(build_environment(database_url)), "TESTING": True})
     generator = random.Random(1)
 
-    def draw_point():
+    def generate_point():
         return f"{generator.uniform(60.165, 60.178)},{generator.uniform(24.936, 24.952)}"
 
     with app.app_context():
         import_region(db.session(), "helsinki", get_seed_map_path())
     responses = [
         app.test_client().get(
-            "/directions", query_string={"from": draw_point(), "to": draw_point()}
+            "/directions", query_string={"from": generate_point(), "to": generate_point()}
         )
         for _ in range(ROUTE_COUNT)
     ]

@@ -27,13 +27,12 @@ TWO_CROSSINGS = """
 SQUARE = {"highway": "pedestrian", "area": "yes", "name": "Market Square"}
 
 
-def get_distance(city, origin, destination, **query):
-    return pytest.approx(city.plan_route(origin, destination, **query)["distanceM"], abs=2.5)
+def assert_distance(route, expected_m):
+    assert route["distanceM"] == pytest.approx(expected_m, abs=2.5)
 
 
-def get_start(city, origin, destination):
-    points = polyline.decode(city.plan_route(origin, destination)["polyline"])
-    return pytest.approx(points[0], abs=1e-5)
+def assert_start(route, expected_lat_lon):
+    assert polyline.decode(route["polyline"])[0] == pytest.approx(expected_lat_lon, abs=1e-5)
 
 
 @pytest.mark.parametrize(
@@ -59,7 +58,7 @@ def test_a_way_that_may_not_be_walked_is_never_used(import_map, tags):
 def test_the_foot_tag_overrides_the_access_tag(import_map):
     city = import_map(DETOUR, {**DETOUR_WAYS, "BXC": {**FOOTWAY, "access": "no", "foot": "yes"}})
 
-    assert get_distance(city, "A", "D") == 120
+    assert_distance(city.plan_route("A", "D"), 120)
 
 
 @pytest.mark.parametrize(
@@ -69,7 +68,7 @@ def test_the_foot_tag_overrides_the_access_tag(import_map):
 def test_only_a_private_gate_blocks_a_path(import_map, tags, expected_m):
     city = import_map(DETOUR, {**DETOUR_WAYS, "BXC": FOOTWAY}, {"X": tags})
 
-    assert get_distance(city, "A", "D") == expected_m
+    assert_distance(city.plan_route("A", "D"), expected_m)
 
 
 @pytest.mark.parametrize(
@@ -84,7 +83,7 @@ def test_only_a_private_gate_blocks_a_path(import_map, tags, expected_m):
 def test_a_detour_of_one_third_avoids_a_hazardous_way(import_map, tags):
     city = import_map(DETOUR, {**DETOUR_WAYS, "BXC": tags}, cell_m=20)
 
-    assert get_distance(city, "A", "D") == 320
+    assert_distance(city.plan_route("A", "D"), 320)
 
 
 def test_an_escalator_is_only_taken_in_its_direction(import_map):
@@ -125,7 +124,7 @@ def test_a_start_in_the_road_moves_to_the_sidewalk(import_map):
     """
     city = import_map(drawing, {"WE": build_road("Mill Street"), "AB": SIDEWALK, "BE": FOOTWAY})
 
-    assert get_start(city, (20, 0), "B") == city.ascii_map.get_lat_lon((20, 10))
+    assert_start(city.plan_route((20, 0), "B"), city.ascii_map.get_lat_lon((20, 10)))
 
 
 @pytest.mark.parametrize(
@@ -138,7 +137,7 @@ def test_a_start_never_snaps_to_a_fragment_or_a_tunnel(import_map, ways):
     """
     city = import_map(drawing, {"AB": FOOTWAY, **ways})
 
-    assert get_start(city, "S", "B") == city.ascii_map.get_lat_lon((60, 10))
+    assert_start(city.plan_route("S", "B"), city.ascii_map.get_lat_lon((60, 10)))
 
 
 def test_with_a_heading_the_route_turns_back_only_if_that_is_clearly_shorter(import_map):
@@ -150,9 +149,9 @@ def test_with_a_heading_the_route_turns_back_only_if_that_is_clearly_shorter(imp
     """
     city = import_map(drawing, {"ASBDEFCA": FOOTWAY})
 
-    assert get_distance(city, "S", "E") == 120
-    assert get_distance(city, "S", "E", heading=90) == 140
-    assert get_distance(city, "S", "C", heading=90) == 80
+    assert_distance(city.plan_route("S", "E"), 120)
+    assert_distance(city.plan_route("S", "E", heading=90), 140)
+    assert_distance(city.plan_route("S", "C", heading=90), 80)
 
 
 def test_a_square_is_crossed_in_a_straight_line(import_map):
@@ -165,7 +164,7 @@ def test_a_square_is_crossed_in_a_straight_line(import_map):
     """
     city = import_map(drawing, {"AB": FOOTWAY, "BCDEGHB": SQUARE, "EF": FOOTWAY})
 
-    assert get_distance(city, "A", "F") == 140
+    assert_distance(city.plan_route("A", "F"), 140)
     assert city.list_maneuvers("A", "F") == []
 
 
@@ -180,10 +179,10 @@ def test_a_route_over_a_square_avoids_the_hole_in_it(import_map):
     ways = {"AB": FOOTWAY, "BCDEGHB": {}, "12341": {}, "EF": FOOTWAY}
     relation = ({"BCDEGHB": "outer", "12341": "inner"}, {"type": "multipolygon", **SQUARE})
 
-    assert get_distance(import_map(drawing, ways, relations=[relation]), "A", "F") == 180
+    assert_distance(import_map(drawing, ways, relations=[relation]).plan_route("A", "F"), 180)
 
 
 def test_the_search_widens_to_reach_a_bridge_far_from_the_straight_line(import_map):
     positions = {"A": (0, 0), "B": (0, 2500), "C": (600, 2500), "D": (600, 0)}
 
-    assert get_distance(import_map(positions, {"ABCD": FOOTWAY}), "A", "D") == 5600
+    assert_distance(import_map(positions, {"ABCD": FOOTWAY}).plan_route("A", "D"), 5600)

@@ -31,5 +31,5 @@ def get_places(place_map, session, client, tmp_path):
 
 
 @pytest.fixture
-def search(get_places):
+def search_places(get_places):
     return lambda query, **parameters: get_places(q=query, **parameters).json["places"]

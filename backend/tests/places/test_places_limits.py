@@ -17,7 +17,7 @@ from hypothesis import strategies as st
         {"language": "sv"},
     ],
 )
-def test_invalid_parameter_is_refused_by_name(client, parameters):
+def test_invalid_parameter_is_rejected_by_name(client, parameters):
     response = client.get("/places", query_string={"lat": 60, "lon": 24, **parameters})
 
     assert (response.status_code, response.json["code"]) == (422, "invalid_request")
@@ -25,10 +25,10 @@ def test_invalid_parameter_is_refused_by_name(client, parameters):
 
 
 @pytest.mark.parametrize("query", ["a" * 200, "ab " * 66, "1 " * 100, "店" * 200, "ﷺ" * 200])
-def test_query_of_200_characters_is_answered(place_map, search, query):
+def test_query_of_200_characters_is_answered(place_map, search_places, query):
     place_map.add_shop("Unrelated")
 
-    assert search(query) == []
+    assert search_places(query) == []
 
 
 def test_search_far_from_every_region_is_outside_the_map(place_map, get_places):
@@ -40,11 +40,11 @@ def test_search_far_from_every_region_is_outside_the_map(place_map, get_places):
 
 
 @pytest.fixture
-def search_one_shop(place_map, search):
+def search_map_with_one_shop(place_map, search_places):
     place_map.add_shop("Alepa")
-    return search
+    return search_places
 
 
 @given(st.text(st.characters(codec="utf-8", exclude_characters="\x00"), max_size=60))
-def test_any_text_after_a_comma_still_finds_the_name(search_one_shop, text):
-    assert search_one_shop(f"Alepa, {text}")[0]["name"] == "Alepa"
+def test_any_text_after_a_comma_still_finds_the_name(search_map_with_one_shop, text):
+    assert search_map_with_one_shop(f"Alepa, {text}")[0]["name"] == "Alepa"

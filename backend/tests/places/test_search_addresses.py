@@ -23,44 +23,44 @@ def add_mill_street(place_map):
         "Mill Street 5, 00100 Helsinki, Finland",
     ],
 )
-def test_address_finds_the_house(search, query):
-    house = search(query)[0]
+def test_address_finds_the_house(search_places, query):
+    house = search_places(query)[0]
 
     assert (house["name"], house["category"]) == ("Mill Street 5", "address")
     assert get_position(house) == (10, 300)
 
 
 @pytest.mark.parametrize("query", ["mill street 5b", "5 B Mill Street"])
-def test_suffix_selects_the_house(search, query):
-    assert search(query)[0]["name"] == "Mill Street 5 B"
+def test_suffix_selects_the_house(search_places, query):
+    assert search_places(query)[0]["name"] == "Mill Street 5 B"
 
 
 @pytest.mark.parametrize("house_number", ["7", "9", "7-9"])
-def test_range_is_found_by_either_end(search, house_number):
-    assert search(f"mill street {house_number}")[0]["name"] == "Mill Street 7-9"
+def test_range_is_found_by_either_end(search_places, house_number):
+    assert search_places(f"mill street {house_number}")[0]["name"] == "Mill Street 7-9"
 
 
 @pytest.mark.parametrize("house_number", ["1", "16"])
-def test_unmapped_number_gives_the_street_and_no_other_house(search, house_number):
-    assert list_names(search(f"mill street {house_number}")) == ["Mill Street"]
+def test_unmapped_number_gives_the_street_and_no_other_house(search_places, house_number):
+    assert list_names(search_places(f"mill street {house_number}")) == ["Mill Street"]
 
 
-def test_number_with_a_letter_and_a_building_selects_the_house(place_map, search):
+def test_number_with_a_letter_and_a_building_selects_the_house(place_map, search_places):
     place_map.add_house("Мясницкая улица", "26А с4", (500, 0))
     place_map.add_house("Мясницкая улица", "26А с13", (600, 0))
 
-    assert list_names(search("мясницкая 26а с13")) == ["Мясницкая улица 26А с13"]
+    assert list_names(search_places("мясницкая 26а с13")) == ["Мясницкая улица 26А с13"]
 
 
-def test_house_is_found_on_a_street_that_has_no_way(place_map, search):
+def test_house_is_found_on_a_street_that_has_no_way(place_map, search_places):
     place_map.add_house("Abbey Lane", "2", (500, 0))
 
-    assert search("abbey lane 2")[0]["name"] == "Abbey Lane 2"
+    assert search_places("abbey lane 2")[0]["name"] == "Abbey Lane 2"
 
 
-def test_house_takes_its_street_from_an_associated_street_relation(place_map, search):
+def test_house_takes_its_street_from_an_associated_street_relation(place_map, search_places):
     house_id = place_map.add_node((10, 700), {"addr:housenumber": "30"})
     tags = {"type": "associatedStreet", "name": "Mill Street"}
     place_map.add_relation([("node", house_id, "house")], tags)
 
-    assert search("mill street 30")[0]["name"] == "Mill Street 30"
+    assert search_places("mill street 30")[0]["name"] == "Mill Street 30"

@@ -39,37 +39,37 @@ CASES = {
 
 
 @pytest.mark.parametrize(("name", "query"), CASES.values(), ids=CASES)
-def test_query_finds_the_name(place_map, search, name, query):
+def test_query_finds_the_name(place_map, search_places, name, query):
     place_map.add_shop(name, (0, 100))
     place_map.add_shop("Unrelated", (0, 10))
 
-    assert list_names(search(query)) == [name]
+    assert list_names(search_places(query)) == [name]
 
 
 @pytest.mark.parametrize("query", ["stuckmenn", "qwzx house", "?!"])
-def test_dissimilar_query_finds_nothing(place_map, search, query):
+def test_dissimilar_query_finds_nothing(place_map, search_places, query):
     place_map.add_shop("Stockmann")
     place_map.add_shop("Espresso House")
 
-    assert search(query) == []
+    assert search_places(query) == []
 
 
-def test_name_in_another_language_finds_the_place(place_map, search):
+def test_name_in_another_language_finds_the_place(place_map, search_places):
     place_map.add_shop("Kauppahalli", tags={"name:sv": "Saluhallen"})
 
-    assert list_names(search("saluhallen")) == ["Kauppahalli"]
+    assert list_names(search_places("saluhallen")) == ["Kauppahalli"]
 
 
-def test_result_is_named_in_the_requested_language(place_map, search):
+def test_result_is_named_in_the_requested_language(place_map, search_places):
     place_map.add_shop("Kauppahalli", tags={"name:en": "Market Hall"})
 
-    assert list_names(search("market hall", language="en")) == ["Market Hall"]
+    assert list_names(search_places("market hall", language="en")) == ["Market Hall"]
 
 
-def test_result_keeps_the_local_name_that_was_typed(place_map, search):
+def test_result_keeps_the_local_name_that_was_typed(place_map, search_places):
     place_map.add_shop("Kauppahalli", tags={"name:en": "Market Hall"})
 
-    assert list_names(search("kauppahalli", language="en")) == ["Kauppahalli"]
+    assert list_names(search_places("kauppahalli", language="en")) == ["Kauppahalli"]
 
 
 @given(st.text("abc", min_size=2, max_size=5), st.text("abc", min_size=3, max_size=5))

@@ -5,8 +5,8 @@ from typing import Any
 
 from sqlalchemy import Row, insert
 from sqlalchemy.orm import Session
-from tqdm import tqdm
 
+from waychime.application.progress import ProgressTracker
 from waychime.domain.places.category import Category
 from waychime.domain.places.house_numbers import list_house_numbers
 from waychime.domain.places.names import read_names
@@ -22,15 +22,15 @@ from waychime.persistence.places.queries import format_search_keys
 _INSERT_PLACES = insert(PlaceRow).execution_options(render_nulls=True)
 
 
-def import_places(session: Session, region_id: int, map_path: Path) -> None:
+def import_places(
+    session: Session, region_id: int, map_path: Path, track_progress: ProgressTracker
+) -> None:
     """Add the places in `map_path` to the region. The caller commits."""
-    map_parts = tqdm(read_map_parts(map_path), "Reading places", unit=" objects", disable=None)
+    map_parts = track_progress(read_map_parts(map_path), "Reading places")
     staging.stage_parts(session, map(_build_staged_part, map_parts))
     staging.insert_staged_addresses(session, region_id)
-    with tqdm(desc="Indexing places", unit=" places", disable=None) as progress:
-        for rows in staging.read_staged_places(session):
-            session.execute(_INSERT_PLACES, [_build_place_row(row, region_id) for row in rows])
-            progress.update(len(rows))
+    for rows in track_progress(staging.read_staged_places(session), "Indexing places"):
+        session.execute(_INSERT_PLACES, [_build_place_row(row, region_id) for row in rows])
     staging.finish_staging(session)
 
 
@@ -50,7 +50,7 @@ def _build_staged_part(part: MapPart) -> staging.StagedPart:
         street_key=compact_text(key_source) if key_source else None,
         number_keys=sorted({words[0] for words in list_house_numbers(house_number or "")}),
         entrance_rank=read_entrance_rank(part.tags) if part.is_node else None,
-        wkt=part.wkt,
+        geometry=part.wkt,
     )
 
 

@@ -1,13 +1,13 @@
 """Imports an OpenStreetMap extract as a region."""
 
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterator
 from itertools import count
 from pathlib import Path
-from typing import NamedTuple, Protocol, TypeVar
 
 from sqlalchemy.orm import Session
 
 from waychime.application.import_places import import_places
+from waychime.application.progress import ProgressTracker
 from waychime.domain.graph.components import find_routable_components, label_block_components
 from waychime.domain.graph.edges import EdgeBuilder
 from waychime.domain.graph.errors import MapFileError
@@ -22,48 +22,37 @@ from waychime.persistence.graph_staging import GraphStaging
 # A block's ways start inside it, and their edges depend on what lies up to 50 m further.
 BLOCK_MARGIN_M = MAX_WAY_LENGTH_M + 50
 
-T = TypeVar("T")
-
-
-class ProgressTracker(Protocol):
-    def __call__(self, items: Iterable[T], description: str, /) -> Iterable[T]: ...
-
-
-class ImportSummary(NamedTuple):
-    region_id: int
-    edge_count: int
-
 
 def import_region(
     session: Session,
     name: str,
     map_path: Path,
     track_progress: ProgressTracker = lambda items, _: items,
-) -> ImportSummary:
-    """Replace the region `name` in one transaction, which this function ends.
+) -> int:
+    """Replace the region `name` in one transaction, which this ends; return its edge count.
 
     Requests read the previous data until the commit, and after any failure.
     """
     try:
         region_id = regions.replace_region(session, name)
         edge_count = _import_graph(session, region_id, map_path, track_progress)
-        import_places(session, region_id, map_path)
+        import_places(session, region_id, map_path, track_progress)
         session.commit()
     except BaseException:
         session.rollback()
         raise
-    return ImportSummary(region_id, edge_count)
+    return edge_count
 
 
 def _import_graph(
     session: Session, region_id: int, map_path: Path, track_progress: ProgressTracker
 ) -> int:
     staging = GraphStaging(session)
-    spare_ids = count(-1, -1)
-    staging.add_objects(track_progress(read_graph_objects(map_path, spare_ids), "Reading"))
+    synthetic_ids = count(-1, -1)
+    staging.add_objects(track_progress(read_graph_objects(map_path, synthetic_ids), "Reading ways"))
     staging.index_objects()
     for block_key in track_progress(staging.list_block_keys(Square), "Squares"):
-        _add_square_ways(staging, block_key, spare_ids)
+        _add_square_ways(staging, block_key, synthetic_ids)
 
     edge_count = 0
     block_keys = {*staging.list_block_keys(Way), *staging.list_block_keys(TaggedNode)}
@@ -78,12 +67,12 @@ def _import_graph(
     return edge_count
 
 
-def _add_square_ways(staging: GraphStaging, block_key: int, spare_ids: Iterator[int]) -> None:
+def _add_square_ways(staging: GraphStaging, block_key: int, synthetic_ids: Iterator[int]) -> None:
     for square in staging.find_objects(Square, BLOCK_GRID.get_bounds(block_key)):
         outline = [node.point for node in square.rings[0]]
         if BLOCK_GRID.get_key(outline[0]) == block_key:
             ways = staging.find_objects(Way, get_bounds(outline))
-            staging.add_objects(build_square_ways(square, ways, spare_ids))
+            staging.add_objects(build_square_ways(square, ways, synthetic_ids))
 
 
 def _add_block_edges(

@@ -2,7 +2,7 @@
 
 from sqlalchemy import Engine
 
-from waychime.domain.directions.corridor import is_direct_enough, list_margins, list_tile_keys
+from waychime.domain.directions.corridor import is_detour_acceptable, list_margins, list_tile_keys
 from waychime.domain.directions.describe_route import describe_route
 from waychime.domain.directions.errors import (
     NoPathError,
@@ -22,7 +22,7 @@ from waychime.persistence.tiles import find_tiles, has_tiles
 MAX_ROUTE_LENGTH_M = 30_000
 MAX_SNAP_DISTANCE_M = 500
 # An end with no tile within this distance lies outside the map.
-MAP_REACH_M = 2000
+MAP_COVERAGE_RADIUS_M = 2000
 
 
 def plan_route(
@@ -30,15 +30,15 @@ def plan_route(
 ) -> Directions:
     straight_distance_m = measure_distance(origin, destination)
     if straight_distance_m > MAX_ROUTE_LENGTH_M:
-        _check_on_map(engine, "from", origin)
-        _check_on_map(engine, "to", destination)
+        _require_map_coverage(engine, "from", origin)
+        _require_map_coverage(engine, "to", destination)
         raise RouteTooLongError(f"from and to are more than {MAX_ROUTE_LENGTH_M} m apart.")
 
     route = None
     for margin_m in list_margins(straight_distance_m):
         regions = find_tiles(engine, list_tile_keys(origin, destination, margin_m))
         route = _find_route(engine, regions, (origin, destination), margin_m, heading_deg)
-        if route and is_direct_enough(route.line.length_m, straight_distance_m, margin_m):
+        if route and is_detour_acceptable(route.line.length_m, straight_distance_m, margin_m):
             break
     if route is None:
         raise NoPathError("No walkable path connects from and to.")
@@ -66,7 +66,7 @@ def _find_route(
     if not candidates and radius_m == MAX_SNAP_DISTANCE_M:
         for parameter, point, snaps in zip(("from", "to"), ends, (starts, finishes), strict=True):
             if not any(snaps):
-                _check_on_map(engine, parameter, point)
+                _require_map_coverage(engine, parameter, point)
                 raise TooFarFromPathError(
                     f"{parameter} is more than {MAX_SNAP_DISTANCE_M} m from any path."
                 )
@@ -79,6 +79,6 @@ def _find_route(
     return None
 
 
-def _check_on_map(engine: Engine, parameter: str, point: Point) -> None:
-    if not has_tiles(engine, list_tile_keys(point, point, MAP_REACH_M)):
+def _require_map_coverage(engine: Engine, parameter: str, point: Point) -> None:
+    if not has_tiles(engine, list_tile_keys(point, point, MAP_COVERAGE_RADIUS_M)):
         raise OutsideMapError(f"{parameter} lies outside the imported regions.")

@@ -1,4 +1,4 @@
-"""Finds the places that a typed or dictated query means."""
+"""Finds the places that match a typed or dictated query."""
 
 from collections.abc import Iterator
 from dataclasses import replace
@@ -36,27 +36,27 @@ from waychime.persistence.places.queries import PlaceQueries
 
 # No walk is planned beyond this distance.
 SEARCH_RADIUS_M = 30_000
-# Searched first, so that a common word costs what the neighbourhood holds and not the whole city.
+# Searched first, so that the cost of a common word does not grow with the region.
 NEARBY_RADIUS_M = 3_000
 
 
 def search_places(session: Session, query: str, origin: Point, language: str | None) -> list[Place]:
     """Return up to 8 places, best first. Raises OutsideMapError if no map is near `origin`."""
     queries = PlaceQueries(session, origin)
-    search = _Search(queries, language)
+    finder = _MatchFinder(queries, language)
     words = split_query(query)
     matches = (
-        search.find_matches(words)
+        finder.find_matches(words)
         # A pasted address ends in a postcode, a town or a country, which are not indexed.
-        or ("," in query and search.find_matches(split_query(query.partition(",")[0])))
-        or search.find_partial_matches(words)
+        or ("," in query and finder.find_matches(split_query(query.partition(",")[0])))
+        or finder.find_partial_matches(words)
     )
     if not matches and not queries.has_places(SEARCH_RADIUS_M):
         raise OutsideMapError(f"No imported region is within {SEARCH_RADIUS_M} m of lat and lon.")
     return rank_matches(matches)
 
 
-class _Search:
+class _MatchFinder:
     def __init__(self, queries: PlaceQueries, language: str | None) -> None:
         self._queries = queries
         self._language = language
@@ -101,7 +101,7 @@ class _Search:
 
     def _find_with_typos(self, interpretations: list[Interpretation]) -> list[Match]:
         candidates = self._queries.find_places(
-            [build_condition(each, allow_typos=True) for each in interpretations],
+            [build_condition(item, allow_typos=True) for item in interpretations],
             _build_exact_conditions(interpretations),
             SEARCH_RADIUS_M,
         )

@@ -8,18 +8,18 @@ import osmium
 from osmium.osm import Area, NodeRef
 
 from waychime.domain.graph.errors import MapFileError
-from waychime.domain.graph.node_tags import NODE_KEYS, PLAIN_NODE, read_node_profile
+from waychime.domain.graph.node_tags import NODE_KEYS, UNTAGGED_NODE, read_node_profile
 from waychime.domain.graph.squares import Square
 from waychime.domain.graph.way_tags import WAY_KEYS, is_square, read_way_profile
 from waychime.domain.graph.ways import Node, TaggedNode, Way, split_way
 
 # An extract lacks nodes only along its border. An unsorted file appears to lack most of them.
-MAX_INCOMPLETE_SHARE = 0.8
+MAX_INCOMPLETE_FRACTION = 0.8
 MIN_SAMPLE_WAY_COUNT = 10
 
 
 def read_graph_objects(
-    map_path: Path, spare_ids: Iterator[int]
+    map_path: Path, synthetic_ids: Iterator[int]
 ) -> Iterator[TaggedNode | Way | Square]:
     node_filter = osmium.filter.KeyFilter(*NODE_KEYS)
     node_filter.enable_for(osmium.osm.NODE)
@@ -42,14 +42,14 @@ def read_graph_objects(
                 elif isinstance(item, osmium.osm.Way):
                     way_count += 1
                     incomplete_way_count += not all(node.location.valid() for node in item.nodes)
-                    yield from _read_way(item, spare_ids)
+                    yield from _read_way(item, synthetic_ids)
                 elif isinstance(item, Area):
                     yield from _read_area(item)
         except (RuntimeError, ValueError, osmium.InvalidLocationError) as error:
             raise MapFileError(f"Cannot read {map_path.name}: {error}") from error
     if (
         way_count >= MIN_SAMPLE_WAY_COUNT
-        and incomplete_way_count > MAX_INCOMPLETE_SHARE * way_count
+        and incomplete_way_count > MAX_INCOMPLETE_FRACTION * way_count
     ):
         raise MapFileError(
             f"{incomplete_way_count} of the {way_count} ways in {map_path.name} lack nodes. "
@@ -59,11 +59,11 @@ def read_graph_objects(
 
 def _read_node(node: osmium.osm.Node) -> Iterator[TaggedNode]:
     profile = read_node_profile(dict(node.tags))
-    if profile != PLAIN_NODE and node.location.valid():
+    if profile != UNTAGGED_NODE and node.location.valid():
         yield TaggedNode(node.id, (node.lon, node.lat), profile)
 
 
-def _read_way(way: osmium.osm.Way, spare_ids: Iterator[int]) -> Iterator[Way]:
+def _read_way(way: osmium.osm.Way, synthetic_ids: Iterator[int]) -> Iterator[Way]:
     tags = dict(way.tags)
     profile = read_way_profile(tags)
     if profile is None:
@@ -71,7 +71,7 @@ def _read_way(way: osmium.osm.Way, spare_ids: Iterator[int]) -> Iterator[Way]:
     nodes = list(_read_nodes(way.nodes))
     # A complete square arrives again as an area. Of a cut one, only the outline remains.
     if not (is_square(tags, is_relation=False) and all(nodes) and way.is_closed()):
-        for part in split_way(nodes, spare_ids):
+        for part in split_way(nodes, synthetic_ids):
             yield Way(part, profile)
 
 

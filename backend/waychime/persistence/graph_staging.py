@@ -1,4 +1,4 @@
-"""Temporary tables that hold a region during its import, so that memory does not have to."""
+"""Temporary tables that hold a region during its import, which bounds the memory use."""
 
 from collections.abc import Iterable
 from typing import TypeVar
@@ -25,7 +25,7 @@ class GraphStaging:
 
     def __init__(self, session: Session) -> None:
         self._session = session
-        self._execute(
+        self._execute_statements(
             """
             CREATE TEMPORARY TABLE graph_objects (
                 id bigserial, kind text, block_key bigint, bounds box, record bytea
@@ -51,7 +51,9 @@ class GraphStaging:
         copy_rows(self._session, "graph_objects", columns, map(build_row, objects))
 
     def index_objects(self) -> None:
-        self._execute("CREATE INDEX ON graph_objects USING gist (bounds); ANALYZE graph_objects")
+        self._execute_statements(
+            "CREATE INDEX ON graph_objects USING gist (bounds); ANALYZE graph_objects"
+        )
 
     def list_block_keys(self, kind: type[StagedObject]) -> list[int]:
         query = text("SELECT DISTINCT block_key FROM graph_objects WHERE kind = :kind ORDER BY 1")
@@ -100,11 +102,11 @@ class GraphStaging:
         """Number the edges of the given components within their tiles; return the tile keys."""
         columns = ("label", "component")
         copy_rows(self._session, "graph_components", columns, components_by_label.items())
-        self._execute(
+        self._execute_statements(
             """
             CREATE TEMPORARY TABLE indexed_edges ON COMMIT DROP AS
-            SELECT tile_key, row_number() OVER (PARTITION BY tile_key ORDER BY id) - 1 AS position,
-                component, source_id, target_id, record
+            SELECT tile_key, component, source_id, target_id, record,
+                row_number() OVER (PARTITION BY tile_key ORDER BY id) - 1 AS edge_index
             FROM graph_edges JOIN graph_components USING (label);
             CREATE INDEX ON indexed_edges (tile_key);
             CREATE INDEX ON indexed_edges (source_id);
@@ -123,16 +125,16 @@ class GraphStaging:
                 SELECT array_agg(source_id) || array_agg(target_id) AS node_ids
                 FROM indexed_edges WHERE tile_key = :key
             )
-            SELECT tile_key, position, component, record FROM indexed_edges
+            SELECT tile_key, edge_index, component, record FROM indexed_edges
             WHERE tile_key = :key
                 OR source_id = ANY (CAST((SELECT node_ids FROM own) AS bigint[]))
                 OR target_id = ANY (CAST((SELECT node_ids FROM own) AS bigint[]))
-            ORDER BY tile_key, position
+            ORDER BY tile_key, edge_index
             """
         )
         return [IndexedEdge(*row) for row in self._session.execute(query, {"key": tile_key})]
 
-    def _execute(self, statements: str) -> None:
+    def _execute_statements(self, statements: str) -> None:
         self._session.execute(text(statements))
 
 

@@ -1,25 +1,22 @@
-"""Puts a route's turns, crossings and stairs in the order in which the walker acts."""
+"""Merges a route's turns, crossings and stairs into one list, sorted by offset."""
 
 from collections.abc import Iterator
 from typing import NamedTuple
 
-from waychime.domain.directions.corners import (
-    BEARING_DISTANCE_M,
-    END_DISTANCE_M,
-    MAX_STRAIGHT_ANGLE_DEG,
-)
+from waychime.domain.directions.corners import END_DISTANCE_M
 from waychime.domain.directions.crossings import RouteCrossing
 from waychime.domain.directions.model import ForkBranch, Maneuver, StairsDirection
 from waychime.domain.directions.route import Route, Section
 from waychime.domain.directions.turns import MAX_LANDING_LENGTH_M, Turn, find_turns
 from waychime.domain.geometry import measure_turn
+from waychime.domain.graph.angles import BEARING_DISTANCE_M, MAX_STRAIGHT_ANGLE_DEG
 from waychime.domain.graph.model import PathType
 
 # A turn this far onto the stairs is the turn that faces them.
-STAIRS_FOOT_M = 2
+STAIRS_ENTRY_DISTANCE_M = 2
 MIN_TUNNEL_LENGTH_M = 15
-# A turn this close to a tunnel's mouth announces the tunnel itself.
-TUNNEL_MOUTH_M = 10
+# A turn this close to a tunnel's entry announces the tunnel itself.
+TUNNEL_ENTRY_DISTANCE_M = 10
 ON_CENTER_TOLERANCE_M = 0.5
 
 
@@ -98,7 +95,7 @@ def _find_stairs(
         if section.edge.path_type is not PathType.STAIRS:
             continue
         direction = _get_stairs_direction(section)
-        start_m = _find_stairs_foot(route, section, crossings)
+        start_m = _find_stairs_entry(route, section, crossings)
         continues_staircase = (
             previous is not None
             and not any(previous.end_m <= item.far_m <= start_m for item in crossings)
@@ -119,15 +116,13 @@ def _find_stairs(
         previous = section
 
 
-def _find_stairs_foot(route: Route, section: Section, crossings: list[RouteCrossing]) -> float:
+def _find_stairs_entry(route: Route, section: Section, crossings: list[RouteCrossing]) -> float:
     """Stairs that are drawn from a road's centre line begin at its far kerb."""
     for crossing in crossings:
         if crossing.near_m <= section.start_m < crossing.far_m:
             is_past_road = section.start_m >= crossing.stages[0].offset_m - ON_CENTER_TOLERANCE_M
-            leaves_road = route.get_section(
-                section.start_m - ON_CENTER_TOLERANCE_M
-            ).edge.carriageway
-            return crossing.far_m if is_past_road or leaves_road else crossing.near_m
+            previous_edge = route.get_section(section.start_m - ON_CENTER_TOLERANCE_M).edge
+            return crossing.far_m if is_past_road or previous_edge.carriageway else crossing.near_m
     return section.start_m
 
 
@@ -139,8 +134,10 @@ def _get_stairs_direction(section: Section) -> StairsDirection | None:
 
 
 def _move_before_stairs(offset_m: float, stairs: list[Action]) -> float:
-    feet_m = (item.offset_m for item in stairs if 0 < offset_m - item.offset_m < STAIRS_FOOT_M)
-    return next(feet_m, offset_m)
+    entry_offsets_m = (
+        item.offset_m for item in stairs if 0 < offset_m - item.offset_m < STAIRS_ENTRY_DISTANCE_M
+    )
+    return next(entry_offsets_m, offset_m)
 
 
 def _find_level_changes(route: Route, turns: list[Turn]) -> Iterator[Action]:
@@ -156,7 +153,9 @@ def _find_level_changes(route: Route, turns: list[Turn]) -> Iterator[Action]:
             and before.level >= 0
         ):
             is_long = route.get_section(offset_m + MIN_TUNNEL_LENGTH_M).edge.level < 0
-            has_turn = any(abs(turn.offset_m - offset_m) <= TUNNEL_MOUTH_M for turn in turns)
+            has_turn = any(
+                abs(turn.offset_m - offset_m) <= TUNNEL_ENTRY_DISTANCE_M for turn in turns
+            )
             path_type = PathType.TUNNEL if is_long and not has_turn else None
         if path_type:
             bearing_deg = route.line.get_bearing(offset_m, offset_m + BEARING_DISTANCE_M)

@@ -8,9 +8,8 @@ import numpy as np
 import shapely
 
 from waychime.domain.geometry import METRES_PER_DEGREE, Line, Projection, measure_turn
+from waychime.domain.graph.angles import BEARING_DISTANCE_M, MAX_STRAIGHT_ANGLE_DEG
 
-MAX_STRAIGHT_ANGLE_DEG = 20
-BEARING_DISTANCE_M = 10
 SIMPLIFY_TOLERANCE_M = 0.8
 # Two opposite bends that shift the line by no more than this are one bend, or none.
 MAX_JOG_SHIFT_M = 3.5
@@ -67,7 +66,7 @@ def _find_bends(line: Line) -> list[Corner]:
 
 
 def _merge_bends(bends: list[Corner]) -> list[Corner]:
-    """Merge neighbours, the closest first."""
+    """Merge adjacent bends, the closest pair first."""
     gaps_m = {
         index: bends[index + 1].start_m - bends[index].end_m for index in range(len(bends) - 1)
     }

@@ -4,10 +4,7 @@ from waychime.domain.directions.model import StageDirection
 from waychime.domain.directions.route import Route
 from waychime.domain.directions.stages import Stage, combine_facilities, find_stages
 from waychime.domain.geometry import measure_turn
-from waychime.domain.graph.model import (
-    CrossingKind,
-    PathType,
-)
+from waychime.domain.graph.model import CrossingKind, PathType
 from waychime.domain.graph.passages import is_street
 
 # Between the middles of two carriageways of one street.
@@ -17,7 +14,7 @@ MAX_ADJACENT_GAP_M = 12
 # Nearer carriageways leave no room to stand between them.
 MIN_ISLAND_GAP_M = 5
 # How far outside the estimated kerb a mapped kerb or the end of the crossing's way may lie.
-KERB_SEARCH_M = 10
+KERB_SEARCH_DISTANCE_M = 10
 MIN_KERB_DISTANCE_M = 1
 MIN_STAGGER_ANGLE_DEG = 25
 
@@ -48,7 +45,7 @@ class RouteCrossing:
 def find_crossings(route: Route) -> list[RouteCrossing]:
     groups: list[list[Stage]] = []
     for stage in find_stages(route):
-        if groups and _belongs_to(groups[-1], stage):
+        if groups and _is_same_crossing(groups[-1], stage):
             groups[-1].append(stage)
         else:
             groups.append([stage])
@@ -84,7 +81,7 @@ def get_second_stage_direction(route: Route, crossing: RouteCrossing) -> StageDi
     return StageDirection.RIGHT if turn_deg > 0 else StageDirection.LEFT
 
 
-def _belongs_to(group: list[Stage], stage: Stage) -> bool:
+def _is_same_crossing(group: list[Stage], stage: Stage) -> bool:
     name = stage.carriageway.name
     named_stages = [other for other in group if other.carriageway.name]
     if not name or not named_stages:
@@ -99,7 +96,7 @@ def _belongs_to(group: list[Stage], stage: Stage) -> bool:
 def _find_kerb(route: Route, stage: Stage, direction: int) -> float:
     """Return the offset of the near kerb for direction -1, and of the far kerb for 1."""
     half_width_m = stage.carriageway.width_m / 2
-    limit_m = stage.offset_m + direction * (half_width_m + KERB_SEARCH_M)
+    limit_m = stage.offset_m + direction * (half_width_m + KERB_SEARCH_DISTANCE_M)
     start_m, end_m = sorted((stage.offset_m, limit_m))
     kerbs_m = [
         section.to_route_offset(kerb_m)

@@ -28,8 +28,8 @@ class EncodedLine:
         index = bisect_left(exact_m, exact_offset_m)
         if index in (0, len(exact_m)):
             return round(rounded_m[-1], 1) if index else 0.0
-        share = (exact_offset_m - exact_m[index - 1]) / (exact_m[index] - exact_m[index - 1])
-        return round(rounded_m[index - 1] + share * (rounded_m[index] - rounded_m[index - 1]), 1)
+        fraction = (exact_offset_m - exact_m[index - 1]) / (exact_m[index] - exact_m[index - 1])
+        return round(rounded_m[index - 1] + fraction * (rounded_m[index] - rounded_m[index - 1]), 1)
 
     def get_lat_lon(self, offset_m: float) -> tuple[float, float]:
         lon, lat = self._rounded.get_point(offset_m)

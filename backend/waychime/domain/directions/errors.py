@@ -1,4 +1,4 @@
-"""The reasons why a route cannot be planned."""
+"""Errors of route planning."""
 
 from waychime.domain.errors import WaychimeError
 

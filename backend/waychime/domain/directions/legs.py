@@ -1,4 +1,4 @@
-"""Says what the walker follows after each action."""
+"""Derives the street name and path type of the leg after each action."""
 
 from collections import defaultdict
 from typing import NamedTuple
@@ -10,7 +10,7 @@ from waychime.domain.graph.model import PathType, TrafficClass
 
 # A leg is described by its beginning, which is what the walker has to find.
 DESCRIBED_LENGTH_M = 40
-MIN_NAMED_SHARE = 0.4
+MIN_NAMED_FRACTION = 0.4
 
 
 class Leg(NamedTuple):
@@ -42,7 +42,7 @@ def _describe_span(route: Route, start_m: float, end_m: float) -> Leg:
     parts = [(section, section.measure_overlap(start_m, end_m)) for section in sections]
     paths = [part for part in parts if part[0].edge.path_type is not PathType.CROSSING]
     named = [part for part in paths if part[0].edge.name]
-    if sum(length_m for _, length_m in named) < MIN_NAMED_SHARE * sum(
+    if sum(length_m for _, length_m in named) < MIN_NAMED_FRACTION * sum(
         length_m for _, length_m in paths
     ):
         named, paths = [], [part for part in paths if not part[0].edge.name]

@@ -22,13 +22,13 @@ def find_path(
     tiles: list[Tile], start: Snap, end: Snap, heading_deg: float | None
 ) -> list[DirectedEdge] | None:
     """`tiles` belong to one region and are sorted by key."""
-    if (start.tile, start.position) == (end.tile, end.position):
+    if (start.tile, start.edge_index) == (end.tile, end.edge_index):
         return [DirectedEdge(start.edge, end.offset_m >= start.offset_m)]
 
     first_states = list(accumulate((tile.state_count for tile in tiles), initial=0))
 
     def get_global_state(snap: Snap, is_forward: bool) -> int:
-        return first_states[tiles.index(snap.tile)] + get_state(snap.position, is_forward)
+        return first_states[tiles.index(snap.tile)] + get_state(snap.edge_index, is_forward)
 
     start_costs = {
         get_global_state(start, is_forward): _get_start_cost(start, is_forward, heading_deg)
@@ -51,8 +51,8 @@ def find_path(
     path = []
     while state != source:
         tile_index = bisect_right(first_states, state) - 1
-        position, is_backward = divmod(state - first_states[tile_index], 2)
-        path.append(DirectedEdge(tiles[tile_index].get_edge(position), not is_backward))
+        edge_index, is_backward = divmod(state - first_states[tile_index], 2)
+        path.append(DirectedEdge(tiles[tile_index].get_edge(edge_index), not is_backward))
         state = predecessors.item(state)
     return path[::-1]
 
@@ -97,5 +97,5 @@ def _get_start_cost(start: Snap, is_forward: bool, heading_deg: float | None) ->
 
 def _get_remaining_cost(snap: Snap, is_forward: bool) -> float:
     """Return the cost from the snap to the end of its edge."""
-    share = snap.offset_m / snap.edge.length_m if snap.edge.length_m else 0
-    return get_edge_cost(snap.edge) * (1 - share if is_forward else share)
+    fraction = snap.offset_m / snap.edge.length_m if snap.edge.length_m else 0
+    return get_edge_cost(snap.edge) * (1 - fraction if is_forward else fraction)

@@ -25,7 +25,7 @@ _PENALTIES_M = {PathType.CROSSING: CROSSING_PENALTY_M, PathType.STAIRS: 2}
 
 class Snap(NamedTuple):
     tile: Tile
-    position: int
+    edge_index: int
     edge: Edge
     offset_m: float
     # The distance to the requested point, plus penalties.
@@ -71,17 +71,17 @@ def _find_snaps_within(tiles: list[Tile], point: Point, radius_m: float) -> dict
             if box_distances_m[index] >= best_m:
                 break
             tile_index = bisect_right(first_indexes, index) - 1
-            tile, position = tiles[tile_index], index - first_indexes[tile_index]
-            edge = tile.get_edge(position)
+            tile, edge_index = tiles[tile_index], index - first_indexes[tile_index]
+            edge = tile.get_edge(edge_index)
             distance_m, offset_m = Line(edge.points).locate_point(point)
             score_m = distance_m + _get_penalty(edge)
             if distance_m <= radius_m and score_m < best_m and _is_snappable(edge):
-                snaps[component], best_m = Snap(tile, position, edge, offset_m, score_m), score_m
+                snaps[component], best_m = Snap(tile, edge_index, edge, offset_m, score_m), score_m
     return snaps
 
 
 def _measure_box_distances(tiles: list[Tile], point: Point) -> NDArray[np.float64]:
-    """Return the distance to each edge's bounding box, which no point of the edge undercuts."""
+    """Return the distance to each edge's bounding box, a lower bound of that to the edge."""
     lon, lat = point
     min_lons, min_lats, max_lons, max_lats = np.hstack([tile.edge_bounds for tile in tiles])
     east_m = (np.minimum(np.maximum(min_lons, lon), max_lons) - lon) * (

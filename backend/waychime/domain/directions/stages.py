@@ -12,7 +12,7 @@ from waychime.domain.graph.model import (
     CrossingKind,
     Side,
 )
-from waychime.domain.graph.passages import Passage, is_street, is_worth_announcing
+from waychime.domain.graph.passages import Passage, is_announced_crossing, is_street
 
 # A path that continues within this distance on the other side of a street is one crossing.
 MAX_STAGGER_M = 25
@@ -40,7 +40,7 @@ def find_stages(route: Route) -> list[Stage]:
 
 
 def combine_facilities(items: list[CrossingFacilities | None]) -> CrossingFacilities:
-    """Return what holds for all items: a walker must not rely on more than the weakest offers."""
+    """Return what holds for all items: for each field, the least protective value."""
     if len(items) == 1:
         return items[0] or CrossingFacilities()
     controls, sounds, pavings, islands, _ = zip(
@@ -58,7 +58,7 @@ def _find_unjoined_stages(route: Route) -> Iterator[Stage]:
         edge = section.edge
         for crossing in edge.unjoined_crossings:
             offset_m, carriageway = section.to_route_offset(crossing.offset_m), crossing.carriageway
-            is_announced = is_worth_announcing(carriageway, (edge,), edge.facilities is not None)
+            is_announced = is_announced_crossing(carriageway, (edge,), edge.facilities is not None)
             if is_announced and section.start_m <= offset_m <= section.end_m:
                 yield Stage(offset_m, carriageway, edge.facilities)
 
@@ -78,9 +78,11 @@ def _find_stage(junction: RouteJunction, is_road: bool) -> Stage | None:
 
     [(side, arms)] = arms_by_side.items()
     if passage.continues_along_street:
-        is_passed_by = _get_sidewalk_side(passage) is side.opposite
+        is_on_other_side = _get_sidewalk_side(passage) is side.opposite
         return (
-            Stage(offset_m, carriageway, facilities, side) if is_road and not is_passed_by else None
+            Stage(offset_m, carriageway, facilities, side)
+            if is_road and not is_on_other_side
+            else None
         )
     # The road ends on the crossing, as at the edge of an extract or of a pedestrian zone.
     is_on_path = not passage.arrives_on_street and not passage.leaves_on_street
@@ -116,7 +118,7 @@ def _find_side_changes(route: Route) -> Iterator[Stage]:
                 entered_street = entry.passage.outgoing.edge.carriageway or street
                 yield Stage(entry.offset_m, entered_street, entry.passage.facilities)
             else:
-                # Only at a road junction is a crosswalk set back from the corner the way over.
+                # Only at a road junction does a crosswalk that is set back from the corner apply.
                 corner_facilities = (
                     passage.entry_arm.facilities if passage.leaves_on_street else None
                 )
@@ -127,7 +129,7 @@ def _find_side_changes(route: Route) -> Iterator[Stage]:
 
 
 def _is_better_crossing(entry: RouteJunction, exit_junction: RouteJunction) -> bool:
-    """Tell whether to change sides on joining the street, rather than on leaving it."""
+    """Return whether to change sides on joining the street, rather than on leaving it."""
     is_staggered = exit_junction.offset_m - entry.offset_m <= MAX_STAGGER_M
     is_entry_mapped = entry.passage.facilities is not None
     is_exit_mapped = exit_junction.passage.facilities is not None

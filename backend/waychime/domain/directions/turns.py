@@ -5,24 +5,22 @@ from typing import NamedTuple
 
 from waychime.domain.directions.alternatives import (
     find_fork_branch,
-    has_rival,
+    has_competing_arm,
     leaves_street,
     list_alternatives,
 )
-from waychime.domain.directions.corners import (
-    BEARING_DISTANCE_M,
-    MAX_STRAIGHT_ANGLE_DEG,
-    Corner,
-    find_corners,
-)
+from waychime.domain.directions.corners import Corner, find_corners
 from waychime.domain.directions.crossings import RouteCrossing
 from waychime.domain.directions.model import ForkBranch, Maneuver
 from waychime.domain.directions.route import Route
+from waychime.domain.graph.angles import (
+    BEARING_DISTANCE_M,
+    MAX_SHARP_ANGLE_DEG,
+    MAX_SLIGHT_ANGLE_DEG,
+    MAX_STRAIGHT_ANGLE_DEG,
+    MAX_TURN_ANGLE_DEG,
+)
 from waychime.domain.graph.model import PathType
-
-MAX_SLIGHT_ANGLE_DEG = 45
-MAX_TURN_ANGLE_DEG = 135
-MAX_SHARP_ANGLE_DEG = 160
 
 # A junction this close to a corner belongs to it.
 JUNCTION_DISTANCE_M = 5
@@ -138,7 +136,7 @@ def _decide_turn(route: Route, corner: Corner, crossings: list[RouteCrossing]) -
     ) and not _has_path_type(route, start_m - MAX_LANDING_LENGTH_M, start_m - 1, PathType.STAIRS)
     changes_street = bool(name_before and name_after) and not keeps_name
     is_decision = (
-        any(has_rival(passage, keeps_name) for _, passage in choices)
+        any(has_competing_arm(passage, keeps_name) for _, passage in choices)
         or (is_on_square and angle_deg >= MIN_KERB_TURN_ANGLE_DEG)
         or (changes_street and (bool(choices) or not is_slight))
         or (not is_slight and (starts_stairs or (bool(choices) and not keeps_name)))

@@ -15,8 +15,8 @@ from waychime.domain.graph.ways import Node, Way
 
 SAMPLE_SPACING_M = 8
 MAX_PARALLEL_ANGLE_DEG = 25
-# The share of a path that must run along one street to take its name.
-MIN_PARALLEL_SHARE = 0.7
+# The fraction of a path that must run along one street to take its name.
+MIN_PARALLEL_FRACTION = 0.7
 # Two streets whose distances differ by less than this are equally plausible.
 AMBIGUOUS_DISTANCE_M = 2
 # A sidewalk continues this far past the end of a road segment, as on the outside of a bend.
@@ -72,14 +72,14 @@ class CarriagewayIndex:
         matches = []
         for index in range(sample_count if candidates else 0):
             start_m, middle_m, end_m = (
-                line.length_m * (index + share) / sample_count for share in (0, 0.5, 1)
+                line.length_m * (index + fraction) / sample_count for fraction in (0, 0.5, 1)
             )
             [position] = self._projection.to_positions([line.get_point(middle_m)])
             bearing_deg = line.get_bearing(start_m, end_m)
             if match := _match_segment(position, bearing_deg, candidates, max_distance_m):
                 matches.append(match)
         for name, count in Counter(match.carriageway.name for match in matches).most_common(1):
-            if count >= MIN_PARALLEL_SHARE * sample_count:
+            if count >= MIN_PARALLEL_FRACTION * sample_count:
                 return ParallelStreet(name, matches)
         return None
 
@@ -108,8 +108,8 @@ class CarriagewayIndex:
 def _match_segment(
     position: Position, bearing_deg: float, candidates: list[Segment], max_distance_m: float
 ) -> Segment | None:
-    """Return the nearest parallel segment that lies abreast of `position`."""
-    abreast = []
+    """Return the nearest parallel segment that is adjacent to `position`."""
+    adjacent = []
     for segment in candidates:
         if _measure_axis_angle(bearing_deg, segment.bearing_deg) > MAX_PARALLEL_ANGLE_DEG:
             continue
@@ -119,14 +119,14 @@ def _match_segment(
         along_m, across_m = (x * east + y * north) / length_m, abs(x * north - y * east) / length_m
         overhang_m = max(-along_m, along_m - length_m, 0)
         if across_m <= max_distance_m and overhang_m <= MAX_OVERHANG_M:
-            abreast.append((across_m + overhang_m, segment))
-    if not abreast:
+            adjacent.append((across_m + overhang_m, segment))
+    if not adjacent:
         return None
-    nearest_m, nearest = min(abreast, key=lambda candidate: candidate[0])
+    nearest_m, nearest = min(adjacent, key=lambda candidate: candidate[0])
     is_ambiguous = any(
         distance_m - nearest_m < AMBIGUOUS_DISTANCE_M
         and segment.carriageway.name not in (None, nearest.carriageway.name)
-        for distance_m, segment in abreast
+        for distance_m, segment in adjacent
     )
     return None if is_ambiguous else nearest
 

@@ -9,8 +9,8 @@ from waychime.domain.graph.model import Edge
 
 # A smaller component is an isolated fragment, such as a courtyard or a platform.
 MIN_COMPONENT_LENGTH_M = 1000
-# On a very small map, the limit is this share of the largest component instead.
-MIN_LARGEST_SHARE = 0.5
+# On a very small map, the limit is this fraction of the largest component instead.
+MIN_FRACTION_OF_LARGEST = 0.5
 
 
 def get_passable_node_ids(edge: Edge) -> tuple[int | None, int | None]:
@@ -43,7 +43,7 @@ def find_routable_components(
     lengths_m: dict[int, float] = defaultdict(float)
     for label, length_m in label_lengths_m.items():
         lengths_m[components[label]] += length_m
-    min_length_m = min(MIN_COMPONENT_LENGTH_M, MIN_LARGEST_SHARE * max(lengths_m.values()))
+    min_length_m = min(MIN_COMPONENT_LENGTH_M, MIN_FRACTION_OF_LARGEST * max(lengths_m.values()))
     return {
         label: components[label]
         for label in label_lengths_m

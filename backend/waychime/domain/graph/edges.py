@@ -4,6 +4,8 @@ from collections import defaultdict
 from collections.abc import Iterator
 from itertools import pairwise
 
+from msgspec.structs import asdict, replace
+
 from waychime.domain.geometry import Line, Projection, measure_turn
 from waychime.domain.graph.carriageway_index import CarriagewayIndex, ParallelStreet
 from waychime.domain.graph.intersection_index import IntersectionIndex
@@ -20,7 +22,7 @@ MAX_UNTAGGED_CROSSING_LENGTH_M = 15
 # A sidewalk that turns this much has rounded the block and runs along another street.
 MIN_CORNER_ANGLE_DEG = 40
 CORNER_DISTANCE_M = 5
-MIN_SEPARATE_SIDEWALK_SHARE = 0.5
+MIN_SEPARATE_SIDEWALK_FRACTION = 0.5
 
 _SIDEWALK_CANDIDATES = (PathType.FOOTWAY, PathType.PATH, PathType.CYCLEWAY, PathType.BRIDGE)
 
@@ -37,12 +39,12 @@ class EdgeBuilder:
         self._streets: dict[tuple[int, int], ParallelStreet] = {}
         self._sidewalk_lengths_m: dict[int, float] = defaultdict(float)
         for way in ways:
-            for first, last in self._split_way(way):
-                self._match_street(way, first, last)
+            for first_index, last_index in self._split_way(way):
+                self._match_street(way, first_index, last_index)
 
     def build_edges(self, way: Way) -> Iterator[Edge]:
-        for first, last in self._split_way(way):
-            yield self._build_edge(way, first, last)
+        for first_index, last_index in self._split_way(way):
+            yield self._build_edge(way, first_index, last_index)
 
     def find_mapped_crossing(self, node: TaggedNode) -> MappedCrossing | None:
         facilities = node.profile.facilities
@@ -57,39 +59,38 @@ class EdgeBuilder:
         return MappedCrossing(node.point, widest, facilities)
 
     def _split_way(self, way: Way) -> Iterator[tuple[int, int]]:
-        """Yield the node positions at which each of a walkable way's edges starts and ends."""
+        """Yield the node indexes at which each of a walkable way's edges starts and ends."""
         if way.profile.path_type is None:
             return
         line = Line([node.point for node in way.nodes])
-        positions = [
-            position
-            for position in range(1, len(way.nodes) - 1)
-            if self._network.is_junction(way.nodes[position].id)
-            or (_may_be_sidewalk(way) and _is_corner(line, position))
+        node_indexes = [
+            node_index
+            for node_index in range(1, len(way.nodes) - 1)
+            if self._network.is_junction(way.nodes[node_index].id)
+            or (_may_be_sidewalk(way) and _is_corner(line, node_index))
         ]
-        yield from pairwise([0, *positions, len(way.nodes) - 1])
+        yield from pairwise([0, *node_indexes, len(way.nodes) - 1])
 
-    def _match_street(self, way: Way, first: int, last: int) -> None:
+    def _match_street(self, way: Way, first_index: int, last_index: int) -> None:
         if not _may_be_sidewalk(way):
             return
-        line = Line([node.point for node in way.nodes[first : last + 1]])
+        line = Line([node.point for node in way.nodes[first_index : last_index + 1]])
         is_tagged = way.profile.path_type is PathType.SIDEWALK
         max_distance_m = MAX_SIDEWALK_DISTANCE_M if is_tagged else MAX_UNTAGGED_SIDEWALK_DISTANCE_M
         street = self._carriageways.find_parallel_street(line, way.profile.level, max_distance_m)
         if street is None:
             return
-        self._streets[id(way), first] = street
+        self._streets[id(way), first_index] = street
         for segment in street.segments:
             self._sidewalk_lengths_m[id(segment.way)] += line.length_m / len(street.segments)
 
-    def _build_edge(self, way: Way, first: int, last: int) -> Edge:
-        profile, nodes = way.profile, way.nodes[first : last + 1]
-        assert profile.path_type is not None
+    def _build_edge(self, way: Way, first_index: int, last_index: int) -> Edge:
+        profile, nodes = way.profile, way.nodes[first_index : last_index + 1]
         line = Line(tuple(node.point for node in nodes))
         source, target = (self._network.get_junction(nodes[end].id) for end in (0, -1))
 
         path_type, name = profile.path_type, profile.name
-        street = self._streets.get((id(way), first))
+        street = self._streets.get((id(way), first_index))
         ends_at_crossing = any(
             end.facilities and any(is_street(arm.carriageway) for arm in end.arms)
             for end in (source, target)
@@ -103,24 +104,21 @@ class EdgeBuilder:
 
         has_separate_sidewalk = profile.has_separate_sidewalk or self._has_mapped_sidewalk(way)
         min_cost_per_m = SEPARATE_SIDEWALK_COST_PER_M if has_separate_sidewalk else 0
+        edge_profile = replace(
+            profile,
+            path_type=path_type,
+            name=name,
+            cost_per_m=max(profile.cost_per_m, min_cost_per_m),
+            has_separate_sidewalk=has_separate_sidewalk,
+        )
         return Edge(
+            **asdict(edge_profile),
             points=tuple(line.points),
             length_m=line.length_m,
             source=source,
             target=target,
-            source_arm=self._network.build_arm(Link(way, first, 1)),
-            target_arm=self._network.build_arm(Link(way, last, -1)),
-            path_type=path_type,
-            name=name,
-            level=profile.level,
-            cost_per_m=max(profile.cost_per_m, min_cost_per_m),
-            carriageway=profile.carriageway,
-            only_sidewalk_side=profile.only_sidewalk_side,
-            has_separate_sidewalk=has_separate_sidewalk,
-            facilities=profile.facilities,
-            is_ascending=profile.is_ascending,
-            allows_forward=profile.allows_forward,
-            allows_backward=profile.allows_backward,
+            source_arm=self._network.build_arm(Link(way, first_index, 1)),
+            target_arm=self._network.build_arm(Link(way, last_index, -1)),
             kerb_offsets_m=tuple(
                 offset_m
                 for node, offset_m in zip(nodes, line.offsets_m, strict=True)
@@ -135,7 +133,7 @@ class EdgeBuilder:
         if not sidewalk_length_m:
             return False
         length_m = Line([node.point for node in way.nodes]).length_m
-        return sidewalk_length_m >= MIN_SEPARATE_SIDEWALK_SHARE * length_m
+        return sidewalk_length_m >= MIN_SEPARATE_SIDEWALK_FRACTION * length_m
 
 
 def _may_be_sidewalk(way: Way) -> bool:
@@ -145,8 +143,8 @@ def _may_be_sidewalk(way: Way) -> bool:
     )
 
 
-def _is_corner(line: Line, position: int) -> bool:
-    offset_m = line.offsets_m[position]
+def _is_corner(line: Line, node_index: int) -> bool:
+    offset_m = line.offsets_m[node_index]
     turn_deg = measure_turn(
         line.get_bearing(offset_m - CORNER_DISTANCE_M, offset_m),
         line.get_bearing(offset_m, offset_m + CORNER_DISTANCE_M),

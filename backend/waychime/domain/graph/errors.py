@@ -1,5 +1,5 @@
-"""The reasons why a map cannot be imported."""
+"""Errors of a map import."""
 
 
 class MapFileError(Exception):
-    """The file is unreadable, or has nothing to walk on."""
+    """The file is unreadable, or has no walkable way."""

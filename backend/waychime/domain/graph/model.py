@@ -1,6 +1,6 @@
 """The records of the walking graph.
 
-Tiles store these records by position. Changing a field requires a new GRAPH_SCHEMA_VERSION.
+Tiles store these records as arrays. Any change of their fields requires a new GRAPH_SCHEMA_VERSION.
 """
 
 from enum import StrEnum
@@ -123,22 +123,15 @@ class NearbyIntersection(Record):
     street_names: tuple[str, ...]
 
 
-class Edge(Record):
-    """A walkable line between two junctions. Sides and offsets follow the order of `points`."""
+class WayProfile(Record, kw_only=True):
+    """What a way's tags say about walking and crossing it. Sides follow the order of its nodes."""
 
-    points: tuple[Point, ...]
-    length_m: float
-    source: Junction
-    target: Junction
-    # This edge as an arm of source and of target. Junction.arms omits the chords of a square.
-    source_arm: Arm
-    target_arm: Arm
-    path_type: PathType
-    # The way's own name or, for a sidewalk, that of its road.
+    # None if the way may not be walked.
+    path_type: PathType | None
     name: str | None
     level: int
     cost_per_m: float
-    # Set if the edge is a road's centre line.
+    # Set if the way is a track or a road's centre line.
     carriageway: Carriageway | None
     only_sidewalk_side: Side | None
     has_separate_sidewalk: bool
@@ -147,6 +140,24 @@ class Edge(Record):
     is_ascending: bool | None
     allows_forward: bool
     allows_backward: bool
+
+
+class _WayPart(WayProfile):
+    """A class of its own because msgspec stores these positional fields before all others."""
+
+    points: tuple[Point, ...]
+    length_m: float
+    source: Junction
+    target: Junction
+    # This edge as an arm of source and of target. Junction.arms omits the chords of a square.
+    source_arm: Arm
+    target_arm: Arm
+
+
+class Edge(_WayPart, kw_only=True):
+    """The part of a walkable way between two junctions. An unnamed sidewalk has its road's name."""
+
+    path_type: PathType
     kerb_offsets_m: tuple[float, ...]
     unjoined_crossings: tuple[UnjoinedCrossing, ...]
     intersections: tuple[NearbyIntersection, ...]

@@ -5,29 +5,29 @@ from collections.abc import Iterator
 from typing import NamedTuple
 
 from waychime.domain.geometry import Line, measure_bearing, measure_distance
+from waychime.domain.graph.angles import BEARING_DISTANCE_M
 from waychime.domain.graph.model import Arm, CrossingFacilities, Junction
-from waychime.domain.graph.node_tags import PLAIN_NODE, NodeProfile
+from waychime.domain.graph.node_tags import UNTAGGED_NODE, NodeProfile
 from waychime.domain.graph.ways import Node, TaggedNode, Way
 
-BEARING_DISTANCE_M = 10
 # A crossing further into a side street than this does not belong to the junction.
 MAX_CROSSING_SETBACK_M = 16
 
 
 class Link(NamedTuple):
-    """One segment of a way, from nodes[position] to nodes[position + step]."""
+    """One segment of a way, from nodes[node_index] to nodes[node_index + step]."""
 
     way: Way
-    position: int
+    node_index: int
     step: int
 
     @property
     def start(self) -> Node:
-        return self.way.nodes[self.position]
+        return self.way.nodes[self.node_index]
 
     @property
     def end(self) -> Node:
-        return self.way.nodes[self.position + self.step]
+        return self.way.nodes[self.node_index + self.step]
 
 
 class Network:
@@ -36,12 +36,12 @@ class Network:
         self._junctions: dict[int, Junction] = {}
         self.links: dict[int, list[Link]] = defaultdict(list)
         for way in ways:
-            for position in range(len(way.nodes) - 1):
-                for link in (Link(way, position, 1), Link(way, position + 1, -1)):
+            for node_index in range(len(way.nodes) - 1):
+                for link in (Link(way, node_index, 1), Link(way, node_index + 1, -1)):
                     self.links[link.start.id].append(link)
 
     def get_profile(self, node_id: int) -> NodeProfile:
-        return self._profiles.get(node_id, PLAIN_NODE)
+        return self._profiles.get(node_id, UNTAGGED_NODE)
 
     def is_junction(self, node_id: int) -> bool:
         profile = self.get_profile(node_id)

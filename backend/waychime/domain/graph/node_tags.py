@@ -33,7 +33,7 @@ class NodeProfile(NamedTuple):
     is_kerb: bool = False
 
 
-PLAIN_NODE = NodeProfile()
+UNTAGGED_NODE = NodeProfile()
 
 
 def read_node_profile(tags: Tags) -> NodeProfile:

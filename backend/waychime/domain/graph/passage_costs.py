@@ -1,5 +1,6 @@
 """The cost of crossings, turns and stairs, in metres of footway."""
 
+from waychime.domain.graph.angles import MAX_SLIGHT_ANGLE_DEG, MAX_STRAIGHT_ANGLE_DEG
 from waychime.domain.graph.model import (
     Arm,
     Carriageway,
@@ -10,7 +11,7 @@ from waychime.domain.graph.model import (
     PathType,
     TrafficClass,
 )
-from waychime.domain.graph.passages import Passage, is_worth_announcing
+from waychime.domain.graph.passages import Passage, is_announced_crossing
 
 ACOUSTIC_SIGNAL_COST_M = 3
 SIGNAL_COST_M = 16
@@ -20,12 +21,10 @@ ELEVATOR_COST_M = 40
 # Between a path and a centre line, the map does not say where the walker's sidewalk runs.
 CENTER_LINE_CHANGE_COST_M = 10
 # On a centre line, a street on one side is crossed by half of all walkers.
-ONE_SIDED_SHARE = 0.5
+ONE_SIDED_COST_FACTOR = 0.5
 
 TURN_COST_M = 35
 SLIGHT_TURN_COST_M = 12
-MIN_TURN_ANGLE_DEG = 45
-MIN_SLIGHT_TURN_ANGLE_DEG = 20
 
 _TRACK_COSTS_M = {CrossingKind.TRAM: 6, CrossingKind.RAIL: 40}
 # Marked, and unmarked or unknown.
@@ -42,7 +41,7 @@ def get_edge_cost(edge: Edge) -> float:
     return edge.length_m * edge.cost_per_m + sum(
         _get_crossing_cost(crossing.carriageway, edge.facilities)
         for crossing in edge.unjoined_crossings
-        if is_worth_announcing(crossing.carriageway, (edge,), edge.facilities is not None)
+        if is_announced_crossing(crossing.carriageway, (edge,), edge.facilities is not None)
     )
 
 
@@ -63,9 +62,9 @@ def get_passage_cost(passage: Passage) -> float:
 
 
 def _get_turn_cost(angle_deg: float) -> float:
-    if angle_deg > MIN_TURN_ANGLE_DEG:
+    if angle_deg > MAX_SLIGHT_ANGLE_DEG:
         return TURN_COST_M
-    return SLIGHT_TURN_COST_M if angle_deg > MIN_SLIGHT_TURN_ANGLE_DEG else 0
+    return SLIGHT_TURN_COST_M if angle_deg > MAX_STRAIGHT_ANGLE_DEG else 0
 
 
 def _get_arms_cost(passage: Passage, is_road: bool) -> float:
@@ -82,7 +81,7 @@ def _get_arms_cost(passage: Passage, is_road: bool) -> float:
     if len(side_costs_m) == 2:
         return max(side_costs_m)
     touches_center_line = passage.arrives_on_street or passage.leaves_on_street
-    return sum(side_costs_m) * ONE_SIDED_SHARE if is_road and touches_center_line else 0
+    return sum(side_costs_m) * ONE_SIDED_COST_FACTOR if is_road and touches_center_line else 0
 
 
 def _get_crossing_cost(carriageway: Carriageway, facilities: CrossingFacilities | None) -> float:

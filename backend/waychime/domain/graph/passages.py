@@ -1,4 +1,4 @@
-"""What a walker meets when passing through a junction from one edge to the next."""
+"""The move through a junction from one edge to the next, and the carriageways that it meets."""
 
 from typing import NamedTuple
 
@@ -21,7 +21,7 @@ MAX_DIVIDED_STREET_ANGLE_DEG = 50
 
 
 def is_street(carriageway: Carriageway | None) -> bool:
-    """Tell a public road from a track, a driveway and an unnamed service road."""
+    """Return True for a public road; False for a track, a driveway or an unnamed service road."""
     if carriageway is None or carriageway.kind is not CrossingKind.ROAD:
         return False
     if carriageway.traffic_class is TrafficClass.SERVICE:
@@ -29,12 +29,12 @@ def is_street(carriageway: Carriageway | None) -> bool:
     return carriageway.traffic_class is not TrafficClass.DRIVEWAY
 
 
-def is_worth_announcing(
+def is_announced_crossing(
     carriageway: Carriageway, edges: tuple[Edge, ...], is_mapped_crossing: bool
 ) -> bool:
-    """Tell whether a walker on `edges` steps into traffic on meeting `carriageway`.
+    """Return whether a route on `edges` lists a crossing where it intersects `carriageway`.
 
-    Along a street, it is the vehicles of a service road that cross the sidewalk, and give way.
+    Along a street, the vehicles of a service road cross the sidewalk and must give way.
     """
     if is_mapped_crossing or is_street(carriageway) or carriageway.kind is not CrossingKind.ROAD:
         return True
@@ -129,7 +129,7 @@ class Passage:
             # A mapped crossing over a street says nothing about a driveway at the same node.
             has_street = any(is_street(other.carriageway) for other in self.junction.arms)
             is_mapped = self.facilities is not None and not has_street
-            return is_worth_announcing(carriageway, edges, is_mapped)
+            return is_announced_crossing(carriageway, edges, is_mapped)
         is_divided_street = any(
             arm.name == own.name
             and abs(measure_turn(own.onward_bearing_deg, arm.onward_bearing_deg))

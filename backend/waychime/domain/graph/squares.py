@@ -5,11 +5,11 @@ from itertools import pairwise
 from typing import NamedTuple
 
 import shapely
+from msgspec.structs import replace
 
 from waychime.domain.geometry import Projection, measure_distance
-from waychime.domain.graph.model import PathType
+from waychime.domain.graph.model import PathType, WayProfile
 from waychime.domain.graph.way_costs import OPEN_SQUARE_COST_PER_M
-from waychime.domain.graph.way_tags import WayProfile
 from waychime.domain.graph.ways import Node, Way, split_way
 
 # Bounds the chords of a square to a multiple of its entrances.
@@ -24,23 +24,25 @@ class Square(NamedTuple):
     profile: WayProfile
 
 
-def build_square_ways(square: Square, ways: list[Way], spare_ids: Iterator[int]) -> Iterator[Way]:
+def build_square_ways(
+    square: Square, ways: list[Way], synthetic_ids: Iterator[int]
+) -> Iterator[Way]:
     """`ways` holds at least the mapped ways that touch the square."""
-    profile = square.profile._replace(path_type=PathType.SQUARE, facilities=None)
+    profile = replace(square.profile, path_type=PathType.SQUARE, facilities=None)
     # An outline is often drawn on the nodes of a road, where it is that road's centre line.
     mapped_segments = {
         frozenset((start.id, end.id)) for way in ways for start, end in pairwise(way.nodes)
     }
     for ring in square.rings:
-        for nodes in split_way(_interrupt_ring(ring, mapped_segments), spare_ids):
+        for nodes in split_way(_omit_mapped_segments(ring, mapped_segments), synthetic_ids):
             yield Way(nodes, profile)
-    chord_profile = profile._replace(cost_per_m=profile.cost_per_m * OPEN_SQUARE_COST_PER_M)
+    chord_profile = replace(profile, cost_per_m=profile.cost_per_m * OPEN_SQUARE_COST_PER_M)
     for chord in _find_chords(square, ways, mapped_segments):
-        for nodes in split_way(chord, spare_ids):
+        for nodes in split_way(chord, synthetic_ids):
             yield Way(nodes, chord_profile, is_chord=True)
 
 
-def _interrupt_ring(
+def _omit_mapped_segments(
     ring: Iterable[Node], mapped_segments: set[frozenset[int]]
 ) -> Iterator[Node | None]:
     for start, end in pairwise(ring):

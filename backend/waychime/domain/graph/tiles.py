@@ -27,7 +27,7 @@ EDGE_DECODER = msgspec.msgpack.Decoder(Edge)
 
 class IndexedEdge(NamedTuple):
     tile_key: int
-    position: int
+    edge_index: int
     component: int
     record: bytes
 
@@ -40,7 +40,7 @@ class PackedTile(NamedTuple):
 
 
 def pack_tile(key: int, edges: list[IndexedEdge]) -> PackedTile:
-    """`edges` holds the tile's own edges in order of position, and all edges that touch them."""
+    """`edges` holds the tile's own edges in order of edge_index, and all edges that touch them."""
     own_edges = []
     departures = defaultdict(list)
     for item in edges:
@@ -50,13 +50,16 @@ def pack_tile(key: int, edges: list[IndexedEdge]) -> PackedTile:
         for is_forward in (True, False):
             directed = DirectedEdge(edge, is_forward)
             if directed.is_allowed and not directed.start.is_blocked:
-                state = get_state(item.position, is_forward)
+                state = get_state(item.edge_index, is_forward)
                 departures[directed.start.node_id].append((item.tile_key, state, directed))
 
     transitions = []
     for item, edge in own_edges:
         for is_forward in (True, False):
-            incoming, source = DirectedEdge(edge, is_forward), get_state(item.position, is_forward)
+            incoming, source = (
+                DirectedEdge(edge, is_forward),
+                get_state(item.edge_index, is_forward),
+            )
             for tile_key, target, outgoing in departures[incoming.end.node_id]:
                 if outgoing.edge is not edge:
                     passage = Passage(incoming, outgoing)
@@ -72,8 +75,8 @@ def pack_tile(key: int, edges: list[IndexedEdge]) -> PackedTile:
     )
 
 
-def get_state(position: int, is_forward: bool) -> int:
-    return 2 * position + (not is_forward)
+def get_state(edge_index: int, is_forward: bool) -> int:
+    return 2 * edge_index + (not is_forward)
 
 
 class Tile:
@@ -99,5 +102,5 @@ class Tile:
         self.exit_keys = transitions["target_tile"][self.exit_indexes]
         self.exit_targets = self.targets[self.exit_indexes]
 
-    def get_edge(self, position: int) -> Edge:
-        return EDGE_DECODER.decode(self._records[position])
+    def get_edge(self, edge_index: int) -> Edge:
+        return EDGE_DECODER.decode(self._records[edge_index])

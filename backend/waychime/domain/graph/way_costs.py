@@ -57,8 +57,8 @@ def _get_base_cost_per_m(
         with_sidewalk, unmapped, without_sidewalk = _ROAD_COSTS_PER_M[carriageway.traffic_class]
         if "yes" in sidewalks:
             return with_sidewalk
-        is_hostile = sidewalks == ("no", "no") or highway.startswith("trunk")
-        return without_sidewalk if is_hostile else unmapped
+        lacks_sidewalk = sidewalks == ("no", "no") or highway.startswith("trunk")
+        return without_sidewalk if lacks_sidewalk else unmapped
     if highway == "cycleway":
         # segregated=yes alone is also used for a cycle lane that is separated from cars.
         is_shared = tags.get("foot") in FOOT_ALLOWED_VALUES or tags.get("segregated") == "no"

@@ -1,15 +1,14 @@
 """Reads from OpenStreetMap tags whether and how a way is walked or crossed."""
 
 import re
-from typing import NamedTuple
 
 from waychime.domain.graph.model import (
     Carriageway,
-    CrossingFacilities,
     CrossingKind,
     PathType,
     Side,
     TrafficClass,
+    WayProfile,
 )
 from waychime.domain.graph.node_tags import (
     FOOT_ALLOWED_VALUES,
@@ -71,21 +70,6 @@ _SIDEWALK_VALUES = {
     "separate": ("separate", "separate"),
 }
 _LEADING_INTEGER = re.compile(r"\s*([-+]?[0-9]{1,6})")
-
-
-class WayProfile(NamedTuple):
-    # None if the way may not be walked.
-    path_type: PathType | None
-    carriageway: Carriageway | None
-    name: str | None
-    level: int
-    cost_per_m: float
-    only_sidewalk_side: Side | None
-    has_separate_sidewalk: bool
-    facilities: CrossingFacilities | None
-    is_ascending: bool | None
-    allows_forward: bool
-    allows_backward: bool
 
 
 def read_way_profile(tags: Tags) -> WayProfile | None:

@@ -1,4 +1,4 @@
-"""Cuts OpenStreetMap ways to a bounded length, so that the graph can be built block by block."""
+"""Splits OpenStreetMap ways to a bounded length, so that the graph can be built block by block."""
 
 import math
 from collections.abc import Iterable, Iterator
@@ -6,8 +6,8 @@ from itertools import groupby, pairwise
 from typing import NamedTuple
 
 from waychime.domain.geometry import Point, interpolate_point, measure_distance
+from waychime.domain.graph.model import WayProfile
 from waychime.domain.graph.node_tags import NodeProfile
-from waychime.domain.graph.way_tags import WayProfile
 
 MAX_WAY_LENGTH_M = 150
 # No street has a longer straight segment: it spans the antimeridian or has a misplaced node.
@@ -32,18 +32,20 @@ class Way(NamedTuple):
     is_chord: bool = False
 
 
-def split_way(nodes: Iterable[Node | None], spare_ids: Iterator[int]) -> Iterator[tuple[Node, ...]]:
+def split_way(
+    nodes: Iterable[Node | None], synthetic_ids: Iterator[int]
+) -> Iterator[tuple[Node, ...]]:
     """Yield consecutive parts of at most MAX_WAY_LENGTH_M.
 
     None stands for a node that the extract lacks; no part joins the nodes around it.
-    Nodes that are inserted into a long segment take their ids from spare_ids.
+    Nodes that are inserted into a long segment take their ids from synthetic_ids.
     """
     for is_missing, run in groupby(nodes, key=lambda node: node is None):
         if not is_missing:
-            yield from _split_run([node for node, _ in groupby(run) if node], spare_ids)
+            yield from _split_run([node for node, _ in groupby(run) if node], synthetic_ids)
 
 
-def _split_run(nodes: list[Node], spare_ids: Iterator[int]) -> Iterator[tuple[Node, ...]]:
+def _split_run(nodes: list[Node], synthetic_ids: Iterator[int]) -> Iterator[tuple[Node, ...]]:
     part, part_length_m = [nodes[0]], 0.0
     for start, end in pairwise(nodes):
         length_m = measure_distance(start.point, end.point)
@@ -54,7 +56,10 @@ def _split_run(nodes: list[Node], spare_ids: Iterator[int]) -> Iterator[tuple[No
             continue
         segment_count = max(math.ceil(length_m / MAX_WAY_LENGTH_M), 1)
         inserted_nodes = [
-            Node(next(spare_ids), interpolate_point(start.point, end.point, index / segment_count))
+            Node(
+                next(synthetic_ids),
+                interpolate_point(start.point, end.point, index / segment_count),
+            )
             for index in range(1, segment_count)
         ]
         for node in (*inserted_nodes, end):

@@ -1,4 +1,4 @@
-"""How well a query matches a name. A cost of 0 is the name as it is written."""
+"""Computes the cost of matching a query to a name. An exact match costs 0."""
 
 from collections.abc import Iterator
 from itertools import pairwise
@@ -16,9 +16,9 @@ JOINED_NAME_WORDS_COST = 0.1
 ADDRESS_WORD_COST = 0.3
 WORD_ORDER_COST = 0.2
 LATER_START_COST = 0.2
-# Scaled by the share of the name's letters that the query leaves out.
+# Scaled by the fraction of the name's letters that the query leaves out.
 UNMATCHED_NAME_COST = 0.5
-# A query that needs a word dropped is trusted only if the rest spells most of the name.
+# A query with one word omitted must still match this fraction of the name's letters.
 MIN_PARTIAL_QUERY_COVERAGE = 0.65
 
 
@@ -101,7 +101,7 @@ def _compute_word_cost(word: str, name_word: str) -> float | None:
 
 
 def _compute_coverage(matches: list[_WordMatch], name_words: Words) -> float:
-    """Return the share of the name's letters that are in matched words."""
+    """Return the fraction of the name's letters that are in matched words."""
     matched_length = sum(
         len("".join(name_words[match.first_index : match.last_index + 1])) for match in matches
     )

@@ -1,9 +1,9 @@
-"""Which name tags are searchable, and which name a result shows."""
+"""Reads the searchable name tags, and selects a result's display name."""
 
 import re
-from collections.abc import Mapping
 from functools import lru_cache
 
+from waychime.domain.graph.node_tags import Tags
 from waychime.domain.languages import DEFAULT_LANGUAGE, LANGUAGES
 from waychime.domain.locales import LOCALES
 from waychime.domain.places.place import Candidate
@@ -18,10 +18,10 @@ _PREFERRED_KEYS = ("name", *(f"name:{language}" for language in LANGUAGES), "bra
 _UMLAUT_TRANSCRIPTIONS = str.maketrans({"ä": "ae", "ö": "oe", "ü": "ue"})
 
 
-def read_names(tags: Mapping[str, str]) -> dict[str, str]:
+def read_names(tags: Tags) -> dict[str, str]:
     """Return the name tags. If there is any, the result has the key "name"."""
     keys = [key for key in tags if _NAME_KEY.fullmatch(key) and split_words(tags[key])]
-    keys.sort(key=_rank_key)
+    keys.sort(key=_get_key_priority)
     names = {key: tags[key].strip()[:MAX_NAME_LENGTH] for key in keys[:MAX_NAME_COUNT]}
     return {"name": names[keys[0]], **names} if names else {}
 
@@ -44,5 +44,5 @@ def get_display_name(candidate: Candidate, language: str | None) -> str:
     )
 
 
-def _rank_key(key: str) -> int:
+def _get_key_priority(key: str) -> int:
     return _PREFERRED_KEYS.index(key) if key in _PREFERRED_KEYS else len(_PREFERRED_KEYS)

@@ -1,4 +1,4 @@
-"""A place as it is indexed, and as it is found."""
+"""A search candidate from the index, and a search result."""
 
 from dataclasses import dataclass
 

@@ -1,4 +1,4 @@
-"""Turns a typed or dictated query into the readings that search tries."""
+"""Turns a typed or dictated query into the interpretations that search tries."""
 
 from collections import defaultdict
 from collections.abc import Iterator
@@ -24,7 +24,7 @@ CATEGORY_COST = 0.0
 
 @dataclass(frozen=True)
 class Interpretation:
-    """One reading of a query. A place must match all of `words`, and `category` if it is set."""
+    """A place must match all of `words`, and `category` if it is set."""
 
     words: Words
     category: Category | None = None
@@ -60,7 +60,7 @@ def split_query(query: str) -> Words:
 
 
 def list_interpretations(words: Words) -> list[Interpretation]:
-    """Return the readings that account for every word."""
+    """Return the interpretations that account for every word."""
     interpretations = [*list_name_interpretations(words), *_list_category_interpretations(words)]
     for phrase, other_words in _list_end_splits(words):
         if other_words and "".join(phrase) in _PROXIMITY_PHRASES:
@@ -82,7 +82,7 @@ def list_name_interpretations(words: Words) -> list[Interpretation]:
 
 
 def list_partial_interpretations(words: Words) -> list[Interpretation]:
-    """Return the readings that leave out one word, for a query that found nothing."""
+    """Return the interpretations that leave out one word, for a query that found nothing."""
     shortened = [words[:index] + words[index + 1 :] for index in range(len(words))]
     return [Interpretation(words, is_partial=True) for words in shortened if words]
 

@@ -49,25 +49,25 @@ class Match:
 def match_candidates(
     candidates: Iterable[Candidate], interpretations: Sequence[Interpretation], language: str | None
 ) -> list[Match]:
-    matches = (_match_candidate(each, interpretations, language) for each in candidates)
+    matches = (_match_candidate(item, interpretations, language) for item in candidates)
     return [match for match in matches if match]
 
 
 def _match_candidate(
     candidate: Candidate, interpretations: Sequence[Interpretation], language: str | None
 ) -> Match | None:
-    """Return the candidate's cheapest match over all readings and all of its names."""
+    """Return the candidate's cheapest match over all interpretations and all of its names."""
     address_words = split_words(candidate.address or "")
-    readings = [each for each in interpretations if each.category in (None, candidate.category)]
+    applicable = [item for item in interpretations if item.category in (None, candidate.category)]
     localized_name = get_display_name(candidate, language)
     local_name = get_display_name(candidate, None) if candidate.names else localized_name
     matches = []
-    # The order settles ties: a result shows its localized name unless the local one was typed.
+    # The order breaks ties: a result shows its localized name unless the local one was typed.
     for name in dict.fromkeys([localized_name, local_name, *candidate.names.values()]):
         is_shown = name in (localized_name, local_name)
         for name_words in list_spellings(name):
-            for reading in readings:
-                cost = compute_match_cost(reading, name_words, address_words)
+            for interpretation in applicable:
+                cost = compute_match_cost(interpretation, name_words, address_words)
                 if cost is not None:
                     cost += 0 if is_shown else OTHER_NAME_COST
                     matches.append(Match(candidate, name if is_shown else localized_name, cost))
@@ -80,7 +80,9 @@ def match_house_number(candidate: Candidate, typed_number: Words, cost: float) -
     name = candidate.names["name"]
     if typed_number in numbers:
         return Match(candidate, name, cost)
-    if any(_extends(number, typed_number) or _extends(typed_number, number) for number in numbers):
+    if any(
+        _has_prefix(number, typed_number) or _has_prefix(typed_number, number) for number in numbers
+    ):
         return Match(candidate, name, cost + HOUSE_NUMBER_SUFFIX_COST)
     return None
 
@@ -91,12 +93,12 @@ def rank_matches(matches: Iterable[Match]) -> list[Place]:
 
 def select_landmarks(candidates: Iterable[Candidate], language: str | None) -> list[Place]:
     """Return the most useful candidates for orientation, nearest first."""
-    matches = [Match(each, get_display_name(each, language), cost=0) for each in candidates]
+    matches = [Match(item, get_display_name(item, language), cost=0) for item in candidates]
     matches.sort(key=_compute_landmark_distance)
     return sorted(_list_distinct_places(matches), key=lambda place: place.distance_m)
 
 
-def _extends(number: Words, base_number: Words) -> bool:
+def _has_prefix(number: Words, base_number: Words) -> bool:
     return number[: len(base_number)] == base_number
 
 

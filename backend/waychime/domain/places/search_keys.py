@@ -49,7 +49,7 @@ def build_condition(interpretation: Interpretation, *, allow_typos: bool) -> Con
 
 
 def build_whole_name_condition(words: Words) -> Condition:
-    """Finds the places whose whole name is `words`."""
+    """Return the condition for a place whose whole name is `words`."""
     return [{_format_name_key(words)}]
 
 

@@ -19,7 +19,7 @@ def list_deletions(word: str) -> set[str]:
 
 
 def differs_by_one_typo(typed_word: str, word: str) -> bool:
-    """Whether one letter was added, omitted, replaced, or swapped with its neighbour."""
+    """Return whether one letter was added, omitted, replaced, or swapped with its neighbour."""
     if abs(len(typed_word) - len(word)) > 1 or typed_word == word or not allows_typo(word):
         return False
     shared_length = min(len(typed_word), len(word))

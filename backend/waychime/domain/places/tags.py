@@ -1,14 +1,12 @@
-"""Reads what search needs from OpenStreetMap tags."""
+"""Reads categories, entrances and street names from OpenStreetMap tags."""
 
 import re
-from collections.abc import Mapping
 
+from waychime.domain.graph.node_tags import Tags
 from waychime.domain.places.category import Category
 
-Tags = Mapping[str, str]
-
 # The first matching row wins. Each value is a space-separated list, or "*" for any value.
-_RULES: list[tuple[str, str, Category]] = [
+_CATEGORY_RULES: list[tuple[str, str, Category]] = [
     ("amenity", "pharmacy", Category.PHARMACY),
     ("healthcare", "pharmacy", Category.PHARMACY),
     ("amenity", "hospital", Category.HOSPITAL),
@@ -51,13 +49,15 @@ _RULES: list[tuple[str, str, Category]] = [
     ("natural", "beach peak", Category.OTHER),
     ("man_made", "bridge pier tower lighthouse", Category.OTHER),
 ]
-_VALUE_RULES = [(key, frozenset(values.split()), category) for key, values, category in _RULES]
+_VALUE_RULES = [
+    (key, frozenset(values.split()), category) for key, values, category in _CATEGORY_RULES
+]
 _STREET_HIGHWAYS = re.compile(
     "(trunk|primary|secondary|tertiary)(_link)?|residential|unclassified|living_street|service"
     "|pedestrian|footway|path|cycleway|steps|track|road"
 )
 _PLATFORM_CATEGORIES = {"tram": Category.TRAM_STOP, "bus": Category.BUS_STOP}
-_USEFUL_WITHOUT_NAME = {
+_CATEGORIES_WITHOUT_REQUIRED_NAME = {
     *(Category.BUS_STOP, Category.TRAM_STOP, Category.TAXI, Category.TOILETS),
     *(Category.PHARMACY, Category.ATM, Category.POST_OFFICE, Category.POLICE),
 }
@@ -66,9 +66,9 @@ _ENTRANCE_RANKS = {"main": 0, "yes": 1, "entrance": 1, "shop": 2, "staircase": 2
 
 
 def read_category(tags: Tags, has_name: bool) -> Category | None:
-    """Return None for an object that nobody would walk to."""
+    """Return None for an object that is not a destination."""
     category = _match_category(tags)
-    if has_name or (category in _USEFUL_WITHOUT_NAME and not _is_private(tags)):
+    if has_name or (category in _CATEGORIES_WITHOUT_REQUIRED_NAME and not _is_private(tags)):
         return category
     return None
 

@@ -56,7 +56,7 @@ def is_unspaced_character(word: str) -> bool:
 
 
 def can_join(first_word: str, second_word: str) -> bool:
-    """Whether people might write two neighbouring words as one."""
+    """Return whether people might write two neighbouring words as one."""
     return not (
         is_unspaced_character(first_word)
         or is_unspaced_character(second_word)

@@ -10,8 +10,9 @@ from tempfile import TemporaryDirectory
 import osmium
 from osmium.osm import Node, Relation, Way
 
+from waychime.domain.graph.node_tags import Tags
 from waychime.domain.places.names import read_names
-from waychime.domain.places.tags import Tags, read_category
+from waychime.domain.places.tags import read_category
 
 _PLACE_RELATION_TYPES = ("multipolygon", "site", "building")
 

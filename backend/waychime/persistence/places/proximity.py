@@ -35,7 +35,7 @@ def build_proximity_parameters(origin: Point, radius_m: float) -> dict[str, floa
 
 
 def measure_distance_deg(geometry: GeometryColumn) -> ColumnElement[float]:
-    return func.ST_Distance(_project(geometry), _PROJECTED_ORIGIN)
+    return func.ST_Distance(_project_geometry(geometry), _PROJECTED_ORIGIN)
 
 
 def is_in_bounding_box(geometry: GeometryColumn) -> ColumnElement[bool]:
@@ -49,7 +49,7 @@ def is_within_radius(geometry: GeometryColumn) -> ColumnElement[bool]:
 
 def list_location_columns(geometry: GeometryColumn) -> list[Label[float]]:
     """Return lat, lon and distance_m of the geometry's point that is closest to the origin."""
-    closest_point = func.ST_ClosestPoint(_project(geometry), _PROJECTED_ORIGIN)
+    closest_point = func.ST_ClosestPoint(_project_geometry(geometry), _PROJECTED_ORIGIN)
     return [
         func.ST_Y(closest_point).label("lat"),
         (func.ST_X(closest_point) / _LON_SCALE).label("lon"),
@@ -57,5 +57,5 @@ def list_location_columns(geometry: GeometryColumn) -> list[Label[float]]:
     ]
 
 
-def _project(geometry: GeometryColumn) -> ColumnElement[Any]:
+def _project_geometry(geometry: GeometryColumn) -> ColumnElement[Any]:
     return func.ST_Scale(geometry, _LON_SCALE, 1.0)

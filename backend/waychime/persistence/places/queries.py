@@ -78,7 +78,7 @@ class PlaceQueries:
         self, conditions: list[Condition], preferred_conditions: list[Condition], radius_m: float
     ) -> list[Candidate]:
         """Return places that satisfy any of `conditions`, the preferred ones before the others."""
-        rows = self._execute(
+        rows = self._execute_query(
             _SELECT_MATCHING_PLACES,
             radius_m,
             tsquery=_format_tsquery(conditions),
@@ -87,15 +87,17 @@ class PlaceQueries:
         return _read_places(rows)
 
     def find_places_except(self, categories: list[Category], radius_m: float) -> list[Candidate]:
-        return _read_places(self._execute(_SELECT_PLACES_EXCEPT, radius_m, categories=categories))
+        return _read_places(
+            self._execute_query(_SELECT_PLACES_EXCEPT, radius_m, categories=categories)
+        )
 
     def has_places(self, radius_m: float) -> bool:
-        return bool(self._execute(_SELECT_HAS_PLACES, radius_m).scalar())
+        return bool(self._execute_query(_SELECT_HAS_PLACES, radius_m).scalar())
 
     def find_addresses(
         self, street_keys: Collection[str], number_key: str, radius_m: float
     ) -> list[Candidate]:
-        rows = self._execute(
+        rows = self._execute_query(
             _SELECT_ADDRESSES, radius_m, street_keys=list(street_keys), number_key=number_key
         )
         return [
@@ -109,13 +111,15 @@ class PlaceQueries:
 
     def find_street_name(self, radius_m: float) -> str | None:
         """Return the name of the nearest named edge that is not in a tunnel."""
-        name: str | None = self._execute(_SELECT_STREET_NAME, radius_m).scalar()
+        name: str | None = self._execute_query(_SELECT_STREET_NAME, radius_m).scalar()
         return name
 
     def find_crossings(self, radius_m: float) -> Sequence[RowMapping]:
-        return self._execute(_SELECT_CROSSINGS, radius_m).mappings().all()
+        return self._execute_query(_SELECT_CROSSINGS, radius_m).mappings().all()
 
-    def _execute(self, statement: Select[Any], radius_m: float, **parameters: Any) -> Result[Any]:
+    def _execute_query(
+        self, statement: Select[Any], radius_m: float, **parameters: Any
+    ) -> Result[Any]:
         proximity_parameters = proximity.build_proximity_parameters(self._origin, radius_m)
         return self._session.execute(statement, {**proximity_parameters, **parameters})
 

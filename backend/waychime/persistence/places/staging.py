@@ -1,15 +1,15 @@
-"""Assembles places from map parts in temporary tables, so that memory use stays flat."""
+"""Assembles places from map parts in temporary tables, so that memory use stays constant."""
 
 from collections.abc import Iterable, Iterator, Sequence
 from typing import Any, NamedTuple
 
-from psycopg import Connection
 from psycopg.types.json import Jsonb
 from sqlalchemy import Row, text
 from sqlalchemy.orm import Session
 
 from waychime.domain.geometry import METRES_PER_DEGREE
 from waychime.domain.places.category import Category
+from waychime.persistence.bulk_copy import copy_rows
 
 BATCH_ROW_COUNT = 1000
 # About 1 km. Ways of one name that are farther apart are different streets.
@@ -32,7 +32,8 @@ class StagedPart(NamedTuple):
     street_key: str | None
     number_keys: list[str]
     entrance_rank: int | None
-    wkt: str
+    # WKT.
+    geometry: str
 
 
 _CREATE_PARTS = """
@@ -134,11 +135,8 @@ _PARAMETERS = {
 def stage_parts(session: Session, parts: Iterable[StagedPart]) -> None:
     """Load the parts, then merge them into whole objects and streets."""
     session.execute(text(_CREATE_PARTS))
-    connection = session.connection().connection.driver_connection
-    assert isinstance(connection, Connection)
-    with connection.cursor() as cursor, cursor.copy("COPY staged_parts FROM STDIN") as copy:
-        for part in parts:
-            copy.write_row(tuple({**part._asdict(), "names": Jsonb(part.names)}.values()))
+    rows = (tuple({**part._asdict(), "names": Jsonb(part.names)}.values()) for part in parts)
+    copy_rows(session, "staged_parts", StagedPart._fields, rows)
     for statement in (
         _INDEX_ENTRANCES,
         "ANALYZE staged_parts (category, entrance_rank, house_number)",

@@ -37,10 +37,10 @@ def import_map(file: Path, name: str | None) -> None:
         raise click.ClickException(f"{map_path} is not a file.")
     name = name or map_path.name.partition(".osm")[0].removesuffix(".pbf")
     try:
-        summary = import_region(db.session(), name, map_path, track_progress)
+        edge_count = import_region(db.session(), name, map_path, track_progress)
     except MapFileError as error:
         raise click.ClickException(f"{error} The database is unchanged.") from error
-    click.echo(f"Imported region {name} with {summary.edge_count} edges.")
+    click.echo(f"Imported region {name} with {edge_count} edges.")
 
 
 @click.command("list-maps")

@@ -14,7 +14,8 @@ blueprint = Blueprint("places", __name__, description="Place search and surround
 
 
 @blueprint.get("/places")
-@blueprint.arguments(PlacesQuerySchema, location="query")
+# Given a class, webargs would instantiate the schema for each request.
+@blueprint.arguments(PlacesQuerySchema(), location="query")
 @blueprint.response(HTTPStatus.OK, PlacesResponseSchema)
 def get_places(arguments: dict[str, Any]) -> object:
     """Search for up to 8 places, or without q list what is nearby."""

@@ -2,6 +2,7 @@
 
 from marshmallow import fields, validate
 
+from waychime.domain.graph.model import ControlType, CrossingKind
 from waychime.domain.places.category import Category
 from waychime.presentation.schemas import CamelCaseSchema, Language, Latitude, Longitude, Text
 
@@ -35,9 +36,13 @@ class NearbyCrossingSchema(CamelCaseSchema):
     lon = Longitude(required=True)
     distance_m = fields.Float(required=True)
     street_name = fields.String(required=True, allow_none=True)
-    kind = fields.String(required=True, validate=validate.OneOf(["road", "tram", "rail"]))
+    kind = fields.String(
+        required=True, validate=validate.OneOf([kind.value for kind in CrossingKind])
+    )
     control_type = fields.String(
-        required=True, allow_none=True, validate=validate.OneOf(["signals", "marked", "unmarked"])
+        required=True,
+        allow_none=True,
+        validate=validate.OneOf([control_type.value for control_type in ControlType]),
     )
     has_acoustic_signal = fields.Boolean(required=True, allow_none=True)
     has_tactile_paving = fields.Boolean(required=True, allow_none=True)
