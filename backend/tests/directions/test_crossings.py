@@ -206,3 +206,25 @@ def test_an_intersection_across_the_street_is_reported_but_not_crossed(import_ma
     assert route["crossings"] == []
     assert intersection["streetName"] == "Abbey Lane"
     assert intersection["offsetM"] == pytest.approx(60, abs=1)
+
+
+def test_a_crossing_without_signals_takes_no_sound_from_its_way(import_map):
+    crosswalk = {**CROSSWALK, "crossing": "traffic_signals", "traffic_signals:sound": "yes"}
+    city = import_map(ONE_ROAD, {"NXS": MARKET_STREET, "AXD": crosswalk}, {"X": ZEBRA})
+
+    [crossing] = city.plan_route("A", "D")["crossings"]
+
+    assert (crossing["controlType"], crossing["hasAcousticSignal"]) == ("marked", None)
+
+
+def test_a_guided_busway_is_crossed_and_never_walked(import_map):
+    city = import_map(ONE_ROAD, {"NXS": build_road("Busway", "bus_guideway"), "AXD": FOOTWAY})
+
+    assert city.list_crossed_names("A", "D") == ["Busway"]
+    assert city.plan_route("N", "S")["distanceM"] == 0
+
+
+def test_a_heritage_railway_is_a_rail_crossing(import_map):
+    city = import_map(ONE_ROAD, {"NXS": {"railway": "preserved"}, "AXD": FOOTWAY})
+
+    assert [item["kind"] for item in city.plan_route("A", "D")["crossings"]] == ["rail"]

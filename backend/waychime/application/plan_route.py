@@ -4,6 +4,7 @@ from sqlalchemy import Engine
 
 from waychime.domain.directions.corridor import is_detour_acceptable, list_margins, list_tile_keys
 from waychime.domain.directions.describe_route import describe_route
+from waychime.domain.directions.edge_parts import list_edge_parts
 from waychime.domain.directions.errors import (
     NoPathError,
     OutsideMapError,
@@ -75,7 +76,7 @@ def _find_route(
     # Where regions overlap, the one that comes closest to both ends wins.
     for tiles, start, end in sorted(candidates, key=lambda item: item[1].score_m + item[2].score_m):
         if path := find_path(tiles, start, end, heading_deg):
-            return Route(path, start.offset_m, end.offset_m)
+            return Route(list_edge_parts(path, start.offset_m, end.offset_m))
     return None
 
 

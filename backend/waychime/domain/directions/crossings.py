@@ -1,5 +1,6 @@
 """Joins stages into crossings and locates their kerbs."""
 
+from waychime.domain.directions.kerbs import choose_kerb_distance, get_max_kerb_distance
 from waychime.domain.directions.model import StageDirection
 from waychime.domain.directions.route import Route
 from waychime.domain.directions.stages import Stage, combine_facilities, find_stages
@@ -13,9 +14,6 @@ MAX_DIVIDED_STREET_GAP_M = 30
 MAX_ADJACENT_GAP_M = 12
 # Nearer carriageways leave no room to stand between them.
 MIN_ISLAND_GAP_M = 5
-# How far outside the estimated kerb a mapped kerb or the end of the crossing's way may lie.
-KERB_SEARCH_DISTANCE_M = 10
-MIN_KERB_DISTANCE_M = 1
 MIN_STAGGER_ANGLE_DEG = 25
 
 
@@ -95,8 +93,7 @@ def _is_same_crossing(group: list[Stage], stage: Stage) -> bool:
 
 def _find_kerb(route: Route, stage: Stage, direction: int) -> float:
     """Return the offset of the near kerb for direction -1, and of the far kerb for 1."""
-    half_width_m = stage.carriageway.width_m / 2
-    limit_m = stage.offset_m + direction * (half_width_m + KERB_SEARCH_DISTANCE_M)
+    limit_m = stage.offset_m + direction * get_max_kerb_distance(stage.carriageway)
     start_m, end_m = sorted((stage.offset_m, limit_m))
     kerbs_m = [
         section.to_route_offset(kerb_m)
@@ -108,5 +105,4 @@ def _find_kerb(route: Route, stage: Stage, direction: int) -> float:
         if before is not after and PathType.CROSSING in (before, after):
             kerbs_m.append(offset_m)
     distances_m = [direction * (kerb_m - stage.offset_m) for kerb_m in kerbs_m]
-    mapped_m = [item for item in distances_m if MIN_KERB_DISTANCE_M < item <= end_m - start_m]
-    return stage.offset_m + direction * (min(mapped_m) if mapped_m else half_width_m)
+    return stage.offset_m + direction * choose_kerb_distance(stage.carriageway, distances_m)

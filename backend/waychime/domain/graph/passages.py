@@ -6,6 +6,7 @@ from waychime.domain.geometry import measure_turn
 from waychime.domain.graph.model import (
     Arm,
     Carriageway,
+    ControlType,
     CrossingFacilities,
     CrossingKind,
     Edge,
@@ -96,6 +97,9 @@ class Passage:
         on_way = self.incoming.edge.facilities or self.outgoing.edge.facilities
         if not at_node or not on_way:
             return at_node or on_way
+        # One way can span a signalled carriageway and a slip road without signals.
+        if at_node.control_type in (ControlType.MARKED, ControlType.UNMARKED):
+            on_way = on_way._replace(has_acoustic_signal=None)
         values = zip(at_node, on_way, strict=True)
         return CrossingFacilities._make(way if node is None else node for node, way in values)
 

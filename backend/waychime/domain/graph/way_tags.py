@@ -32,6 +32,7 @@ _TRAFFIC_CLASSES = {
     "secondary": TrafficClass.MAJOR,
     "tertiary": TrafficClass.MEDIUM,
     "busway": TrafficClass.MEDIUM,
+    "bus_guideway": TrafficClass.MEDIUM,
     "unclassified": TrafficClass.MINOR,
     "residential": TrafficClass.MINOR,
     "living_street": TrafficClass.MINOR,
@@ -44,6 +45,7 @@ _TRACK_KINDS = {
     "light_rail": CrossingKind.TRAM,
     "rail": CrossingKind.RAIL,
     "narrow_gauge": CrossingKind.RAIL,
+    "preserved": CrossingKind.RAIL,
 }
 _PATH_TYPES = {
     "footway": PathType.FOOTWAY,
@@ -58,7 +60,9 @@ _PATH_TYPES = {
     "steps": PathType.STAIRS,
     "elevator": PathType.ELEVATOR,
 }
-_CLOSED_BY_DEFAULT_HIGHWAYS = frozenset({"motorway", "motorway_link", "busway", "bridleway"})
+_CLOSED_BY_DEFAULT_HIGHWAYS = frozenset(
+    {"motorway", "motorway_link", "busway", "bus_guideway", "bridleway"}
+)
 _WALKABLE_SAC_SCALES = frozenset({None, "strolling", "hiking", "mountain_hiking"})
 _SIDEWALK_VALUES = {
     "both": ("yes", "yes"),
