@@ -69,6 +69,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const radii = { tile: 14, card: 18, sheet: 26, pill: 999 } as const;
 export const touchSizes = { minimum: 48, primary: 60, walkControl: 88 } as const;
 
+export const DISABLED_OPACITY = 0.45;
 export const shadows = {
   card: '0 2px 10px rgba(22, 32, 31, 0.07)',
   raised: '0 4px 16px rgba(22, 32, 31, 0.18)',
@@ -105,3 +106,6 @@ export const MAX_TAB_LABEL_SCALE = 1.2;
 
 /** For pictures of real space: the walker's left stays left in every language. */
 export const leftToRight = { direction: 'ltr' } as const;
+
+/** In a wrapping row, two such items share a line while their content fits. */
+export const halfWidthItem = { flexGrow: 1, minWidth: '47%', maxWidth: '100%' } as const;

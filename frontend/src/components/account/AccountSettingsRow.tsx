@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import Icon from '@/components/common/Icon';
-import ListRow from '@/components/common/ListRow';
+import LinkRow from '@/components/common/LinkRow';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
 
@@ -12,12 +11,11 @@ export default function AccountSettingsRow(): ReactNode {
   const { t } = useFormatter();
   const { status, user } = useStore(useServices().account.store);
   return (
-    <ListRow
+    <LinkRow
       icon={status === 'expired' ? 'account-alert' : 'account'}
       tone={status === 'expired' ? 'warning' : 'primary'}
       title={t('account.title')}
       subtitle={status === 'signedIn' ? user?.email : t(`account.${status}.summary`)}
-      accessory={<Icon name="chevron-right" />}
       onPress={() => navigation.navigate('Account')}
     />
   );

@@ -65,7 +65,7 @@ export default function CodeForm({ email, onChangeEmail, onBack }: Props): React
         inputMode="numeric"
         autoComplete="one-time-code"
         style={[codeStyle, styles.code]}
-        control={<DictationButton variant="plain" onText={changeCode} />}
+        control={<DictationButton onText={changeCode} />}
         onChangeText={changeCode}
         onSubmitEditing={() => submitCode(code)}
       />

@@ -63,9 +63,7 @@ export default function EmailForm({ initialEmail, onEnterCode, onBack }: Props):
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
-        control={
-          <DictationButton variant="plain" onText={(text) => changeEmail(normalizeEmail(text))} />
-        }
+        control={<DictationButton onText={(text) => changeEmail(normalizeEmail(text))} />}
         onChangeText={changeEmail}
         onSubmitEditing={submitEmail}
       />

@@ -3,11 +3,11 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import UploadNote from '@/components/account/UploadNote';
-import { useCloseScreen } from '@/components/account/useCloseScreen';
 import Button from '@/components/common/Button';
 import Screen from '@/components/common/Screen';
 import StatusView from '@/components/common/StatusView';
 import { CODE_LENGTH, isPlausibleEmail } from '@/domain/sync/credentials';
+import { useCloseScreen } from '@/hooks/account/useCloseScreen';
 import { useSignInMutation } from '@/hooks/queries/accountMutations';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';

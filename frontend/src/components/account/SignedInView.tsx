@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import ConfirmedActionRow from '@/components/account/ConfirmedActionRow';
-import { useSyncOverview } from '@/components/account/useSyncOverview';
 import Card from '@/components/common/Card';
-import Icon from '@/components/common/Icon';
+import LinkRow from '@/components/common/LinkRow';
 import ListRow from '@/components/common/ListRow';
+import { useSyncOverview } from '@/hooks/account/useSyncOverview';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
 
@@ -21,12 +21,11 @@ export default function SignedInView({ email }: Props): ReactNode {
     <>
       <Card>
         <ListRow icon="account" tone="solid" title={t('account.signedIn')} subtitle={email} />
-        <ListRow
+        <LinkRow
           icon={icon}
           tone={tone}
           title={t('account.sync.title')}
           subtitle={title}
-          accessory={<Icon name="chevron-right" />}
           onPress={() => navigation.navigate('SyncStatus')}
         />
       </Card>

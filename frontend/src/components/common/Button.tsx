@@ -5,7 +5,7 @@ import Icon, { type IconName } from '@/components/common/Icon';
 import Text from '@/components/common/Text';
 import Touchable from '@/components/common/Touchable';
 import { useTheme } from '@/hooks/useTheme';
-import { spacing, type Tone, tones, touchSizes } from '@/styles/theme';
+import { DISABLED_OPACITY, spacing, type Tone, tones, touchSizes } from '@/styles/theme';
 
 type Props = {
   label: string;
@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
     borderRadius: touchSizes.primary / 2,
   },
   large: { minHeight: touchSizes.primary },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
 });

@@ -5,7 +5,7 @@ import Icon, { type IconName } from '@/components/common/Icon';
 import Text from '@/components/common/Text';
 import Touchable from '@/components/common/Touchable';
 import { useTheme } from '@/hooks/useTheme';
-import { radii, spacing, type Tone, tones, touchSizes } from '@/styles/theme';
+import { halfWidthItem, radii, spacing, type Tone, tones, touchSizes } from '@/styles/theme';
 
 type Props = {
   icon: IconName;
@@ -15,7 +15,7 @@ type Props = {
   tone?: Tone;
 };
 
-/** A large walk control. In a wrapping row, two share a line while their labels fit. */
+/** A large walk control. */
 export default function ControlTile({
   icon,
   label,
@@ -41,9 +41,7 @@ export default function ControlTile({
 
 const styles = StyleSheet.create({
   tile: {
-    flexGrow: 1,
-    minWidth: '47%',
-    maxWidth: '100%',
+    ...halfWidthItem,
     minHeight: touchSizes.walkControl,
     alignItems: 'center',
     justifyContent: 'center',

@@ -4,7 +4,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Text from '@/components/common/Text';
 import { useEntryFocus } from '@/hooks/useEntryFocus';
 
-type Props = Pick<ComponentProps<typeof Text>, 'variant' | 'color' | 'isCentered'> & {
+type Props = Pick<ComponentProps<typeof Text>, 'variant' | 'color'> & {
   children: string;
   style?: StyleProp<ViewStyle>;
 };

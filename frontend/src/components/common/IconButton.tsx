@@ -4,7 +4,7 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import Icon, { type IconName } from '@/components/common/Icon';
 import Touchable from '@/components/common/Touchable';
 import { useTheme } from '@/hooks/useTheme';
-import { radii, type Tone, tones, touchSizes } from '@/styles/theme';
+import { DISABLED_OPACITY, radii, type Tone, tones, touchSizes } from '@/styles/theme';
 
 const VARIANTS = {
   ...tones,
@@ -50,5 +50,5 @@ export default function IconButton({
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
 });

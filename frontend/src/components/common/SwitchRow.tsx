@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/components/common/Icon';
 import ListRow from '@/components/common/ListRow';
 import { useTheme } from '@/hooks/useTheme';
-import { radii, spacing } from '@/styles/theme';
+import { DISABLED_OPACITY, radii, spacing } from '@/styles/theme';
 
 type Props = {
   title: string;
@@ -44,5 +44,5 @@ const styles = StyleSheet.create({
   track: { width: 56, padding: spacing.xs, borderRadius: radii.pill, alignItems: 'flex-start' },
   trackOn: { alignItems: 'flex-end' },
   thumb: { width: 26, height: 26, borderRadius: radii.pill },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
 });

@@ -4,7 +4,7 @@ import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-nat
 import { useVoiceControl } from '@/hooks/useVoiceControl';
 import { touchSizes } from '@/styles/theme';
 
-export type AccessibilityAction = { label: string; onPress: () => void };
+type AccessibilityAction = { label: string; onPress: () => void };
 
 type Props = {
   /** The accessible name. */
@@ -12,7 +12,7 @@ type Props = {
   /** What the user says to press the control; `label` by default, null for none. */
   voiceLabel?: string | null;
   onPress: () => void;
-  role?: 'button' | 'link' | 'radio' | 'switch' | 'checkbox' | 'tab';
+  role?: 'button' | 'radio' | 'switch' | 'tab';
   isDisabled?: boolean;
   isBusy?: boolean;
   isChecked?: boolean;

@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import Card from '@/components/common/Card';
-import Icon from '@/components/common/Icon';
-import ListRow from '@/components/common/ListRow';
+import LinkRow from '@/components/common/LinkRow';
 import Section from '@/components/common/Section';
 import SwitchRow from '@/components/common/SwitchRow';
-import { useGestureAvailability } from '@/components/gestures/useGestureAvailability';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useGestureAvailability } from '@/hooks/useGestureAvailability';
 import { useServices } from '@/hooks/useServices';
 import { useSetting, useUpdateSettings } from '@/hooks/useSettings';
 
@@ -19,7 +18,6 @@ export default function HeadGestureSettings(): ReactNode {
   const updateSettings = useUpdateSettings();
   const availability = useGestureAvailability();
   const isConnected = availability === 'connected';
-  const chevron = <Icon name="chevron-right" />;
 
   return (
     <Section title={t('gestures.title')}>
@@ -33,19 +31,17 @@ export default function HeadGestureSettings(): ReactNode {
           onChange={(headGestures) => updateSettings({ headGestures })}
         />
         {availability === 'noPermission' && (
-          <ListRow
+          <LinkRow
             icon="motion-sensor"
             tone="warning"
             title={t('gestures.allowMotion')}
-            accessory={chevron}
             onPress={() => permissions.request('motion')}
           />
         )}
         {isConnected && (
-          <ListRow
+          <LinkRow
             icon="head-check"
             title={t('gestures.test.title')}
-            accessory={chevron}
             onPress={() => navigation.navigate('GestureTest')}
           />
         )}

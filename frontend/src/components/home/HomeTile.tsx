@@ -6,7 +6,7 @@ import IconTile from '@/components/common/IconTile';
 import Text from '@/components/common/Text';
 import Touchable from '@/components/common/Touchable';
 import { useTheme } from '@/hooks/useTheme';
-import { radii, shadows, spacing, type Tone } from '@/styles/theme';
+import { halfWidthItem, radii, shadows, spacing, type Tone } from '@/styles/theme';
 
 type Props = { icon: IconName; tone?: Tone; title: string; subtitle: string; onPress: () => void };
 
@@ -32,9 +32,7 @@ export default function HomeTile({ icon, tone, title, subtitle, onPress }: Props
 
 const styles = StyleSheet.create({
   tile: {
-    flexGrow: 1,
-    minWidth: '47%',
-    maxWidth: '100%',
+    ...halfWidthItem,
     padding: spacing.lg,
     borderRadius: radii.card,
     boxShadow: shadows.card,

@@ -4,8 +4,7 @@ import { useStore } from 'zustand';
 
 import Button from '@/components/common/Button';
 import Card from '@/components/common/Card';
-import Icon from '@/components/common/Icon';
-import ListRow from '@/components/common/ListRow';
+import LinkRow from '@/components/common/LinkRow';
 import Text from '@/components/common/Text';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
@@ -26,12 +25,11 @@ export default function WalkCard(): ReactNode {
   if (isWalking) {
     return (
       <Card>
-        <ListRow
+        <LinkRow
           icon="navigation"
           tone="accent"
           title={t('home.currentWalk.title')}
           subtitle={name ? t('home.currentWalk.toDestination', { name }) : t('walk.freeWalk')}
-          accessory={<Icon name="chevron-right" />}
           onPress={() => navigation.navigate('Navigate')}
         />
       </Card>

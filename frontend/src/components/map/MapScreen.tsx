@@ -17,14 +17,12 @@ const MAP_HEIGHT = 250;
 type Props = {
   map: MapViewProps;
   onBack: () => void;
-  /** Further buttons over the map, beside the microphone. */
-  controls?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
 };
 
 /** A screen with a map at the top and its content on a sheet. */
-export default function MapScreen({ map, onBack, controls, footer, children }: Props): ReactNode {
+export default function MapScreen({ map, onBack, footer, children }: Props): ReactNode {
   const { t } = useFormatter();
   const { colors } = useTheme();
   const { MapView } = useServices().adapters;
@@ -43,10 +41,7 @@ export default function MapScreen({ map, onBack, controls, footer, children }: P
             onPress={onBack}
             style={styles.back}
           />
-          <View style={styles.controls}>
-            <VoiceCommandButton />
-            {controls}
-          </View>
+          <VoiceCommandButton />
         </View>
         <Sheet style={styles.sheet}>{children}</Sheet>
       </ScrollView>
@@ -70,6 +65,5 @@ const styles = StyleSheet.create({
   },
   statusBarScrim: { position: 'absolute', top: 0, width: '100%', opacity: 0.75 },
   back: { boxShadow: shadows.raised },
-  controls: { flexDirection: 'row', gap: spacing.sm },
   sheet: { flexGrow: 1, marginTop: -radii.sheet },
 });

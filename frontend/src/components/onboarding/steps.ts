@@ -12,7 +12,7 @@ export const STEP_NAMES = [
   'AccountStep',
 ] as const;
 
-export type StepName = (typeof STEP_NAMES)[number];
+type StepName = (typeof STEP_NAMES)[number];
 type StepParamList = Record<StepName, undefined>;
 export type StepProps = NativeStackScreenProps<StepParamList>;
 

@@ -13,7 +13,7 @@ import { useDirection } from '@/hooks/useDirection';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
 import { formatStep } from '@/i18n/guidance/formatStep';
-import { spacing } from '@/styles/theme';
+import { halfWidthItem, spacing } from '@/styles/theme';
 
 const SWIPE_DISTANCE = 24;
 
@@ -97,7 +97,7 @@ export default function StepPager({ plan }: Props): ReactNode {
           size="small"
           isDisabled={stepIndex === 0}
           onPress={() => showAndSpeakStep(stepIndex - 1)}
-          style={styles.button}
+          style={halfWidthItem}
         />
         <Button
           label={t('plan.preview.next')}
@@ -106,7 +106,7 @@ export default function StepPager({ plan }: Props): ReactNode {
           size="small"
           isDisabled={stepIndex === plan.steps.length - 1}
           onPress={() => showAndSpeakStep(stepIndex + 1)}
-          style={styles.button}
+          style={halfWidthItem}
         />
       </WrapRow>
     </Card>
@@ -117,5 +117,4 @@ const styles = StyleSheet.create({
   page: { gap: spacing.xs },
   step: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 74 },
   texts: { flex: 1 },
-  button: { flexGrow: 1, minWidth: '45%' },
 });

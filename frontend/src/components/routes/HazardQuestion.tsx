@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import ActionButtons from '@/components/routes/ActionButtons';
+import ActionButtons from '@/components/common/ActionButtons';
+import Notice from '@/components/common/Notice';
 import { HAZARD_ICONS } from '@/components/routes/hazardIcons';
-import Notice from '@/components/routes/Notice';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
 

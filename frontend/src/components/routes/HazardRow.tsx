@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import type { Action } from '@/components/common/ActionButtons';
+import ActionRow from '@/components/common/ActionRow';
 import ConfirmDialog from '@/components/common/ConfirmDialog';
-import type { Action } from '@/components/routes/ActionButtons';
-import ActionRow from '@/components/routes/ActionRow';
 import { HAZARD_ICONS } from '@/components/routes/hazardIcons';
 import type { Hazard } from '@/domain/routes/savedRoute';
 import { useRouteChange } from '@/hooks/routes/useRouteChange';

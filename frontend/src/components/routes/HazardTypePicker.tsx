@@ -8,7 +8,7 @@ import { HAZARD_ICONS } from '@/components/routes/hazardIcons';
 import { HAZARD_TYPES, type HazardType } from '@/domain/routes/savedRoute';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
-import { radii, spacing, touchSizes } from '@/styles/theme';
+import { halfWidthItem, radii, spacing, touchSizes } from '@/styles/theme';
 
 type Props = { value: HazardType; onChange: (type: HazardType) => void };
 
@@ -56,9 +56,7 @@ export default function HazardTypePicker({ value, onChange }: Props): ReactNode 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   tile: {
-    flexGrow: 1,
-    minWidth: '47%',
-    maxWidth: '100%',
+    ...halfWidthItem,
     minHeight: touchSizes.walkControl,
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.xs,

@@ -36,7 +36,6 @@ export default function LimitedTextField({ field, error, ...inputProps }: Props)
       submitBehavior="blurAndSubmit"
       control={
         <DictationButton
-          variant="plain"
           // A dictated name replaces the suggestion; a dictated note continues the typed one.
           onText={(text) => onChangeText(isNote ? `${value} ${text}`.trim() : text)}
         />

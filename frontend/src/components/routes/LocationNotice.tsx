@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import Button from '@/components/common/Button';
-import Notice from '@/components/routes/Notice';
+import Notice from '@/components/common/Notice';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import Button from '@/components/common/Button';
+import Notice from '@/components/common/Notice';
 import LocationNotice from '@/components/routes/LocationNotice';
-import Notice from '@/components/routes/Notice';
 import UnsavedRecordings from '@/components/routes/UnsavedRecordings';
 import { useRouteChange } from '@/hooks/routes/useRouteChange';
 import { useFormatter } from '@/hooks/useFormatter';

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import type { Action } from '@/components/common/ActionButtons';
+import ActionRow from '@/components/common/ActionRow';
 import Card from '@/components/common/Card';
 import Icon from '@/components/common/Icon';
-import type { Action } from '@/components/routes/ActionButtons';
-import ActionRow from '@/components/routes/ActionRow';
 import type { RouteSummary } from '@/domain/routes/routeSummary';
 import type { RouteActions } from '@/hooks/routes/useRouteActions';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -59,7 +59,7 @@ export default function RouteCard({ route, routeActions }: Props): ReactNode {
         accessory={
           <>
             {isUnsynced && <Icon name="cloud-upload-outline" color="secondaryText" />}
-            <Icon name="chevron-right" />
+            <Icon name="chevron-right" color="secondaryText" />
           </>
         }
         onPress={() => navigation.navigate('RouteDetail', { routeId: route.id })}

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
+import type { Action } from '@/components/common/ActionButtons';
+import ActionRow from '@/components/common/ActionRow';
 import Card from '@/components/common/Card';
 import { MANEUVER_ICONS } from '@/components/common/maneuverIcons';
 import Section from '@/components/common/Section';
-import type { Action } from '@/components/routes/ActionButtons';
-import ActionRow from '@/components/routes/ActionRow';
 import type { RoutePlan } from '@/domain/guidance/routePlan';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
@@ -28,7 +28,7 @@ export default function RoutePositionPicker({ plan, offsetM, onChange }: Props):
   } {
     const stepIndex = Math.max(
       0,
-      plan.steps.filter((step) => step.offsetM <= positionM).length - 1,
+      plan.steps.findLastIndex((step) => step.offsetM <= positionM),
     );
     const distanceM = positionM - plan.steps[stepIndex]!.offsetM;
     const distance = formatSpokenDistance(distanceM);
@@ -68,11 +68,11 @@ export default function RoutePositionPicker({ plan, offsetM, onChange }: Props):
   const actions: Action[] = [
     {
       label: t('routes.hazard.position.previous'),
-      ...createMove(stepOffsetsM.filter((m) => m < offsetM).at(-1)),
+      ...createMove(stepOffsetsM.findLast((stepOffsetM) => stepOffsetM < offsetM)),
     },
     {
       label: t('routes.hazard.position.next'),
-      ...createMove(stepOffsetsM.find((m) => m > offsetM)),
+      ...createMove(stepOffsetsM.find((stepOffsetM) => stepOffsetM > offsetM)),
     },
     createIncrement('back', offsetM - INCREMENT_M),
     createIncrement('forward', offsetM + INCREMENT_M),

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import Card from '@/components/common/Card';
-import Icon from '@/components/common/Icon';
-import ListRow from '@/components/common/ListRow';
+import LinkRow from '@/components/common/LinkRow';
 import { useFinishedRecordings } from '@/hooks/routes/useRecordings';
 import { useFormatter } from '@/hooks/useFormatter';
 import { formatRecordingName } from '@/i18n/routes/formatRoute';
@@ -18,13 +17,12 @@ export default function UnsavedRecordings(): ReactNode {
   return (
     <Card>
       {recordings.map((recording) => (
-        <ListRow
+        <LinkRow
           key={recording.id}
           icon="record-circle"
           tone="accent"
           title={formatter.t('routes.save.unsaved')}
           subtitle={formatRecordingName(formatter, recording)}
-          accessory={<Icon name="chevron-right" />}
           onPress={() => navigation.navigate('SaveRoute', { recordingId: recording.id })}
         />
       ))}

@@ -12,7 +12,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
 import { formatModelStatus, getDownloadPercent } from '@/i18n/scene/formatModelStatus';
 import type { LocalModelState } from '@/services/scene/localModel';
-import { spacing } from '@/styles/theme';
+import { halfWidthItem, spacing } from '@/styles/theme';
 
 const ACTION_ICONS = {
   download: 'download',
@@ -72,7 +72,7 @@ export default function LocalModelRow(): ReactNode {
             percent={getDownloadPercent(state.receivedBytes, localModel.sizeBytes)}
           />
         )}
-        <WrapRow gap={spacing.sm}>
+        <WrapRow>
           {actions.map((action, index) => (
             // Keyed by position, so that screen-reader focus stays when Pause becomes Resume.
             <Button
@@ -83,7 +83,7 @@ export default function LocalModelRow(): ReactNode {
               label={t(`scene.model.action.${action}`)}
               accessibleName={t(`scene.model.actionName.${action}`)}
               onPress={() => runAction(action)}
-              style={styles.action}
+              style={halfWidthItem}
             />
           ))}
         </WrapRow>
@@ -103,5 +103,4 @@ export default function LocalModelRow(): ReactNode {
 
 const styles = StyleSheet.create({
   details: { gap: spacing.md, padding: spacing.lg, paddingTop: 0 },
-  action: { flexGrow: 1, minWidth: '45%' },
 });

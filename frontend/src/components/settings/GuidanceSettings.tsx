@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import Card from '@/components/common/Card';
+import LinkRow from '@/components/common/LinkRow';
 import Section from '@/components/common/Section';
 import SwitchRow from '@/components/common/SwitchRow';
 import ChoiceRow from '@/components/settings/ChoiceRow';
-import LinkRow from '@/components/settings/LinkRow';
 import UnitsRow from '@/components/settings/UnitsRow';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useSetting, useUpdateSettings } from '@/hooks/useSettings';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import Card from '@/components/common/Card';
+import LinkRow from '@/components/common/LinkRow';
 import Section from '@/components/common/Section';
-import LinkRow from '@/components/settings/LinkRow';
 import { useFormatter } from '@/hooks/useFormatter';
 
 const LINKS = [

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import LinkRow from '@/components/common/LinkRow';
 import { LANGUAGE_NAMES } from '@/components/settings/languageNames';
-import LinkRow from '@/components/settings/LinkRow';
 import { useFormatter } from '@/hooks/useFormatter';
 
 export default function LanguageRow(): ReactNode {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 
-import WarningCard from '@/components/settings/WarningCard';
+import Notice from '@/components/common/Notice';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
 
@@ -20,7 +20,7 @@ export default function MissingVoiceWarning(): ReactNode {
   if (hasVoice !== false) return null;
 
   return (
-    <WarningCard
+    <Notice
       icon="account-voice-off"
       title={t('settings.missingVoice.title')}
       text={t(`settings.missingVoice.${Platform.OS === 'android' ? 'android' : 'ios'}`)}

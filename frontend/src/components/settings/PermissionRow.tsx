@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import Button from '@/components/common/Button';
-import Icon from '@/components/common/Icon';
-import type { IconName } from '@/components/common/Icon';
+import Icon, { type IconName } from '@/components/common/Icon';
 import ListRow from '@/components/common/ListRow';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';

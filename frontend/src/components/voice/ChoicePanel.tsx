@@ -31,7 +31,7 @@ export default function ChoicePanel({ options, isListening }: Props): ReactNode 
   return (
     <>
       <ScrollBody contentContainerStyle={styles.body}>
-        <WrapRow gap={spacing.sm}>
+        <WrapRow>
           <Text role="heading" variant="heading" style={styles.title}>
             {t('voice.choice.title')}
           </Text>

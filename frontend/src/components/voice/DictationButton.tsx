@@ -10,20 +10,20 @@ type Props = { onText: (text: string) => void; variant?: 'accent' | 'plain' };
 export default function DictationButton({ onText, variant = 'plain' }: Props): ReactNode {
   const { t } = useFormatter();
   const { messages, voiceInput } = useServices();
-  const isDictating = useRef(false);
+  const isDictatingRef = useRef(false);
 
   useEffect(
     () => () => {
-      if (isDictating.current) voiceInput.cancel();
+      if (isDictatingRef.current) voiceInput.cancel();
     },
     [voiceInput],
   );
 
   async function dictateText(): Promise<void> {
     Keyboard.dismiss();
-    isDictating.current = true;
+    isDictatingRef.current = true;
     const text = await voiceInput.listen('dictation');
-    isDictating.current = false;
+    isDictatingRef.current = false;
     if (text === null) return;
     // Read back, because the user cannot see whether it was understood.
     messages.speak(text);

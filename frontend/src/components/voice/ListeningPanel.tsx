@@ -41,7 +41,7 @@ export default function ListeningPanel({ listening: { purpose, partialText } }: 
             : t(`voice.instruction.${purpose}`)}
         </Text>
       </ScrollBody>
-      <WrapRow gap={spacing.sm}>
+      <WrapRow>
         <Button
           label={t('common.cancel')}
           tone="neutral"

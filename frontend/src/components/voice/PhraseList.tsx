@@ -13,7 +13,7 @@ export default function PhraseList({ title, phrases }: Props): ReactNode {
   const { colors } = useTheme();
   return (
     <Section title={title}>
-      <WrapRow gap={spacing.sm}>
+      <WrapRow>
         {phrases.map((phrase) => (
           <Text
             key={phrase}

@@ -3,10 +3,10 @@ import { type ReactNode, useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
+import WindowOverlay from '@/components/common/WindowOverlay';
 import ChoicePanel from '@/components/voice/ChoicePanel';
 import HelpPanel from '@/components/voice/HelpPanel';
 import ListeningPanel from '@/components/voice/ListeningPanel';
-import WindowOverlay from '@/components/voice/WindowOverlay';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
 import { ColorSchemeContext } from '@/hooks/useTheme';

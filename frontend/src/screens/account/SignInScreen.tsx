@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 
 import CodeForm from '@/components/account/CodeForm';
 import EmailForm from '@/components/account/EmailForm';
-import { useCloseScreen } from '@/components/account/useCloseScreen';
 import { CODE_LIFETIME_MS } from '@/domain/sync/credentials';
+import { useCloseScreen } from '@/hooks/account/useCloseScreen';
 import { useServices } from '@/hooks/useServices';
 import type { ScreenProps } from '@/navigators/stack';
 

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import UnsyncedRoutes from '@/components/account/UnsyncedRoutes';
-import { useCloseScreen } from '@/components/account/useCloseScreen';
-import { useSyncOverview } from '@/components/account/useSyncOverview';
 import Button from '@/components/common/Button';
 import Card from '@/components/common/Card';
 import ListRow from '@/components/common/ListRow';
 import Screen from '@/components/common/Screen';
 import StatusView from '@/components/common/StatusView';
+import { useCloseScreen } from '@/hooks/account/useCloseScreen';
+import { useSyncOverview } from '@/hooks/account/useSyncOverview';
 import { useAccountMutation } from '@/hooks/queries/accountMutations';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';

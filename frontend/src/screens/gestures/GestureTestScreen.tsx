@@ -6,9 +6,9 @@ import ListRow from '@/components/common/ListRow';
 import Screen from '@/components/common/Screen';
 import StatusView from '@/components/common/StatusView';
 import GestureIllustration from '@/components/gestures/GestureIllustration';
-import { useGestureAvailability } from '@/components/gestures/useGestureAvailability';
 import type { HeadGesture } from '@/domain/gestures/recognizeGesture';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useGestureAvailability } from '@/hooks/useGestureAvailability';
 import { useServices } from '@/hooks/useServices';
 import type { ScreenProps } from '@/navigators/stack';
 

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
 import AccessibleGroup from '@/components/common/AccessibleGroup';
+import ActionButtons, { type Action } from '@/components/common/ActionButtons';
 import Button from '@/components/common/Button';
 import Heading from '@/components/common/Heading';
+import Notice from '@/components/common/Notice';
 import Text from '@/components/common/Text';
 import MapScreen from '@/components/map/MapScreen';
-import ActionButtons, { type Action } from '@/components/routes/ActionButtons';
 import LocationNotice from '@/components/routes/LocationNotice';
-import Notice from '@/components/routes/Notice';
 import RouteItemList from '@/components/routes/RouteItemList';
 import RouteUnavailable from '@/components/routes/RouteUnavailable';
 import { isMapped } from '@/domain/routes/routePoints';

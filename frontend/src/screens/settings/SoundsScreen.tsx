@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
 import Card from '@/components/common/Card';
-import Icon from '@/components/common/Icon';
-import type { IconName } from '@/components/common/Icon';
+import Icon, { type IconName } from '@/components/common/Icon';
 import ListRow from '@/components/common/ListRow';
 import Screen from '@/components/common/Screen';
 import Section from '@/components/common/Section';

@@ -3,10 +3,10 @@ import { type ReactNode, useState } from 'react';
 import Button from '@/components/common/Button';
 import Card from '@/components/common/Card';
 import ListRow from '@/components/common/ListRow';
+import Notice from '@/components/common/Notice';
 import Screen from '@/components/common/Screen';
 import StatusView from '@/components/common/StatusView';
 import SwitchRow from '@/components/common/SwitchRow';
-import WarningCard from '@/components/settings/WarningCard';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
 import type { ScreenProps } from '@/navigators/stack';
@@ -55,7 +55,7 @@ export default function SupportScreen({ navigation }: ScreenProps<'Support'>): R
         />
       }
     >
-      {hasNoMailApp && <WarningCard icon="email-off-outline" {...texts.noMailApp} />}
+      {hasNoMailApp && <Notice icon="email-off-outline" {...texts.noMailApp} />}
       <Card>
         <ListRow icon="at" title={texts.address} subtitle={address} />
         <SwitchRow

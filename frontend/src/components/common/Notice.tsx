@@ -1,22 +1,30 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import AccessibleGroup from '@/components/common/AccessibleGroup';
 import Icon, { type IconName } from '@/components/common/Icon';
 import Text from '@/components/common/Text';
 import { useTheme } from '@/hooks/useTheme';
 import { radii, spacing } from '@/styles/theme';
 
-type Props = { icon: IconName; text: string; children?: ReactNode };
+type Props = { icon: IconName; title?: string; text: string; children?: ReactNode };
 
 /** A warning inside a screen's content, with optional actions. */
-export default function Notice({ icon, text, children }: Props): ReactNode {
+export default function Notice({ icon, title, text, children }: Props): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={[styles.notice, { backgroundColor: colors.warningTint }]}>
-      <View style={styles.message}>
+      <AccessibleGroup label={title ? `${title}\n${text}` : text} style={styles.message}>
         <Icon name={icon} size={26} color="warning" />
-        <Text color="warning">{text}</Text>
-      </View>
+        <View style={styles.texts}>
+          {!!title && (
+            <Text variant="label" color="warning">
+              {title}
+            </Text>
+          )}
+          <Text color="warning">{text}</Text>
+        </View>
+      </AccessibleGroup>
       {children}
     </View>
   );
@@ -25,4 +33,5 @@ export default function Notice({ icon, text, children }: Props): ReactNode {
 const styles = StyleSheet.create({
   notice: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.card },
   message: { flexDirection: 'row', gap: spacing.md },
+  texts: { flex: 1, gap: spacing.xs },
 });

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import ActionButtons, { type Action } from '@/components/common/ActionButtons';
 import ListRow from '@/components/common/ListRow';
-import ActionButtons, { type Action } from '@/components/routes/ActionButtons';
 import { spacing } from '@/styles/theme';
 
 type Props = Omit<ComponentProps<typeof ListRow>, 'actions'> & { actions: Action[] };

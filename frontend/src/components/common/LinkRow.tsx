@@ -3,9 +3,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import Icon from '@/components/common/Icon';
 import ListRow from '@/components/common/ListRow';
 
-type Props = Pick<ComponentProps<typeof ListRow>, 'title' | 'subtitle' | 'value' | 'icon'> & {
-  onPress: () => void;
-};
+type Props = Omit<ComponentProps<typeof ListRow>, 'accessory'> & { onPress: () => void };
 
 /** A row that opens another screen. */
 export default function LinkRow(rowProps: Props): ReactNode {
