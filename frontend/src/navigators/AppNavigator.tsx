@@ -18,6 +18,7 @@ import { sceneScreens } from '@/navigators/sceneScreens';
 import { settingsScreens } from '@/navigators/settingsScreens';
 import { Stack, type StackParamList } from '@/navigators/stack';
 import TabNavigator from '@/navigators/TabNavigator';
+import { useSaveRoutePrompt } from '@/navigators/useSaveRoutePrompt';
 import { useWalkScreenSync } from '@/navigators/useWalkScreenSync';
 import OnboardingScreen from '@/screens/onboarding/OnboardingScreen';
 import PreviewScreen from '@/screens/plan/PreviewScreen';
@@ -31,6 +32,7 @@ export default function AppNavigator(): ReactNode {
   const navigation = useNavigationContainerRef<StackParamList>();
   const [isReady, setIsReady] = useState(false);
   useWalkScreenSync(navigation, isReady);
+  useSaveRoutePrompt(navigation, isReady);
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
 
   return (

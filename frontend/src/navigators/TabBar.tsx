@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import Icon from '@/components/common/Icon';
 import Text from '@/components/common/Text';
@@ -14,6 +14,9 @@ const TABS = [
   { name: 'RouteBook', icon: 'book-open-page-variant', labelKey: 'common.tabs.routeBook' },
   { name: 'Settings', icon: 'cog', labelKey: 'common.tabs.settings' },
 ] as const;
+
+/** iOS has no trait for the tab role, so VoiceOver would not say that a tab can be pressed. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export default function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useFormatter();
@@ -34,7 +37,7 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             label={t(labelKey)}
             isSelected={isSelected}
             onPress={() => navigation.navigate(name)}

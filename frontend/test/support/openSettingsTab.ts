@@ -10,7 +10,7 @@ const TAB_TRANSITION_MS = 100;
 
 export async function openSettingsTab(device = createSimulatedDevice()) {
   const context = await renderApp(device);
-  fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+  fireEvent.press(screen.getAllByLabelText('Settings').at(-1));
   await act(() => setTimeout(TAB_TRANSITION_MS));
   return context;
 }

@@ -1,9 +1,23 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-type Props = ViewProps & { label: string };
+import { useAccessibilityLanguage } from '@/hooks/useAccessibilityLanguage';
 
-/** Content that the screen reader reads as one element named `label`. */
+type Props = ViewProps & {
+  /** The accessible name; the text of `children` by default. */
+  label?: string;
+  ref?: Ref<View>;
+};
+
+/** Content that the screen reader reads as one element. */
 export default function AccessibleGroup({ label, ...viewProps }: Props): ReactNode {
-  return <View accessible role="group" aria-label={label} {...viewProps} />;
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={label}
+      accessibilityLanguage={useAccessibilityLanguage()}
+      {...viewProps}
+    />
+  );
 }

@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import AccessibleGroup from '@/components/common/AccessibleGroup';
 import Text from '@/components/common/Text';
 import { useEntryFocus } from '@/hooks/useEntryFocus';
 
@@ -13,9 +14,9 @@ type Props = Pick<ComponentProps<typeof Text>, 'variant' | 'color'> & {
 export default function Heading({ variant = 'title', style, ...textProps }: Props): ReactNode {
   const viewRef = useEntryFocus();
   return (
-    <View ref={viewRef} accessible role="heading" style={[styles.heading, style]}>
+    <AccessibleGroup ref={viewRef} role="heading" style={[styles.heading, style]}>
       <Text variant={variant} {...textProps} />
-    </View>
+    </AccessibleGroup>
   );
 }
 

@@ -40,6 +40,8 @@ export default function ScreenFrame({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // A flattened view is no ancestor of its children, so their gestures would not reach it.
+      collapsable={false}
       onAccessibilityEscape={onEscape}
       onMagicTap={() => voiceCommands.listen()}
       style={[styles.fill, { backgroundColor: colors[background], direction }]}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
+import { useAccessibilityLanguage } from '@/hooks/useAccessibilityLanguage';
 import { useTextStyle } from '@/hooks/useTextStyle';
 import { useTheme } from '@/hooks/useTheme';
 import { type ColorName, maxTextScales, type TextVariant } from '@/styles/theme';
@@ -20,6 +21,7 @@ export default function Text({
   const textAlign = isCentered ? 'center' : 'left';
   return (
     <NativeText
+      accessibilityLanguage={useAccessibilityLanguage()}
       maxFontSizeMultiplier={maxTextScales[variant]}
       {...textProps}
       android_hyphenationFrequency="normal"

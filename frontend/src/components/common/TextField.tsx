@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import Icon from '@/components/common/Icon';
 import Text from '@/components/common/Text';
+import { useAccessibilityLanguage } from '@/hooks/useAccessibilityLanguage';
 import { useDirection } from '@/hooks/useDirection';
 import { useSpokenMessage } from '@/hooks/useSpokenMessage';
 import { useTextStyle } from '@/hooks/useTextStyle';
@@ -50,6 +51,7 @@ export default function TextField({
       >
         <TextInput
           aria-label={label}
+          accessibilityLanguage={useAccessibilityLanguage()}
           keyboardAppearance={scheme}
           placeholderTextColor={colors.secondaryText}
           {...inputProps}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { useAccessibilityLanguage } from '@/hooks/useAccessibilityLanguage';
 import { useVoiceControl } from '@/hooks/useVoiceControl';
 import { touchSizes } from '@/styles/theme';
 
@@ -43,6 +44,7 @@ export default function Touchable({
     <Pressable
       role={role}
       aria-label={label}
+      accessibilityLanguage={useAccessibilityLanguage()}
       aria-busy={isBusy}
       aria-checked={isChecked}
       aria-selected={isSelected}

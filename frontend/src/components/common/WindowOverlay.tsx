@@ -33,6 +33,8 @@ export default function WindowOverlay({
 
   const content = (
     <View
+      // A flattened view is no ancestor of its children, so their gestures would not reach it.
+      collapsable={false}
       onAccessibilityEscape={onDismiss}
       onMagicTap={() => voiceCommands.listen()}
       style={[styles.scrim, { backgroundColor: colors.scrim, direction }]}

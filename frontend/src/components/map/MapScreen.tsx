@@ -30,7 +30,11 @@ export default function MapScreen({ map, onBack, footer, children }: Props): Rea
 
   return (
     <ScreenFrame background="sheet" footer={footer} onEscape={onBack}>
-      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         <View aria-hidden style={[styles.map, { height: MAP_HEIGHT + insets.top }]}>
           <MapView {...map} />
         </View>

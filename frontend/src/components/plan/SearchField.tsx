@@ -4,6 +4,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import IconButton from '@/components/common/IconButton';
 import SearchPill from '@/components/plan/SearchPill';
 import DictationButton from '@/components/voice/DictationButton';
+import { useAccessibilityLanguage } from '@/hooks/useAccessibilityLanguage';
 import { useDirection } from '@/hooks/useDirection';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTextStyle } from '@/hooks/useTextStyle';
@@ -30,6 +31,7 @@ export default function SearchField({ text, onChangeText, onBack }: Props): Reac
         autoFocus={text === ''}
         autoCorrect={false}
         enterKeyHint="search"
+        accessibilityLanguage={useAccessibilityLanguage()}
         keyboardAppearance={scheme}
         style={[styles.input, textStyle, { color: colors.text, textAlign }]}
       />

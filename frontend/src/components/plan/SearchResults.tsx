@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import StatusView from '@/components/common/StatusView';
 import PlaceList from '@/components/plan/PlaceList';
 import RequestErrorView from '@/components/plan/RequestErrorView';
+import SearchStatus from '@/components/plan/SearchStatus';
 import VoiceCommandButton from '@/components/voice/VoiceCommandButton';
 import { usePlaceSearch } from '@/hooks/queries/placeQueries';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -19,19 +20,19 @@ export default function SearchResults({ query }: Props): ReactNode {
   const title = places?.length ? t('plan.search.resultCount', { count: places.length }) : null;
   useSpokenMessage(title);
 
-  if (isTooLong) {
-    return (
-      <StatusView
-        isSpoken
-        icon="text-long"
-        tone="warning"
-        title={t('plan.search.tooLong', { limit: MAX_QUERY_LENGTH })}
-      />
-    );
-  }
-  if (error && !isFetching) return <RequestErrorView error={error} onRetry={refetch} />;
-  if (!places) return <StatusView title={t('plan.search.searching')} />;
-  if (!title) {
+  function renderStatus(): ReactNode {
+    if (isTooLong) {
+      return (
+        <StatusView
+          isSpoken
+          icon="text-long"
+          tone="warning"
+          title={t('plan.search.tooLong', { limit: MAX_QUERY_LENGTH })}
+        />
+      );
+    }
+    if (error && !isFetching) return <RequestErrorView error={error} onRetry={refetch} />;
+    if (!places) return <StatusView title={t('plan.search.searching')} />;
     return (
       <StatusView
         isSpoken
@@ -41,5 +42,7 @@ export default function SearchResults({ query }: Props): ReactNode {
       />
     );
   }
+
+  if (!places || !title) return <SearchStatus>{renderStatus()}</SearchStatus>;
   return <PlaceList title={title} places={places} control={<VoiceCommandButton />} />;
 }

@@ -9,6 +9,7 @@ import { MANEUVER_ICONS } from '@/components/common/maneuverIcons';
 import Text from '@/components/common/Text';
 import WrapRow from '@/components/common/WrapRow';
 import type { RoutePlan } from '@/domain/guidance/routePlan';
+import { useAccessibilityLanguage } from '@/hooks/useAccessibilityLanguage';
 import { useDirection } from '@/hooks/useDirection';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
@@ -25,7 +26,10 @@ export default function StepPager({ plan }: Props): ReactNode {
   const { t } = formatter;
   const { messages } = useServices();
   const forwardSign = useDirection() === 'rtl' ? 1 : -1;
-  const [stepIndex, setStepIndex] = useState(0);
+  const accessibilityLanguage = useAccessibilityLanguage();
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  // The route is planned again when the position returns, and can then have fewer steps.
+  const stepIndex = Math.min(selectedIndex, plan.steps.length - 1);
   const step = plan.steps[stepIndex];
   if (!step) return null;
 
@@ -39,7 +43,7 @@ export default function StepPager({ plan }: Props): ReactNode {
   }
 
   function showStep(index: number): void {
-    if (plan.steps[index]) setStepIndex(index);
+    if (plan.steps[index]) setSelectedIndex(index);
   }
 
   function showAndSpeakStep(index: number): void {
@@ -61,13 +65,18 @@ export default function StepPager({ plan }: Props): ReactNode {
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <View
           accessible
-          role="slider"
+          // iOS gets the adjustable trait from this role only, not from `role="slider"`.
+          accessibilityRole="adjustable"
+          accessibilityLanguage={accessibilityLanguage}
           aria-label={t('plan.preview.steps')}
           aria-valuemin={1}
           aria-valuemax={plan.steps.length}
           aria-valuenow={stepIndex + 1}
           aria-valuetext={formatSpokenStep(stepIndex)}
-          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+          accessibilityActions={[
+            { name: 'increment', label: t('plan.preview.next') },
+            { name: 'decrement', label: t('plan.preview.previous') },
+          ]}
           onAccessibilityAction={({ nativeEvent }) =>
             showStep(stepIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
           }

@@ -1,9 +1,8 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactNode, useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
 
 import Button from '@/components/common/Button';
 import Card from '@/components/common/Card';
-import ConfirmDialog from '@/components/common/ConfirmDialog';
 import Screen from '@/components/common/Screen';
 import SwitchRow from '@/components/common/SwitchRow';
 import HazardTypePicker from '@/components/routes/HazardTypePicker';
@@ -11,6 +10,7 @@ import LimitedTextField from '@/components/routes/LimitedTextField';
 import type { HazardInput } from '@/domain/routes/hazardEdits';
 import { CONFIRMATION_INTERVAL_DAYS } from '@/domain/routes/hazardWatch';
 import { useRouteChange } from '@/hooks/routes/useRouteChange';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormatter } from '@/hooks/useFormatter';
 
 /** With a type preselected, a walker can mark a hazard in two presses. */
@@ -39,25 +39,17 @@ export default function HazardForm({
   const [type, setType] = useState(initialInput.type);
   const [note, setNote] = useState(initialInput.note);
   const [temporary, setTemporary] = useState(initialInput.temporary);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  const isSavedRef = useRef(false);
 
   const hasChanges =
     type !== initialInput.type ||
     note !== initialInput.note ||
     temporary !== initialInput.temporary;
-  usePreventRemove(hasChanges, ({ data: { action } }) => {
-    if (isSavedRef.current) navigation.dispatch(action);
-    else setBlockedAction(action);
-  });
+  const { closeScreen, dialog } = useDiscardGuard(hasChanges);
 
   function saveHazard(): void {
     void runChange(() => onSave({ type, note, temporary }), {
       successText: t('routes.hazard.saved'),
-      onSuccess: () => {
-        isSavedRef.current = true;
-        navigation.goBack();
-      },
+      onSuccess: closeScreen,
     });
   }
 
@@ -80,18 +72,7 @@ export default function HazardForm({
           onChange={setTemporary}
         />
       </Card>
-      {blockedAction && (
-        <ConfirmDialog
-          title={t('routes.hazard.discard.title')}
-          confirmLabel={t('routes.hazard.discard.confirm')}
-          cancelLabel={t('routes.hazard.discard.cancel')}
-          onConfirm={() => {
-            setBlockedAction(null);
-            navigation.dispatch(blockedAction);
-          }}
-          onCancel={() => setBlockedAction(null)}
-        />
-      )}
+      {dialog}
     </Screen>
   );
 }

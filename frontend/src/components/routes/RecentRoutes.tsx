@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import Card from '@/components/common/Card';
@@ -19,18 +19,10 @@ export default function RecentRoutes(): ReactNode {
   const formatter = useFormatter();
   const { t } = formatter;
   const navigation = useNavigation();
-  const { adapters, routeRepository, walkRecorder } = useServices();
+  const { adapters, routeRepository } = useServices();
   const { walkRoute, dialog } = useRouteActions();
   const visibleRoutes = useStore(routeRepository.store, (state) => state.visibleRoutes);
   const routes = visibleRoutes.filter(({ isWalkable }) => isWalkable).slice(0, MAX_ROUTE_COUNT);
-  const promptedId = useStore(walkRecorder.store, (state) => state.promptedId);
-
-  // Home stays mounted under every screen, so the prompt opens however the walk was ended.
-  useEffect(() => {
-    if (promptedId === null) return;
-    walkRecorder.clearPrompt();
-    navigation.navigate('SaveRoute', { recordingId: promptedId });
-  }, [navigation, promptedId, walkRecorder]);
 
   function renderRoute(route: RouteSummary): ReactNode {
     const { facts, spoken } = describeRoute(formatter, route, adapters.clock.getNowMs());

@@ -12,6 +12,7 @@ import { buildRecordedGeometry } from '@/domain/routes/recordedGeometry';
 import type { Recording } from '@/domain/routes/recording';
 import { formatTimestamp } from '@/domain/routes/savedRoute';
 import { useRouteNameForm } from '@/hooks/routes/useRouteNameForm';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
 import { formatRecordingName } from '@/i18n/routes/formatRoute';
@@ -34,15 +35,16 @@ export default function SaveRouteForm({ recording, canDiscard }: Props): ReactNo
     () => buildRecordedGeometry(recording, formatTimestamp(recording.startedAtMs)),
     [recording],
   );
-  const { fieldProps, isBusy, submit } = useRouteNameForm({
+  const { fieldProps, hasChanges, isBusy, submit } = useRouteNameForm({
     initialName: formatRecordingName(formatter, recording),
     saveName: (name) => walkRecorder.save(recording, name),
     successKey: 'routes.save.done',
-    onSuccess: navigation.goBack,
+    onSuccess: () => closeScreen(),
   });
+  const { closeScreen, dialog } = useDiscardGuard(hasChanges);
 
   function discardRecording(): void {
-    navigation.goBack();
+    closeScreen();
     void walkRecorder.discard(recording.id);
   }
 
@@ -85,6 +87,7 @@ export default function SaveRouteForm({ recording, canDiscard }: Props): ReactNo
           <MapPreview points={geometry.points} hazards={hazards} height={MAP_HEIGHT} />
         </>
       )}
+      {dialog}
     </Screen>
   );
 }

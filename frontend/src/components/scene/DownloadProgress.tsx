@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { I18nManager, StyleSheet, View } from 'react-native';
+import { I18nManager, StyleSheet } from 'react-native';
 import { Bar } from 'react-native-progress';
 
+import AccessibleGroup from '@/components/common/AccessibleGroup';
 import { useDirection } from '@/hooks/useDirection';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTheme } from '@/hooks/useTheme';
@@ -16,10 +17,9 @@ export default function DownloadProgress({ percent }: Props): ReactNode {
   // The bar follows the system's direction, which can differ from the app's language.
   const isMirrored = (useDirection() === 'rtl') !== !!I18nManager.isRTL;
   return (
-    <View
-      accessible
+    <AccessibleGroup
       role="progressbar"
-      aria-label={t('scene.model.progress')}
+      label={t('scene.model.progress')}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
@@ -35,7 +35,7 @@ export default function DownloadProgress({ percent }: Props): ReactNode {
         color={colors.primary}
         unfilledColor={colors.primaryTint}
       />
-    </View>
+    </AccessibleGroup>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import AccessibleGroup from '@/components/common/AccessibleGroup';
 import Icon, { type IconName } from '@/components/common/Icon';
 import { MANEUVER_ICONS } from '@/components/common/maneuverIcons';
 import Text from '@/components/common/Text';
@@ -27,7 +28,7 @@ export default function InstructionHeader({
   const isDistance = /\p{Nd}/u.test(headline);
   const isOffRoute = icon === 'offRoute';
   return (
-    <View ref={viewRef} accessible role="heading" style={styles.header}>
+    <AccessibleGroup ref={viewRef} role="heading" style={styles.header}>
       <View style={styles.row}>
         <Icon name={ICONS[icon]} size={64} color={isOffRoute ? 'danger' : 'accent'} />
 
@@ -37,7 +38,7 @@ export default function InstructionHeader({
       </View>
       <Text variant="heading">{instruction}</Text>
       {!!detail && <Text color="secondaryText">{detail}</Text>}
-    </View>
+    </AccessibleGroup>
   );
 }
 

@@ -15,6 +15,7 @@ type Options = {
 
 type RouteNameForm = {
   fieldProps: ComponentProps<typeof LimitedTextField>;
+  hasChanges: boolean;
   isBusy: boolean;
   submit: () => void;
 };
@@ -56,6 +57,7 @@ export function useRouteNameForm({
       onChangeText: changeName,
       onSubmitEditing: submit,
     },
+    hasChanges: name !== initialName,
     isBusy,
     submit,
   };

@@ -7,6 +7,7 @@ import ScrollBody from '@/components/common/ScrollBody';
 import PositionStatusView from '@/components/plan/PositionStatusView';
 import SearchField from '@/components/plan/SearchField';
 import SearchResults from '@/components/plan/SearchResults';
+import SearchStatus from '@/components/plan/SearchStatus';
 import SearchSuggestions from '@/components/plan/SearchSuggestions';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { usePositionStatus } from '@/hooks/usePositionStatus';
@@ -29,7 +30,13 @@ export default function SearchScreen({ navigation, route }: ScreenProps<'Search'
   }
 
   function renderContent(): ReactNode {
-    if (positionStatus !== 'ready') return <PositionStatusView status={positionStatus} />;
+    if (positionStatus !== 'ready') {
+      return (
+        <SearchStatus>
+          <PositionStatusView status={positionStatus} />
+        </SearchStatus>
+      );
+    }
     if (query === '') return <SearchSuggestions onSelect={setText} />;
     return <SearchResults query={query} />;
   }

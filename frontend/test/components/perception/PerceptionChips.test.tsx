@@ -9,24 +9,24 @@ async function renderFreeWalk(device = createSimulatedDevice()) {
   return device;
 }
 
-it('shows that detection is paused, and tells a screen reader why', async () => {
+test('the paused chip tells the screen reader its cause', async () => {
   const device = await renderFreeWalk();
-  expect(await screen.findByLabelText('Detection on')).toBeTruthy();
+  expect(await screen.findByLabelText('Detection on')).toBeOnTheScreen();
 
   await act(async () => {
     device.tilt.setState({ pitchDeg: -80 });
     await device.clock.advance(2000);
   });
 
-  expect(screen.getByLabelText(/^Detection paused\s+Hold the phone upright/)).toBeTruthy();
+  expect(screen.getByLabelText(/^Detection paused\s+Hold the phone upright/)).toBeOnTheScreen();
 });
 
-it('offers to allow the camera, and turns detection on once it is allowed', async () => {
+test('"Allow camera" turns detection on', async () => {
   const device = createSimulatedDevice();
   device.permissions.statuses.camera = 'denied';
   await renderFreeWalk(device);
 
   fireEvent.press(await screen.findByRole('button', { name: 'Allow camera' }));
 
-  expect(await screen.findByLabelText('Detection on')).toBeTruthy();
+  expect(await screen.findByLabelText('Detection on')).toBeOnTheScreen();
 });

@@ -1,15 +1,9 @@
+import { openSettingsTab } from '@test/support/openSettingsTab';
 import { act, screen } from '@testing-library/react-native';
 
 import { createServices } from '@/services/createServices';
 import { createSimulatedDevice } from '@dev/simulation/createSimulatedDevice';
 import { pressLabel } from '@test/support/pressLabel';
-import { renderApp } from '@test/support/renderApp';
-
-async function renderSettings(device = createSimulatedDevice()) {
-  const context = await renderApp(device);
-  await pressLabel('Settings');
-  return context;
-}
 
 test.each([
   ['Brief', { verbosity: 'brief' }],
@@ -19,7 +13,7 @@ test.each([
   [/^Hanging-obstacle alerts/, { hangingAlerts: false }],
   ['Speak faster', { speechRate: 1.1 }],
 ])('%s survives a restart', async (name, expectedSettings) => {
-  const { device } = await renderSettings();
+  const { device } = await openSettingsTab();
   await pressLabel(name);
 
   const restarted = await createServices(createSimulatedDevice({ storage: device.storage }));
@@ -27,14 +21,14 @@ test.each([
 });
 
 test('the speech rate stops at exactly 0.5', async () => {
-  const { services } = await renderSettings();
+  const { services } = await openSettingsTab();
   for (let pressCount = 0; pressCount < 7; pressCount++) await pressLabel('Speak slower');
 
   expect(services.settings.store.getState().speechRate).toBe(0.5);
 });
 
 test('quick changes of the rate play one sample, at the last rate', async () => {
-  const { device } = await renderSettings();
+  const { device } = await openSettingsTab();
   const speak = jest.spyOn(device.speech, 'speak');
   await pressLabel('Speak faster');
   await pressLabel('Speak faster');
@@ -46,7 +40,7 @@ test('quick changes of the rate play one sample, at the last rate', async () => 
 });
 
 test('a setting that cannot be stored is reported', async () => {
-  const { device } = await renderSettings();
+  const { device } = await openSettingsTab();
   device.storage.isFull = true;
   await pressLabel('Feet');
 
@@ -54,7 +48,7 @@ test('a setting that cannot be stored is reported', async () => {
 });
 
 test('choosing a language without a voice explains how to get one', async () => {
-  const { device, services } = await renderSettings();
+  const { device, services } = await openSettingsTab();
   device.speech.missingVoices.push('hi');
   await pressLabel(/^Language/);
   await pressLabel(/Hindi/);
@@ -65,7 +59,7 @@ test('choosing a language without a voice explains how to get one', async () => 
 });
 
 test('a sound plays with its vibration', async () => {
-  const { device } = await renderSettings();
+  const { device } = await openSettingsTab();
   await pressLabel(/^Sounds/);
   await pressLabel(/^Turn left/);
 
@@ -74,7 +68,7 @@ test('a sound plays with its vibration', async () => {
 });
 
 test("the beacon's sample moves from left to right and then releases the output", async () => {
-  const { device } = await renderSettings();
+  const { device } = await openSettingsTab();
   await pressLabel(/^Sounds/);
   await pressLabel(/^Direction pulse/);
   await act(() => device.clock.advance(10_000));
@@ -86,7 +80,7 @@ test("the beacon's sample moves from left to right and then releases the output"
 });
 
 test("the full safety notice opens on the app's server", async () => {
-  const { device } = await renderSettings();
+  const { device } = await openSettingsTab();
   await pressLabel('Safety notice');
   await pressLabel('Read the full notice');
 
@@ -94,7 +88,7 @@ test("the full safety notice opens on the app's server", async () => {
 });
 
 test('a support email has no diagnostics by default', async () => {
-  const { device } = await renderSettings();
+  const { device } = await openSettingsTab();
   await pressLabel('Contact support');
   await pressLabel('Write an email');
 
@@ -103,8 +97,8 @@ test('a support email has no diagnostics by default', async () => {
   ]);
 });
 
-test('diagnostics hold only what the switch says', async () => {
-  const { device } = await renderSettings();
+test('diagnostics contain only the listed fields', async () => {
+  const { device } = await openSettingsTab();
   await pressLabel('Contact support');
   await pressLabel(/^Attach diagnostics/);
   await pressLabel('Write an email');
@@ -120,7 +114,7 @@ test('diagnostics hold only what the switch says', async () => {
 });
 
 test('without a mail app the address is given', async () => {
-  const { device } = await renderSettings();
+  const { device } = await openSettingsTab();
   device.support.hasMailApp = false;
   await pressLabel('Contact support');
   await pressLabel('Write an email');

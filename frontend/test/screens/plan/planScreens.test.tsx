@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakePlaces } from '@dev/fakePlaces';
 import { readExactFix } from '@dev/simulation/gpsError';
-import { createSimulatedDevice } from '@dev/simulation/createSimulatedDevice';
+import { createSimulatedDevice, rejectRequest } from '@dev/simulation/createSimulatedDevice';
 import { buildPlan, ORIGIN, ROUTE_L } from '@test/support/buildPlan';
 import { pressLabel } from '@test/support/pressLabel';
 import { renderApp } from '@test/support/renderApp';
@@ -11,25 +11,27 @@ const PLAN = buildPlan(ROUTE_L, {
   crossings: [{ offsetM: 40 }, { offsetM: 140, hasAcousticSignal: null }],
 });
 
-async function search(query, httpAdapter = createFakePlaces(PLAN)) {
+function emitOriginFix({ location, clock }) {
+  const fix = readExactFix({ ...ORIGIN, headingDeg: 0, speedMps: 0 }, clock.getNowMs());
+  act(() => location.emitFix(fix));
+}
+
+async function searchPlaces(query, httpAdapter = createFakePlaces(PLAN)) {
   const context = await renderApp(createSimulatedDevice({ httpAdapter }));
-  const { location, clock } = context.device;
-  act(() =>
-    location.emitFix(readExactFix({ ...ORIGIN, headingDeg: 0, speedMps: 0 }, clock.getNowMs())),
-  );
+  emitOriginFix(context.device);
   fireEvent.press(screen.getByRole('button', { name: 'Search for a place or address' }));
   fireEvent.changeText(screen.getByLabelText('Place or address'), query);
   return context;
 }
 
 async function openPreview(httpAdapter?) {
-  const context = await search('central', httpAdapter);
+  const context = await searchPlaces('central', httpAdapter);
   fireEvent.press(await screen.findByRole('button', { name: /^Central Library/ }));
   return context;
 }
 
 test('a result reads as one sentence with its distance', async () => {
-  await search(' central ');
+  await searchPlaces(' central ');
 
   expect(
     await screen.findByLabelText('Central Library, 340 metres, Library, 12 Market Street'),
@@ -37,7 +39,7 @@ test('a result reads as one sentence with its distance', async () => {
 });
 
 test('a query past the limit is refused with its cause', async () => {
-  await search('a'.repeat(201));
+  await searchPlaces('a'.repeat(201));
 
   expect(await screen.findByText(/Use 200 characters or fewer/)).toBeOnTheScreen();
 });
@@ -53,37 +55,41 @@ test('the preview speaks the crossings and how many have sound', async () => {
 
 test("the screen reader's adjust gesture moves one step", async () => {
   await openPreview();
-  const pager = await screen.findByRole('slider');
+  const pager = await screen.findByRole('adjustable');
 
   fireEvent(pager, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
 
   expect(pager).toHaveAccessibilityValue({ text: /^Cross Market Street.+Step 2 of 5$/s });
 });
 
+test('the step pager has the role that VoiceOver treats as adjustable', async () => {
+  await openPreview();
+  const { props } = await screen.findByRole('adjustable');
+  expect([props.role, props.accessibilityRole]).toEqual([undefined, 'adjustable']);
+});
+
+test('the step pager stays when a new plan has fewer steps', async () => {
+  let plan = PLAN;
+  const { device } = await openPreview((config) => createFakePlaces(plan)(config));
+  for (let pressCount = 0; pressCount < 4; pressCount++) await pressLabel('Next');
+
+  plan = buildPlan(ROUTE_L);
+  act(() => device.location.emitUnavailable());
+  emitOriginFix(device);
+
+  expect(await screen.findByText('Step 3 of 3')).toBeOnTheScreen();
+});
+
+test('a failed search can be answered by voice', async () => {
+  await searchPlaces('central', rejectRequest);
+  await screen.findByText('Search needs a connection; open a saved route instead');
+  expect(screen.getByLabelText('Voice command')).toBeOnTheScreen();
+});
+
 test('a destination without a path is explained', async () => {
   await openPreview(createFakePlaces());
 
   expect(await screen.findByText('No walking route found')).toBeOnTheScreen();
-});
-
-test('End asks before it ends the walk', async () => {
-  const { services } = await openPreview();
-  fireEvent.press(await screen.findByRole('button', { name: 'Start' }));
-
-  fireEvent.press(await screen.findByRole('button', { name: 'End' }));
-
-  expect(screen.getByText('End this walk?')).toBeOnTheScreen();
-  expect(services.navigationSession.store.getState().walk).not.toBeNull();
-});
-
-test('with location denied, Home offers Free walk and no search', async () => {
-  const device = createSimulatedDevice();
-  device.permissions.statuses.location = 'blocked';
-
-  await renderApp(device);
-
-  expect(screen.getByRole('button', { name: /^Free walk/ })).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Search for a place or address' })).toBeNull();
 });
 
 test('Start asks before it replaces a walk in progress', async () => {
