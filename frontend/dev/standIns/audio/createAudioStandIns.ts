@@ -5,7 +5,6 @@ import type { AudioEvent, AudioOutput, Haptics } from '@/ports/audio';
 import type { Clock } from '@/ports/core';
 import { createSpeechStandIns, type SpeechStandIns } from '@dev/standIns/audio/speechStandIns';
 
-export type { SpokenLine } from '@dev/standIns/audio/speechStandIns';
 export type PlayedEarcon = { earcon: Earcon; position: SpatialPosition; startedAtMs: number };
 export type BeaconPulse = { pan: number; startedAtMs: number };
 

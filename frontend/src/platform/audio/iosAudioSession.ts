@@ -28,9 +28,12 @@ export function createIosAudioSession(audioSystem: IosAudioSystem): AudioSession
   AudioManager.observeAudioInterruptions(true);
 
   return {
-    activate: async () =>
-      (!audioSystem.isOtherAudioPlaying() && (await activateSession([]))) ||
-      activateSession(MIXING_OPTIONS),
+    activate: async () => {
+      // iOS can grant a mixing session during a call, so a refusal alone does not reveal one.
+      if (audioSystem.isInCall()) return false;
+      const isExclusive = !audioSystem.isOtherAudioPlaying() && (await activateSession([]));
+      return isExclusive || activateSession(MIXING_OPTIONS);
+    },
     // iOS reports "busy" when a sound is still ending, and deactivates all the same.
     deactivate: () => AudioManager.setAudioSessionActivity(false).catch(() => undefined),
     // The library applies its category again on a route change, which would close the microphone.

@@ -8,6 +8,7 @@ export type SpeechFileModule = {
 
 /** modules/audio-system on iOS */
 export type IosAudioSystem = {
+  isInCall(): boolean;
   isOtherAudioPlaying(): boolean;
   addListener(eventName: 'onHeadsetButton', listener: () => void): { remove(): void };
 };

@@ -1,8 +1,6 @@
 import type { Announcement, Beacon, Utterance } from '@/domain/announcements/announcement';
 import type { Observable, Unsubscribe } from '@/ports/core';
 
-export type { Utterance };
-
 export type AnnouncerState = {
   /** The latest utterance, which stays after it has been spoken. */
   latestUtterance: Utterance | null;

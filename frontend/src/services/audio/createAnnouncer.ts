@@ -35,10 +35,7 @@ export function createAnnouncer({ adapters, settings, getFormatter }: CoreServic
 
   const scheduler = createScheduler(
     { adapters, settings, audioClock, outputSession, store },
-    () => ({
-      isCrossing,
-      isHeld: speechHolds.size > 0,
-    }),
+    () => ({ isCrossing, isHeld: speechHolds.size > 0 }),
   );
 
   const setBeacon = createBeaconPlayer(audioClock, (pan) => {
@@ -69,6 +66,7 @@ export function createAnnouncer({ adapters, settings, getFormatter }: CoreServic
   function beginInterruption(): void {
     // Outside a walk nothing would notice an unreported end, and the app would stay silent.
     isInterrupted = outputLeases.size > 0;
+    outputSession.markInterrupted();
     vibratedAtMsByKey.clear();
     scheduler.clear();
   }
@@ -76,7 +74,7 @@ export function createAnnouncer({ adapters, settings, getFormatter }: CoreServic
   /** Also called every second, because iOS does not always report the end of an interruption. */
   async function resumeAfterInterruption(): Promise<void> {
     if (!isInterrupted) return;
-    const canPlay = await audioOutput.open();
+    const canPlay = await outputSession.open();
     if (!canPlay || !isInterrupted) return;
     isInterrupted = false;
     notifyResume();

@@ -9,12 +9,15 @@ const CLOSE_DELAY_MS = 3000;
 /** Keeps the audio output open while anything uses it. */
 export interface OutputSession {
   acquire(): Unsubscribe;
-  isOpen(): boolean;
+  /** Starts the output, or restarts it. Resolves false during a call. */
+  open(): Promise<boolean>;
+  /** Makes the next `acquire` open the output again, and so detect a call that continues. */
+  markInterrupted(): void;
   /** Returns how long a sound that starts now could still be lost. */
   getRemainingWarmUpMs(): number;
 }
 
-/** `onRefused` is called when the output is opened during a call. */
+/** `onRefused` is called when `acquire` opens the output during a call. */
 export function createOutputSession(
   audioOutput: AudioOutput,
   audioClock: Clock,
@@ -23,6 +26,13 @@ export function createOutputSession(
   const leases = new Set<object>();
   let openedAtMs: number | null = null;
   let cancelClose: Unsubscribe | undefined;
+
+  async function open(): Promise<boolean> {
+    openedAtMs = audioClock.getNowMs();
+    const isOpen = await audioOutput.open();
+    if (!isOpen) openedAtMs = null;
+    return isOpen;
+  }
 
   function close(): void {
     openedAtMs = null;
@@ -34,17 +44,15 @@ export function createOutputSession(
       const lease = {};
       leases.add(lease);
       cancelClose?.();
-      if (openedAtMs === null) {
-        openedAtMs = audioClock.getNowMs();
-        void audioOutput.open().then((isOpen) => isOpen || onRefused());
-      }
+      if (openedAtMs === null) void open().then((isOpen) => isOpen || onRefused());
       return () => {
         if (leases.delete(lease) && leases.size === 0) {
           cancelClose = audioClock.setTimer(close, CLOSE_DELAY_MS);
         }
       };
     },
-    isOpen: () => openedAtMs !== null,
+    open,
+    markInterrupted: () => (openedAtMs = null),
     getRemainingWarmUpMs: () =>
       openedAtMs === null
         ? WARM_UP_MS

@@ -24,6 +24,8 @@ import {
 
 export type OutputConditions = { isCrossing: boolean; isHeld: boolean };
 
+type UpdateCause = { isBetweenSentences?: boolean; previousPriority?: Priority | null };
+
 /** Plays queued announcements one at a time, by the policy in `domain/announcements/queue`. */
 export interface Scheduler {
   enqueue(announcement: Announcement): void;
@@ -120,10 +122,7 @@ export function createScheduler(
     });
   }
 
-  function update({
-    isBetweenSentences = false,
-    previousPriority = null as Priority | null,
-  } = {}): void {
+  function update({ isBetweenSentences = false, previousPriority = null }: UpdateCause = {}): void {
     if (isUpdating) return;
     isUpdating = true;
     try {

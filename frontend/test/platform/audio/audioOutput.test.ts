@@ -20,9 +20,12 @@ beforeEach(() => {
   AudioManager.setAudioSessionActivity.mockResolvedValue(undefined);
 });
 
-function createIosOutput({ isOtherAudioPlaying = false } = {}) {
+function createIosOutput({ isOtherAudioPlaying = false, isInCall = false } = {}) {
   const context = createFakeAudioContext();
-  const session = createIosAudioSession({ isOtherAudioPlaying: () => isOtherAudioPlaying });
+  const session = createIosAudioSession({
+    isOtherAudioPlaying: () => isOtherAudioPlaying,
+    isInCall: () => isInCall,
+  });
   return { context, output: createAudioOutput(context, session) };
 }
 
@@ -79,7 +82,15 @@ test('iOS returns to playback after dictation', async () => {
   expect(categories.slice(-2)).toEqual(['playAndRecord', 'playback']);
 });
 
-test('iOS does not open during a call', async () => {
+test('iOS does not open during a call, although it would grant a mixing session', async () => {
+  const { context, output } = createIosOutput({ isInCall: true });
+
+  expect(await output.open()).toBe(false);
+  expect(AudioManager.setAudioSessionActivity).not.toHaveBeenCalled();
+  expect(context.resume).not.toHaveBeenCalled();
+});
+
+test('iOS does not open while it refuses every session', async () => {
   AudioManager.setAudioSessionActivity.mockRejectedValue(new Error('InsufficientPriority'));
   const { context, output } = createIosOutput();
 

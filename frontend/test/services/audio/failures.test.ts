@@ -106,6 +106,31 @@ test('a walk that starts during a call stays silent', async () => {
   expect(getTexts()).toEqual([]);
 });
 
+test('a walk that starts just after a call refused a message stays silent', async () => {
+  const { announcer, announce, advance, getTexts, releaseOutput, device } =
+    await createTestAnnouncer();
+  releaseOutput();
+  await advance(10_000);
+  device.audioOutput.isInCall = true;
+  announce('information', 'Route saved.');
+  await advance(1000);
+  announcer.keepOutputOpen();
+  announce('turnPrompt', 'Head north.');
+  await advance(5000);
+
+  expect(getTexts()).toEqual([]);
+});
+
+test('outside a walk, a message is not spoken over a call that has just begun', async () => {
+  const { announce, advance, getTexts, releaseOutput, device } = await createTestAnnouncer();
+  releaseOutput();
+  device.audioOutput.emitEvent('interruptionBegan');
+  announce('information', 'Route saved.');
+  await advance(5000);
+
+  expect(getTexts()).toEqual([]);
+});
+
 test('outside a walk, a call whose end is never reported does not silence the app', async () => {
   const { announce, advance, getTexts, releaseOutput, device } = await createTestAnnouncer();
   releaseOutput();
