@@ -7,7 +7,7 @@ import { replayTrace } from '@dev/replay/replayTrace';
 
 const USAGE = 'Usage: npm run replay -- --directions FILE.json --trace FILE.gpx [FILE.gpx ...]';
 
-async function replay(): Promise<void> {
+async function runReplay(): Promise<void> {
   const { values, positionals } = parseArgs({
     options: {
       directions: { type: 'string' },
@@ -32,4 +32,4 @@ async function replay(): Promise<void> {
   }
 }
 
-runCommand(replay, USAGE);
+runCommand(runReplay, USAGE);

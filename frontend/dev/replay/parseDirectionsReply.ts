@@ -27,8 +27,8 @@ const UNKNOWN_CROSSING = {
   secondStageDirection: null,
 };
 
-/** Reads a list of `item`, in which a missing or null field of `defaults` is unknown. */
-function withDefaults<Item extends z.ZodType>(
+/** Returns the schema for a list of `item`, in which a missing or null field of `defaults` is unknown. */
+function createListSchema<Item extends z.ZodType>(
   item: Item,
   defaults: object,
 ): z.ZodType<z.output<Item>[]> {
@@ -44,11 +44,11 @@ const replySchema = z.object({
   polyline: z.string().regex(/^[?-~]+$/, 'must be an encoded polyline'),
   distanceM: z.number().nonnegative(),
   // Another version of the server may know other path and control types.
-  steps: withDefaults(
+  steps: createListSchema(
     steps.element.extend({ pathType: z.enum(PATH_TYPES).nullable().catch(null) }),
     UNKNOWN_STEP,
   ),
-  crossings: withDefaults(
+  crossings: createListSchema(
     crossings.element.extend({ controlType: crossings.element.shape.controlType.catch(null) }),
     UNKNOWN_CROSSING,
   ),
@@ -81,16 +81,20 @@ function addMissingCrossSteps(plan: RoutePlan): RoutePlan {
   return { ...plan, steps: [plan.steps[0]!, ...innerSteps, plan.steps.at(-1)!] };
 }
 
-function checkPlan({ points, distanceM, steps }: RoutePlan): void {
+function validatePlan({ points, distanceM, steps }: RoutePlan): void {
   if (steps[0]?.maneuver !== 'depart' || steps.at(-1)?.maneuver !== 'arrive') {
     throw new Error('steps must start with "depart" and end with "arrive"');
   }
-  const index = steps.findIndex(
-    (step, position) => step.offsetM < (steps[position - 1]?.offsetM ?? 0),
+  steps.forEach(({ offsetM }, index) => {
+    if (offsetM < (steps[index - 1]?.offsetM ?? 0)) {
+      throw new Error(`steps[${index}].offsetM is less than the one before it`);
+    }
+  });
+  const hasValidCoordinates = points.every(
+    ({ lat, lon }) => Math.abs(lat) <= 90 && Math.abs(lon) <= 180,
   );
-  if (index !== -1) throw new Error(`steps[${index}].offsetM is less than the one before it`);
-  const isOnEarth = points.every(({ lat, lon }) => Math.abs(lat) <= 90 && Math.abs(lon) <= 180);
-  const lengthM = isOnEarth && points.length > 0 ? createRouteLine(points).lengthM : Infinity;
+  const lengthM =
+    hasValidCoordinates && points.length > 0 ? createRouteLine(points).lengthM : Infinity;
   if (Math.abs(lengthM - distanceM) > distanceM * MAX_LENGTH_ERROR + LENGTH_TOLERANCE_M) {
     throw new Error(`polyline (precision 5) is not a line of distanceM ${distanceM}`);
   }
@@ -107,6 +111,6 @@ export function parseDirectionsReply(reply: unknown): RoutePlan {
     throw new Error(`not a /directions reply: ${z.core.toDotPath(path) || 'body'}: ${message}`);
   }
   const plan = parseDirections(result.data);
-  checkPlan(plan);
+  validatePlan(plan);
   return addMissingCrossSteps(plan);
 }

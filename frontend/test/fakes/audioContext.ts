@@ -1,4 +1,4 @@
-/** The calls of react-native-audio-api's context. `endSources` plays the audio thread's part. */
+/** The calls of react-native-audio-api's context. `endSources` simulates the audio thread. */
 export function createFakeAudioContext() {
   const sources = [];
   const panners = [];
@@ -15,6 +15,12 @@ export function createFakeAudioContext() {
     return source;
   }
 
+  function createStereoPanner() {
+    const panner = { pan: {}, connect: jest.fn() };
+    panners.push(panner);
+    return panner;
+  }
+
   return {
     sources,
     panners,
@@ -28,7 +34,7 @@ export function createFakeAudioContext() {
     createBufferSource: createSource,
     createConstantSource: createSource,
     createGain: () => ({ gain: {}, connect: jest.fn() }),
-    createStereoPanner: () => panners[panners.push({ pan: {}, connect: jest.fn() }) - 1],
+    createStereoPanner,
     endSources: () => [...sources].forEach((source) => source.onEnded?.()),
   };
 }

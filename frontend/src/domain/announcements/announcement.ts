@@ -7,24 +7,21 @@ export const PRIORITIES = [
   'information',
 ] as const;
 
-export const EARCONS = [
-  'turnLeft',
-  'turnRight',
-  'confirm',
-  'crossing',
-  'offRoute',
-  'arrival',
-  'hazard',
-  'obstacle',
-  'hangingObstacle',
-  'notice',
-  'speechFailure',
-] as const;
-
 export type Priority = (typeof PRIORITIES)[number];
 
 /** Each earcon has a vibration pattern of the same name. */
-export type Earcon = (typeof EARCONS)[number];
+export type Earcon =
+  | 'turnLeft'
+  | 'turnRight'
+  | 'confirm'
+  | 'crossing'
+  | 'offRoute'
+  | 'arrival'
+  | 'hazard'
+  | 'obstacle'
+  | 'hangingObstacle'
+  | 'notice'
+  | 'speechFailure';
 
 /** `pan` is -1 (left) to 1 (right); `gain` is 0 to 1. */
 export type SpatialPosition = { pan: number; gain: number };

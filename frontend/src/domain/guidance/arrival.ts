@@ -19,7 +19,7 @@ const STOPPED_DURATION_MS = 4000;
 const LAST_TURN_TOLERANCE_M = 3;
 const PATH_END_REMINDER_MS = 20_000;
 
-export function arrive(route: GuidedRoute): PhaseUpdate {
+export function declareArrival(route: GuidedRoute): PhaseUpdate {
   return { phase: { name: 'arrived', route }, prompts: [{ kind: 'arrival' }] };
 }
 
@@ -35,16 +35,17 @@ export function findArrival(phase: FollowingPhase, context: FixContext): PhaseUp
   const { fix, nowMs } = context;
   const remainingM = route.line.lengthM - match.offsetM;
   const isNearLine = match.distanceM <= getOffRouteDistanceM(fix);
-  if (remainingM > 2 * STOPPED_ARRIVAL_DISTANCE_M || !isNearLine || !isOnLastLeg(phase))
+  if (remainingM > 2 * STOPPED_ARRIVAL_DISTANCE_M || !isNearLine || !isOnLastLeg(phase)) {
     return null;
+  }
 
   const fixDistanceM = isWeakFix(fix) ? Infinity : getDistanceM(fix, route.destination);
   const distanceM = Math.min(fixDistanceM, getDistanceM(match.point, route.destination));
-  if (distanceM <= ARRIVAL_DISTANCE_M) return arrive(route);
+  if (distanceM <= ARRIVAL_DISTANCE_M) return declareArrival(route);
 
   const hasStopped = standingSinceMs !== null && nowMs - standingSinceMs >= STOPPED_DURATION_MS;
   if (remainingM > (hasStopped ? STOPPED_ARRIVAL_DISTANCE_M : PATH_END_DISTANCE_M)) return null;
-  if (route.reachesDestination) return arrive(route);
+  if (route.reachesDestination) return declareArrival(route);
   return { phase: { name: 'pathEnd', route, guidedAtMs: nowMs }, prompts: [{ kind: 'pathEnd' }] };
 }
 
@@ -52,7 +53,7 @@ export function advancePathEnd(phase: PathEndPhase, context: FixContext): PhaseU
   const { route, guidedAtMs } = phase;
   const { fix, motion, nowMs } = context;
   const distanceM = getDistanceM(fix, route.destination);
-  if (distanceM <= ARRIVAL_DISTANCE_M && !isWeakFix(fix)) return arrive(route);
+  if (distanceM <= ARRIVAL_DISTANCE_M && !isWeakFix(fix)) return declareArrival(route);
   if (distanceM > route.destinationGapM + 2 * getOffRouteDistanceM(fix)) {
     return leaveRoute(route, route.line.lengthM, projectOntoLine(route.line, fix), context);
   }

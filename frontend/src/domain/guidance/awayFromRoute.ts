@@ -1,5 +1,5 @@
 import { getDistanceM } from '@/domain/geo/geodesy';
-import { arrive } from '@/domain/guidance/arrival';
+import { declareArrival } from '@/domain/guidance/arrival';
 import { BACK_ON_ROUTE_DISTANCE_M, getOffRouteDistanceM } from '@/domain/guidance/deviation';
 import { isWeakFix } from '@/domain/guidance/gpsSignal';
 import type { AwayPhase, FixContext, PhaseUpdate } from '@/domain/guidance/guidanceState';
@@ -45,7 +45,7 @@ export function advanceAway(phase: AwayPhase, context: FixContext): PhaseUpdate 
     return { phase: joinRoute(route, target, nowMs), prompts };
   }
   if (!isWeakFix(fix) && getDistanceM(fix, route.destination) <= ARRIVAL_DISTANCE_M) {
-    return arrive(route);
+    return declareArrival(route);
   }
   const isReceding = target.distanceM - phase.minDistanceM > getOffRouteDistanceM(fix);
   if (isReceding && !phase.needsReplan) return leaveRoute(route, lastOffsetM, target, context);

@@ -15,6 +15,7 @@ import {
   hasSteadyCourse,
   type Motion,
 } from '@/domain/guidance/motion';
+import { getNextStep, getNextStepDistanceM } from '@/domain/guidance/stepTiming';
 
 const LOOKAHEAD_M = 15;
 const VEER_ANGLE_DEG = 35;
@@ -29,14 +30,14 @@ function getTarget(from: Coordinate, to: Coordinate): Target {
 }
 
 function findRouteTarget(phase: FollowingPhase, motion: Motion, fix: Coordinate): Target | null {
-  const { route, match, passedIndex, warning } = phase;
-  const step = route.steps[passedIndex + 1]!;
+  const { route, match, warning } = phase;
+  const step = getNextStep(phase);
   if (warning === 'missedTurn') return getTarget(fix, step);
   if (isInQuietZone(phase)) return null;
 
   // From the match and not the fix: GPS error would steer the walker sideways into the road.
   const bearingDeg = getChordBearingDeg(route.line, match.offsetM, match.offsetM + LOOKAHEAD_M);
-  const distanceM = Math.max(0, step.offsetM - match.offsetM);
+  const distanceM = Math.max(0, getNextStepDistanceM(phase));
   const isNearTurn = distanceM <= LOOKAHEAD_M && step.maneuver !== 'cross';
   const isVeering = hasSteadyCourse(motion, (courseDeg) =>
     [bearingDeg, match.bearingDeg].every(

@@ -9,7 +9,8 @@ import type { LocationFix } from '@/domain/geo/types';
 import { isWeakFix } from '@/domain/guidance/gpsSignal';
 import type { FixContext, FollowingPhase, Reversal } from '@/domain/guidance/guidanceState';
 import { getCourseDeg, getFixIntervalS, hasSteadyCourse } from '@/domain/guidance/motion';
-import { isKeepingStraight, MIN_CORNER_ANGLE_DEG } from '@/domain/guidance/passedSteps';
+import { isKeepingStraight, MIN_DETECTABLE_TURN_DEG } from '@/domain/guidance/passedSteps';
+import { getNextStep, getNextStepDistanceM } from '@/domain/guidance/stepTiming';
 
 export const OFF_ROUTE_DISTANCE_M = 20;
 export const OFF_ROUTE_DURATION_MS = 5000;
@@ -40,12 +41,13 @@ export function getOffRouteDistanceM(fix: LocationFix): number {
 
 /** Returns true when the walker is past the next corner, clear of the line and still straight on. */
 export function hasMissedTurn(phase: FollowingPhase, { fix, motion }: FixContext): boolean {
-  const { line, steps } = phase.route;
-  const step = steps[phase.passedIndex + 1]!;
-  const isCorner = step.turnAngleDeg >= MIN_CORNER_ANGLE_DEG && step.maneuver !== 'arrive';
-  const isNearCorner = Math.abs(phase.match.offsetM - step.offsetM) <= CORNER_RANGE_M;
-  if (!isCorner || !isNearCorner || isWeakFix(fix) || !isKeepingStraight(motion, step))
+  const { line } = phase.route;
+  const step = getNextStep(phase);
+  const isCorner = step.turnAngleDeg >= MIN_DETECTABLE_TURN_DEG && step.maneuver !== 'arrive';
+  const isNearCorner = Math.abs(getNextStepDistanceM(phase)) <= CORNER_RANGE_M;
+  if (!isCorner || !isNearCorner || isWeakFix(fix) || !isKeepingStraight(motion, step)) {
     return false;
+  }
 
   const corner = getPointAtOffset(line, step.offsetM);
   const angleDeg = getAngleBetweenDeg(step.incomingDeg, getBearingDeg(corner, fix));
@@ -84,8 +86,8 @@ export function isGoingWrongWay(phase: FollowingPhase, { fix, nowMs }: FixContex
 }
 
 /** Returns true when the walker is clearly short of the next step. */
-export function isBeforeCorner({ route, passedIndex, match }: FollowingPhase): boolean {
-  return match.offsetM < route.steps[passedIndex + 1]!.offsetM - MISSED_TURN_DISTANCE_M;
+export function isBeforeCorner(phase: FollowingPhase): boolean {
+  return getNextStepDistanceM(phase) > MISSED_TURN_DISTANCE_M;
 }
 
 export function isHeadingForward({ match }: FollowingPhase, { motion }: FixContext): boolean {

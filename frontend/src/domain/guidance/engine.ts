@@ -1,5 +1,5 @@
 import type { LocationFix } from '@/domain/geo/types';
-import { advancePathEnd, arrive } from '@/domain/guidance/arrival';
+import { advancePathEnd, declareArrival } from '@/domain/guidance/arrival';
 import { advanceAway, startGuidingBack } from '@/domain/guidance/awayFromRoute';
 import { advanceFollowing } from '@/domain/guidance/followRoute';
 import { advanceFreeWalk } from '@/domain/guidance/freeWalk';
@@ -102,8 +102,9 @@ function handlePhaseEvent(state: GuidanceState, event: GuidanceEvent): PhaseUpda
     return startRoute(event.route, { expectedOffsetM: 0, origin: 'replanned' }, { ...state, fix });
   }
   if (event.type === 'replanFailed' && phase.name === 'away') return startGuidingBack(phase, nowMs);
-  if (event.type === 'finish' && phase.route && phase.name !== 'arrived')
-    return arrive(phase.route);
+  if (event.type === 'finish' && phase.route && phase.name !== 'arrived') {
+    return declareArrival(phase.route);
+  }
   if (event.type === 'progressSpoken' && phase.name === 'following') {
     return { phase: { ...phase, promptedAtMs: nowMs, isProgressQueued: false }, prompts: [] };
   }

@@ -36,8 +36,8 @@ function trackWalker(phase: FollowingPhase, context: FixContext): FollowingPhase
   const { route } = phase;
   const { fix, motion, nowMs } = context;
   const match = matchPosition(route.line, phase.match.offsetM, context);
-  const isStraying = isAwayFromMatch(route.line, match, fix);
-  const passedIndex = isStraying
+  const isDeviating = isAwayFromMatch(route.line, match, fix);
+  const passedIndex = isDeviating
     ? phase.passedIndex
     : advancePassedIndex(route, phase.passedIndex, match.offsetM, motion);
   const isTurnMade = phase.warning === 'missedTurn' && passedIndex > phase.passedIndex;
@@ -47,16 +47,16 @@ function trackWalker(phase: FollowingPhase, context: FixContext): FollowingPhase
     passedIndex,
     warning: isTurnMade ? null : phase.warning,
     reversal: updateReversal({ ...phase, match }, context),
-    strayingSinceMs: isStraying ? (phase.strayingSinceMs ?? fix.timestampMs) : null,
+    deviatingSinceMs: isDeviating ? (phase.deviatingSinceMs ?? fix.timestampMs) : null,
     standingSinceMs: motion.isWalking ? null : (phase.standingSinceMs ?? nowMs),
   };
 }
 
 /** Handles a walker who has stayed away from their match: off route, or on another part of it. */
-function findDeparture(phase: FollowingPhase, context: FixContext): PhaseUpdate | null {
-  const { route, match, strayingSinceMs } = phase;
+function findRouteExit(phase: FollowingPhase, context: FixContext): PhaseUpdate | null {
+  const { route, match, deviatingSinceMs } = phase;
   const { fix, nowMs } = context;
-  if (strayingSinceMs === null || fix.timestampMs - strayingSinceMs < OFF_ROUTE_DURATION_MS) {
+  if (deviatingSinceMs === null || fix.timestampMs - deviatingSinceMs < OFF_ROUTE_DURATION_MS) {
     return null;
   }
   const nearest = projectOntoLine(route.line, fix);
@@ -95,8 +95,10 @@ function reopenSteps(phase: FollowingPhase): FollowingPhase {
 export function advanceFollowing(previous: FollowingPhase, context: FixContext): PhaseUpdate {
   const phase = reopenSteps(trackWalker(previous, context));
   const update =
-    findDeparture(phase, context) ?? findArrival(phase, context) ?? findWarning(phase, context);
+    findRouteExit(phase, context) ?? findArrival(phase, context) ?? findWarning(phase, context);
   if (update) return update;
   // A walker who may be on another street must not hear this route's turns.
-  return phase.strayingSinceMs === null ? selectLegPrompts(phase, context) : { phase, prompts: [] };
+  return phase.deviatingSinceMs === null
+    ? selectLegPrompts(phase, context)
+    : { phase, prompts: [] };
 }

@@ -44,7 +44,7 @@ export type FollowingPhase = {
   warning: 'missedTurn' | 'wrongWay' | null;
   reversal: Reversal | null;
   /** The fix timestamp since which the walker has been too far from `match`. */
-  strayingSinceMs: number | null;
+  deviatingSinceMs: number | null;
   standingSinceMs: number | null;
 };
 

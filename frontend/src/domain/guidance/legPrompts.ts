@@ -2,7 +2,11 @@ import { getRouteCrossingMode } from '@/domain/guidance/crossingMode';
 import type { FixContext, FollowingPhase, PhaseUpdate } from '@/domain/guidance/guidanceState';
 import { getFixIntervalS } from '@/domain/guidance/motion';
 import { findConfirmPrompt, findInstructionPrompt } from '@/domain/guidance/stepPrompts';
-import { CROSSING_NOTICE_DISTANCE_M } from '@/domain/guidance/stepTiming';
+import {
+  CROSSING_NOTICE_DISTANCE_M,
+  getNextStep,
+  getNextStepDistanceM,
+} from '@/domain/guidance/stepTiming';
 
 const MAX_SILENCE_MS = { full: 60_000, brief: 120_000 };
 /** A progress prompt is queued this long before the limit, and ranks as a turn prompt near it. */
@@ -40,7 +44,7 @@ function findIntersectionUpdate(phase: FollowingPhase, { nowMs }: FixContext): U
   );
   const toM = Math.min(
     match.offsetM + CROSSING_NOTICE_DISTANCE_M,
-    route.steps[passedIndex + 1]!.offsetM - JUNCTION_SIZE_M,
+    getNextStep(phase).offsetM - JUNCTION_SIZE_M,
   );
   const intersection = route.intersections.find(({ offsetM }) => offsetM > fromM && offsetM <= toM);
   if (!intersection) return null;
@@ -56,8 +60,7 @@ function findIntersectionUpdate(phase: FollowingPhase, { nowMs }: FixContext): U
 
 function findProgressUpdate(phase: FollowingPhase, context: FixContext): Update | null {
   const { nowMs, preferences } = context;
-  const { route, passedIndex, history, match } = phase;
-  if (history.instructedIndex > passedIndex) return null;
+  if (phase.history.instructedIndex > phase.passedIndex) return null;
   const remainingMs = phase.promptedAtMs + MAX_SILENCE_MS[preferences.verbosity] - nowMs;
   if (remainingMs <= PROGRESS_OVERDUE_LEAD_MS) {
     return {
@@ -65,7 +68,7 @@ function findProgressUpdate(phase: FollowingPhase, context: FixContext): Update 
       prompts: [{ kind: 'progress', isOverdue: true }],
     };
   }
-  const isStepPromptNear = route.steps[passedIndex + 1]!.offsetM - match.offsetM <= STEP_NEAR_M;
+  const isStepPromptNear = getNextStepDistanceM(phase) <= STEP_NEAR_M;
   if (remainingMs > PROGRESS_LEAD_MS || phase.isProgressQueued || isStepPromptNear) return null;
   return {
     phase: { ...phase, isProgressQueued: true },
@@ -74,7 +77,7 @@ function findProgressUpdate(phase: FollowingPhase, context: FixContext): Update 
 }
 
 /** Only walking counts towards the limit on silence. */
-function pauseSilence(phase: FollowingPhase, { motion, nowMs }: FixContext): FollowingPhase {
+function pauseSilenceTimer(phase: FollowingPhase, { motion, nowMs }: FixContext): FollowingPhase {
   const hasStopped = nowMs - (phase.standingSinceMs ?? nowMs) >= MIN_STOP_MS;
   const pauseMs = hasStopped ? getFixIntervalS(motion) * 1000 : 0;
   return { ...phase, promptedAtMs: Math.min(phase.promptedAtMs + pauseMs, nowMs) };
@@ -84,7 +87,7 @@ function pauseSilence(phase: FollowingPhase, { motion, nowMs }: FixContext): Fol
 export function selectLegPrompts(phase: FollowingPhase, context: FixContext): Update {
   const stepUpdate = findStepUpdate(phase, context);
   if (stepUpdate) return stepUpdate;
-  if (!context.motion.isWalking) return { phase: pauseSilence(phase, context), prompts: [] };
+  if (!context.motion.isWalking) return { phase: pauseSilenceTimer(phase, context), prompts: [] };
   // With GPS error the walker may be in the road anywhere in crossing mode.
   if (getRouteCrossingMode(phase)) return { phase, prompts: [] };
   const update = findIntersectionUpdate(phase, context) ?? findProgressUpdate(phase, context);

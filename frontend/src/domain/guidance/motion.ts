@@ -4,7 +4,8 @@ import type { LocationFix } from '@/domain/geo/types';
 export const DEFAULT_SPEED_MPS = 1;
 const DISPLACEMENT_WINDOW_MS = 8000;
 const MIN_WALKING_DISPLACEMENT_M = 3;
-const MIN_WALKING_SPEED_MPS = 0.3;
+/** A slower walker is standing, and the pace is never below it. */
+export const MIN_WALKING_SPEED_MPS = 0.3;
 const SPEED_WINDOW_MS = 120_000;
 const MIN_SPEED_SAMPLE_COUNT = 5;
 const COURSE_COUNT = 3;
@@ -55,7 +56,7 @@ export function isUsableFix({ fixes }: Motion, fix: LocationFix): boolean {
   return isValid && (ageMs < 0 || ageMs > DISPLACEMENT_WINDOW_MS);
 }
 
-function averageSpeed(samples: SpeedSample[]): number {
+function getAverageSpeedMps(samples: SpeedSample[]): number {
   if (samples.length < MIN_SPEED_SAMPLE_COUNT) return DEFAULT_SPEED_MPS;
   const totalMps = samples.reduce((sum, { speedMps }) => sum + speedMps, 0);
   return Math.max(totalMps / samples.length, MIN_WALKING_SPEED_MPS);
@@ -94,7 +95,7 @@ export function updateMotion(motion: Motion, fix: LocationFix): Motion {
     lastCourse: courseDeg === null ? motion.lastCourse : { courseDeg, timestampMs },
     compassDeg: motion.compassDeg,
     speedSamples,
-    paceMps: averageSpeed(speedSamples),
+    paceMps: getAverageSpeedMps(speedSamples),
   };
 }
 

@@ -2,8 +2,8 @@ import { getAngleBetweenDeg } from '@/domain/geo/geodesy';
 import type { GuidedRoute, GuidedStep } from '@/domain/guidance/guidedRoute';
 import { hasSteadyCourse, isWalkingSteadily, type Motion } from '@/domain/guidance/motion';
 
-/** Course noise hides a smaller change of direction. */
-export const MIN_CORNER_ANGLE_DEG = 40;
+/** The GPS course cannot show a smaller change of direction, because of its noise. */
+export const MIN_DETECTABLE_TURN_DEG = 40;
 const MAX_COURSE_ERROR_DEG = 45;
 /** The match stops at a corner, and rounding may leave it just short of the step. */
 const OFFSET_TOLERANCE_M = 0.5;
@@ -40,7 +40,7 @@ function isStepPassed(
     // Position drifts by a road's width while the walker waits at the kerb.
     return beyondM >= marginM && isWalkingSteadily(motion);
   }
-  if (step.turnAngleDeg < MIN_CORNER_ANGLE_DEG) return beyondM >= PASSED_BEND_M;
+  if (step.turnAngleDeg < MIN_DETECTABLE_TURN_DEG) return beyondM >= PASSED_BEND_M;
   // Position alone cannot tell a turn from walking past it with a sideways error.
   if (isHeadingAlong(motion, step, step.outgoingDeg)) return true;
   return beyondM >= PASSED_CORNER_M && !isKeepingStraight(motion, step);
@@ -61,7 +61,7 @@ export function advancePassedIndex(
     const pending = steps[result + 1]!;
     const isAmbiguous =
       pending !== step &&
-      pending.turnAngleDeg >= MIN_CORNER_ANGLE_DEG &&
+      pending.turnAngleDeg >= MIN_DETECTABLE_TURN_DEG &&
       isKeepingStraight(motion, pending) &&
       offsetM < step.endOffsetM + PASSED_CORNER_M;
     if (!isAmbiguous && isStepPassed(step, steps[index + 1]!, offsetM, motion)) result = index;

@@ -14,6 +14,7 @@ import { locateOnLine } from '@/domain/guidance/matchPosition';
 import { findJoinIndex } from '@/domain/guidance/passedSteps';
 import type { Prompt } from '@/domain/guidance/prompt';
 import { createPromptHistory, MIN_PREPARE_DISTANCE_M } from '@/domain/guidance/stepPrompts';
+import { getNextStepDistanceM } from '@/domain/guidance/stepTiming';
 
 /** A first fix this far along the route is GPS error, and must not skip the first steps. */
 const START_TOLERANCE_M = 15;
@@ -38,7 +39,7 @@ export function joinRoute(
     intersectionOffsetM: match.offsetM,
     warning: null,
     reversal: null,
-    strayingSinceMs: null,
+    deviatingSinceMs: null,
     standingSinceMs: null,
   };
 }
@@ -111,8 +112,7 @@ export function startRoute(
 
   const phase = joinRoute(route, selectFirstMatch(route, start, nearest, context), nowMs);
   const isNewRoute = start.origin === 'replanned';
-  const nextStepM = route.steps[phase.passedIndex + 1]!.offsetM - phase.match.offsetM;
-  const hasSummary = !isNewRoute && nextStepM >= MIN_PREPARE_DISTANCE_M;
+  const hasSummary = !isNewRoute && getNextStepDistanceM(phase) >= MIN_PREPARE_DISTANCE_M;
   const prompts: Prompt[] = [
     { kind: 'depart', isNewRoute, hasSummary, stepIndex: phase.passedIndex },
   ];

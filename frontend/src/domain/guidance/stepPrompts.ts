@@ -8,6 +8,7 @@ import {
   findNextCrossing,
   getDistanceToM,
   getExecuteDistanceM,
+  getNextStep,
   isCrossingStep,
   SHORT_LEG_M,
   type Timing,
@@ -74,8 +75,8 @@ function findChainedPrompt(
 
 /** Gives the further steps of a cluster in advance, one a prompt and in order. */
 function findFollowUpPrompt(phase: FollowingPhase, timing: Timing): DuePrompt | null {
-  const { route, passedIndex, history } = phase;
-  const firstStep = findImminentCrossing(phase, timing) ?? route.steps[passedIndex + 1]!;
+  const { route, history } = phase;
+  const firstStep = findImminentCrossing(phase, timing) ?? getNextStep(phase);
   const stepIndex = history.preparedIndex + 1;
   if (stepIndex > findClusterEnd(route, firstStep)) return null;
   return buildInstruction(phase, [route.steps[stepIndex]!], false);
@@ -134,7 +135,7 @@ export function findConfirmPrompt(phase: FollowingPhase): DuePrompt | null {
   const { route, passedIndex, history, match } = phase;
   const step = route.steps[passedIndex]!;
   if (passedIndex <= history.confirmedIndex || step.maneuver === 'stairs') return null;
-  const next = route.steps[passedIndex + 1]!;
+  const next = getNextStep(phase);
   // A turn into a crossing is confirmed on the far side, once the walker is surely off the road.
   if (isCrossingStep(next) && next.isChained) return null;
   if (isCrossingStep(step)) {

@@ -38,6 +38,15 @@ export function getDistanceToM({ match }: FollowingPhase, step: GuidedStep): num
   return step.offsetM - match.offsetM;
 }
 
+/** Returns the first step not yet completed. There always is one, because the arrival never is. */
+export function getNextStep({ route, passedIndex }: FollowingPhase): GuidedStep {
+  return route.steps[passedIndex + 1]!;
+}
+
+export function getNextStepDistanceM(phase: FollowingPhase): number {
+  return getDistanceToM(phase, getNextStep(phase));
+}
+
 export function findNextCrossing({ route, passedIndex }: FollowingPhase): GuidedStep | undefined {
   return route.steps.find((step) => step.index > passedIndex && isCrossingStep(step));
 }

@@ -8,6 +8,7 @@ import type {
   PathEndPhase,
 } from '@/domain/guidance/guidanceState';
 import type { GuidedStep } from '@/domain/guidance/guidedRoute';
+import { getNextStep, getNextStepDistanceM } from '@/domain/guidance/stepTiming';
 import type { Formatter } from '@/i18n/formatter';
 import { formatAction, formatNamedAction } from '@/i18n/guidance/formatAction';
 import { formatCrossingFeatures } from '@/i18n/guidance/formatCrossing';
@@ -43,7 +44,7 @@ function formatFollowingBanner(
   phase: FollowingPhase,
 ): BannerText {
   const { t } = formatter;
-  const { route, passedIndex, match, warning } = phase;
+  const { route, warning } = phase;
   if (warning) {
     const { distanceM, action } = describeWayBack(formatter, motion, phase);
     const distance = formatter.formatShortDistance(distanceM);
@@ -57,8 +58,8 @@ function formatFollowingBanner(
       detail: t('guidance.finishCrossingFirst'),
     };
   }
-  const step = route.steps[passedIndex + 1]!;
-  const distanceM = step.offsetM - match.offsetM;
+  const step = getNextStep(phase);
+  const distanceM = getNextStepDistanceM(phase);
   const isInRoad = step.maneuver === 'cross' && distanceM <= 0;
   return {
     icon: step.maneuver,

@@ -4,6 +4,7 @@ import type { Coordinate } from '@/domain/geo/types';
 import { classifyTurn, MAX_TURN_DEG } from '@/domain/guidance/classifyTurn';
 import type { FollowingPhase } from '@/domain/guidance/guidanceState';
 import { getHeadingDeg, getLatestFix, type Motion } from '@/domain/guidance/motion';
+import { getNextStep } from '@/domain/guidance/stepTiming';
 import type { Formatter } from '@/i18n/formatter';
 import { getTurnKey } from '@/i18n/guidance/formatAction';
 
@@ -31,9 +32,9 @@ export function describeTarget({ t }: Formatter, motion: Motion, target: Coordin
 export function describeWayBack(
   formatter: Formatter,
   motion: Motion,
-  { route, passedIndex }: FollowingPhase,
+  phase: FollowingPhase,
 ): { distanceM: number; action: string } {
-  const step = route.steps[passedIndex + 1]!;
+  const step = getNextStep(phase);
   const maneuver = classifyTurn(getTurnAngleDeg(step.incomingDeg + 180, step.outgoingDeg));
   return {
     distanceM: describeTarget(formatter, motion, step).distanceM,

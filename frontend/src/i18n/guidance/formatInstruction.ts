@@ -1,7 +1,7 @@
 import type { FollowingPhase } from '@/domain/guidance/guidanceState';
 import type { GuidedStep } from '@/domain/guidance/guidedRoute';
 import type { Crossing } from '@/domain/guidance/routePlan';
-import { findNextCrossing } from '@/domain/guidance/stepTiming';
+import { findNextCrossing, getDistanceToM } from '@/domain/guidance/stepTiming';
 import type { Formatter } from '@/i18n/formatter';
 import {
   formatAction,
@@ -63,7 +63,7 @@ function formatSecondClause(context: Context, step: GuidedStep, next: GuidedStep
 function formatWithDistance(context: Context, step: GuidedStep, next?: GuidedStep): string {
   const { formatter, phase, style } = context;
   const { t } = formatter;
-  const distanceM = step.offsetM - phase.match.offsetM;
+  const distanceM = getDistanceToM(phase, step);
   const distance = formatter.formatSpokenDistance(distanceM);
   const isAtStep = distanceM < MIN_SPOKEN_DISTANCE_M;
   // The crossing has been described, so the turn into it needs no second description.
@@ -123,7 +123,7 @@ function formatFollowUp(context: Context, step: GuidedStep): string {
 function formatCrossingFirst(context: Context, step: GuidedStep, next?: GuidedStep): string {
   const { formatter, phase } = context;
   const { t } = formatter;
-  const distanceM = step.offsetM - phase.match.offsetM;
+  const distanceM = getDistanceToM(phase, step);
   if (next) {
     if (step.index > phase.passedIndex + 1) return formatAfterCrossing(context, next);
     if (distanceM > AT_CROSSING_DISTANCE_M) return formatWithDistance(context, step, next);

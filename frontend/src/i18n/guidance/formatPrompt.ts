@@ -122,8 +122,9 @@ export function formatPrompt(
   if (prompt.kind === 'summary') return formatSummary(formatter, state);
   if (prompt.kind === GPS_PROMPT_KINDS[signal.status]) return formatGpsStatus(formatter, state);
   // Without fixes, any distance would be out of date.
-  if (!hasPosition(signal))
+  if (!hasPosition(signal)) {
     return prompt.kind === 'repeat' ? formatGpsStatus(formatter, state) : null;
+  }
 
   switch (phase.name) {
     case 'following':

@@ -2,7 +2,7 @@ import type { FollowingPhase, GuidanceState } from '@/domain/guidance/guidanceSt
 import { findLegEnd, getStepPair } from '@/domain/guidance/guidedRoute';
 import type { Prompt, StepPrompt } from '@/domain/guidance/prompt';
 import type { Intersection } from '@/domain/guidance/routePlan';
-import { SHORT_LEG_M } from '@/domain/guidance/stepTiming';
+import { getNextStepDistanceM, SHORT_LEG_M } from '@/domain/guidance/stepTiming';
 import type { Formatter } from '@/i18n/formatter';
 import { describeWayBack } from '@/i18n/guidance/formatDirection';
 import { formatInstruction } from '@/i18n/guidance/formatInstruction';
@@ -19,10 +19,6 @@ import { joinSentences } from '@/i18n/guidance/sentences';
 const MAX_CONFIRM_DISTANCE_M = 50;
 
 type FollowingState = GuidanceState & { phase: FollowingPhase };
-
-function getNextStepDistanceM({ route, passedIndex, match }: FollowingPhase): number {
-  return route.steps[passedIndex + 1]!.offsetM - match.offsetM;
-}
 
 function formatConfirmation(formatter: Formatter, { phase }: FollowingState): string | null {
   const { route, passedIndex, match } = phase;

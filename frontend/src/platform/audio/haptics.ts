@@ -22,12 +22,16 @@ export const haptics: Haptics = {
     if (pulsesMs.length === 0) return;
     if (Platform.OS === 'android') {
       // Pairs of pause and pulse, which the system times.
-      Vibration.vibrate(pulsesMs.flatMap((pulseMs, index) => [index && PULSE_GAP_MS, pulseMs]));
+      Vibration.vibrate(
+        pulsesMs.flatMap((pulseMs, index) => [index === 0 ? 0 : PULSE_GAP_MS, pulseMs]),
+      );
     } else if (AppState.currentState === 'active') {
       playImpacts(pulsesMs);
     } else {
       // iOS ignores impacts from the background. Here each entry is the pause before a vibration.
-      Vibration.vibrate(pulsesMs.map((_pulseMs, index) => index && IOS_VIBRATION_INTERVAL_MS));
+      Vibration.vibrate(
+        pulsesMs.map((_pulseMs, index) => (index === 0 ? 0 : IOS_VIBRATION_INTERVAL_MS)),
+      );
     }
   },
 };

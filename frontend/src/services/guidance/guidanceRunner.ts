@@ -1,8 +1,8 @@
+import { getBeacon } from '@/domain/guidance/beacon';
+import { getCrossingMode } from '@/domain/guidance/crossingMode';
 import { advanceGuidance, createGuidanceState, type GuidanceEvent } from '@/domain/guidance/engine';
 import { hasPosition } from '@/domain/guidance/gpsSignal';
 import type { GuidanceState, Phase } from '@/domain/guidance/guidanceState';
-import { getBeacon } from '@/domain/guidance/beacon';
-import { getCrossingMode } from '@/domain/guidance/crossingMode';
 import type { Prompt } from '@/domain/guidance/prompt';
 import { getPromptDelivery } from '@/domain/guidance/promptDelivery';
 import { formatPrompt } from '@/i18n/guidance/formatPrompt';
@@ -36,8 +36,9 @@ export function createGuidanceRunner(
       key: KEY_PREFIX + delivery.key,
       getText: () => (isStale() ? null : formatPrompt(getFormatter(), state, prompt)),
       onFinish: (outcome) => {
-        if (prompt.kind === 'progress' && outcome === 'spoken')
+        if (prompt.kind === 'progress' && outcome === 'spoken') {
           dispatch({ type: 'progressSpoken' });
+        }
       },
     });
   }

@@ -16,7 +16,7 @@ export interface SingleRequest {
   resetBackOff(): void;
 }
 
-/** Every failure resolves to null, because all have one remedy: carry on, and try again later. */
+/** Every failure resolves to null, because all are handled alike: by a retry after the back-off. */
 function sendUntilAborted<Result>(send: Send<Result>, signal: AbortSignal): Promise<Result | null> {
   return new Promise((resolve) => {
     signal.addEventListener('abort', () => resolve(null));
