@@ -32,7 +32,9 @@ export class ApiError extends Error {
 }
 
 type Code = { email: string; code: string; expiresAtMs: number; failedAttemptCount: number };
-type User = { id: string; revision: number; routes: Map<string, [number, SavedRoute]> };
+/** `cursor` is the write's random id. */
+type Write = { cursor: string; route: SavedRoute };
+type User = { id: string; writes: Write[] };
 
 /** The server's rules for accounts and routes, in memory. Operations throw ApiError. */
 export interface FakeAccounts {
@@ -43,6 +45,8 @@ export interface FakeAccounts {
   listOtherTokens(token: string): string[];
   readChanges(token: string, cursor: string | null, nowMs: number): SyncPage;
   mergeUpload(token: string, body: unknown, nowMs: number): [SavedRoute, isChanged: boolean];
+  /** Returns a function that restores every account's routes to their present state. */
+  createBackup(): () => void;
 }
 
 function parseEmail(text: string): string {
@@ -71,6 +75,10 @@ function normalizeRoute(route: SavedRoute): SavedRoute {
     hazard.deletedAt === null ? hazard : { ...hazard, note: null },
   );
   return { ...route, hazards: hazards.sort(compareByCreation) };
+}
+
+function findRoute({ writes }: User, routeId: string): SavedRoute | undefined {
+  return writes.findLast(({ route }) => route.id === routeId)?.route;
 }
 
 export function createFakeAccounts(): FakeAccounts {
@@ -102,11 +110,7 @@ export function createFakeAccounts(): FakeAccounts {
       throw new ApiError('invalid_code');
     }
     codes = codes.filter((code) => code.email !== email);
-    const user = usersByEmail.get(email) ?? {
-      id: crypto.randomUUID(),
-      revision: 0,
-      routes: new Map(),
-    };
+    const user = usersByEmail.get(email) ?? { id: crypto.randomUUID(), writes: [] };
     const token = crypto.randomUUID();
     usersByEmail.set(email, user);
     usersByToken.set(token, user);
@@ -137,14 +141,17 @@ export function createFakeAccounts(): FakeAccounts {
       }
     },
     readChanges: (token, cursor, nowMs) => {
-      const changes = [...getUser(token).routes.values()]
-        .filter(([revision]) => revision > Number(cursor))
-        .sort(([first], [second]) => first - second);
+      const user = getUser(token);
+      const cursorIndex = user.writes.findIndex((write) => write.cursor === cursor);
+      const changes = user.writes
+        .slice(cursorIndex + 1)
+        .filter(({ route }) => route === findRoute(user, route.id));
       const page = changes.slice(0, PAGE_ROUTE_COUNT);
       return {
-        routes: page.map(([, route]) => route),
-        cursor: String(page.at(-1)?.[0] ?? Number(cursor)),
+        routes: page.map(({ route }) => route),
+        cursor: (page.at(-1) ?? user.writes[cursorIndex])?.cursor ?? '',
         hasMore: changes.length > page.length,
+        isReset: Boolean(cursor) && cursorIndex < 0,
         serverTime: formatTimestamp(nowMs),
       };
     },
@@ -152,11 +159,15 @@ export function createFakeAccounts(): FakeAccounts {
       const user = getUser(token);
       const clamped = clampTimestamps(parseRoute(body), formatTimestamp(nowMs));
       const uploaded = normalizeRoute({ ...clamped, ownerId: user.id });
-      const stored = user.routes.get(uploaded.id)?.[1];
+      const stored = findRoute(user, uploaded.id);
       const merged = stored ? mergeRoute(stored, uploaded) : uploaded;
       if (listHazards(merged).length > MAX_HAZARD_COUNT) throw new ApiError('too_many_hazards');
-      if (merged !== stored) user.routes.set(merged.id, [++user.revision, merged]);
+      if (merged !== stored) user.writes.push({ cursor: crypto.randomUUID(), route: merged });
       return [merged, merged !== stored];
+    },
+    createBackup: () => {
+      const backup = new Map([...usersByEmail.values()].map((user) => [user, [...user.writes]]));
+      return () => usersByEmail.forEach((user) => (user.writes = backup.get(user) ?? []));
     },
   };
 }

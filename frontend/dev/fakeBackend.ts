@@ -7,7 +7,7 @@ import {
 
 import type { ChangeFeed } from '@/ports/account';
 import type { Clock } from '@/ports/core';
-import { ApiError, createFakeAccounts } from '@dev/fakeAccounts';
+import { ApiError, createFakeAccounts, type FakeAccounts } from '@dev/fakeAccounts';
 
 export type FakeBackendSwitches = {
   delayMs: number;
@@ -24,6 +24,7 @@ export type FakeBackend = {
   switches: FakeBackendSwitches;
   /** The mails sent so far, oldest first. */
   mails: { email: string; code: string }[];
+  createBackup: FakeAccounts['createBackup'];
 };
 
 export function createFakeBackend(clock: Clock): FakeBackend {
@@ -33,7 +34,7 @@ export function createFakeBackend(clock: Clock): FakeBackend {
   const listeners = new Set<{ token: string; onChange: () => void }>();
   let nowMs = 0;
 
-  function waitFor(durationMs: number): Promise<void> {
+  function waitForDelay(durationMs: number): Promise<void> {
     return new Promise((resolve) => clock.setTimer(resolve, durationMs));
   }
 
@@ -84,10 +85,10 @@ export function createFakeBackend(clock: Clock): FakeBackend {
 
     const timeoutMs = config.timeout ?? 0;
     if (switches.isTimingOut || (timeoutMs > 0 && switches.delayMs >= timeoutMs)) {
-      await waitFor(timeoutMs);
+      await waitForDelay(timeoutMs);
       throw new AxiosError(`timeout of ${timeoutMs}ms exceeded`, AxiosError.ECONNABORTED, config);
     }
-    if (switches.delayMs > 0) await waitFor(switches.delayMs);
+    if (switches.delayMs > 0) await waitForDelay(switches.delayMs);
     try {
       const [status, body] = handleRequest(config);
       return buildResponse(status, body);
@@ -101,6 +102,7 @@ export function createFakeBackend(clock: Clock): FakeBackend {
   return {
     switches,
     mails,
+    createBackup: accounts.createBackup,
     httpAdapter: sendRequest,
     changeFeed: {
       watchChanges: (_apiUrl, token, onChange) => {

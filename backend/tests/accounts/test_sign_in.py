@@ -9,7 +9,7 @@ from tests.accounts.builders import add_hazards, build_route
 from waychime.application.accounts.delete_data import delete_expired_rows
 from waychime.application.accounts.sessions import load_signing_key
 from waychime.persistence.accounts import PendingMail, SignInCode, User, UserSession
-from waychime.persistence.saved_routes import HazardRow, RouteRow
+from waychime.persistence.saved_routes import HazardRow, RouteRow, RouteWrite
 
 EMAIL = "walker@example.org"
 WRONG_CODE = "1"
@@ -166,7 +166,7 @@ def test_account_deletion_leaves_no_row(client, session, device, create_code):
     device.upload(add_hazards(build_route()))
     client.post("/auth/request", json={"email": EMAIL})
     create_code()
-    models = (User, UserSession, PendingMail, SignInCode, RouteRow, HazardRow)
+    models = (User, UserSession, PendingMail, SignInCode, RouteRow, HazardRow, RouteWrite)
     assert all(count_rows(session, model) == 1 for model in models)
 
     assert device.send("DELETE", "/account").status_code == 204

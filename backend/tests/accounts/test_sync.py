@@ -4,6 +4,7 @@ from concurrent.futures import ThreadPoolExecutor
 from threading import Event
 
 import pytest
+from flask_migrate import downgrade, upgrade
 from sqlalchemy import event, text
 
 from tests.accounts.builders import add_hazards, build_route, build_tombstone, format_time
@@ -120,7 +121,45 @@ def test_route_above_the_page_size_gets_its_own_page(monkeypatch, device):
 def test_cursor_ahead_of_a_restored_database_starts_again(device):
     device.upload(build_route())
 
-    assert list_names(device.pull("99")) == ["Library"]
+    page = device.pull("99")
+
+    assert (list_names(page), page["isReset"]) == (["Library"], True)
+
+
+def test_cursor_of_a_lost_write_does_not_skip_the_write_that_reuses_its_revision(session, device):
+    device.upload(build_route(name="Lost"))
+    cursor = device.pull()["cursor"]
+    session.execute(text("DELETE FROM routes; DELETE FROM route_writes"))
+    session.execute(text("UPDATE users SET revision = 0"))
+    session.commit()
+    device.upload(build_route(name="After the restore"))
+
+    page = device.pull(cursor)
+
+    assert (list_names(page), page["isReset"]) == (["After the restore"], True)
+
+
+def test_cursor_stays_valid_after_its_route_is_replaced(device):
+    device.upload(build_route(name="Unchanged"))
+    route = device.upload(build_route()).json
+    cursor = device.pull()["cursor"]
+    device.upload(add_hazards(route))
+
+    page = device.pull(cursor)
+
+    assert (list_names(page), page["isReset"]) == (["Library"], False)
+
+
+def test_routes_of_database_revision_0004_are_pulled_after_the_upgrade(app, device):
+    routes = [device.upload(add_hazards(build_route())).json for _ in range(2)]
+
+    with app.app_context():
+        downgrade(revision="0004")
+        upgrade()
+
+    page = device.pull()
+    assert page["routes"] == routes
+    assert device.pull(page["cursor"])["routes"] == []
 
 
 def test_page_of_1_and_of_100_routes_each_take_5_queries(session, device):

@@ -5,8 +5,8 @@ from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import fields
 from datetime import datetime
-from typing import Any
-from uuid import UUID
+from typing import Any, NamedTuple
+from uuid import UUID, uuid4
 
 from sqlalchemy import (
     BigInteger,
@@ -82,6 +82,31 @@ class HazardRow(Base):
     deleted_at: Mapped[datetime | None] = mapped_column(DateTime(timezone=True))
 
 
+class RouteWrite(Base):
+    """One row per write. It outlasts later writes of the route, so that its cursor stays valid."""
+
+    __tablename__ = "route_writes"
+
+    owner_id: Mapped[UUID] = mapped_column(
+        ForeignKey(User.id, ondelete="CASCADE"), primary_key=True
+    )
+    revision: Mapped[int] = mapped_column(BigInteger, primary_key=True)
+    cursor: Mapped[str] = mapped_column(Text, unique=True, default=lambda: uuid4().hex)
+
+
+class Change(NamedTuple):
+    """The latest write of a route."""
+
+    revision: int
+    cursor: str
+    size_bytes: int
+
+
+def find_revision(session: Session, owner_id: UUID, cursor: str) -> int | None:
+    query = select(RouteWrite.revision).filter_by(owner_id=owner_id, cursor=cursor)
+    return session.scalar(query)
+
+
 def read_route(session: Session, owner_id: UUID, route_id: UUID) -> Route | None:
     return next(iter(_read_routes(session, owner_id, RouteRow.id == route_id)), None)
 
@@ -93,17 +118,17 @@ def read_routes_by_revision(
     return _read_routes(session, owner_id, is_in_range)
 
 
-def read_change_sizes(
-    session: Session, owner_id: UUID, after_revision: int, limit: int
-) -> list[tuple[int, int]]:
-    """Return (revision, size_bytes) of the first `limit` routes changed after `after_revision`."""
+def list_changes(session: Session, owner_id: UUID, after_revision: int, limit: int) -> list[Change]:
+    """Return the first `limit` changes after `after_revision`."""
     rows = session.execute(
-        select(RouteRow.revision, RouteRow.size_bytes)
+        select(RouteRow.revision, RouteWrite.cursor, RouteRow.size_bytes)
+        .join(RouteWrite, RouteWrite.revision == RouteRow.revision)
         .where(RouteRow.owner_id == owner_id, RouteRow.revision > after_revision)
+        .where(RouteWrite.owner_id == owner_id, RouteWrite.revision > after_revision)
         .order_by(RouteRow.revision)
         .limit(limit)
     )
-    return [(revision, size_bytes) for revision, size_bytes in rows]
+    return [Change(*row) for row in rows]
 
 
 def count_routes(session: Session, owner_id: UUID) -> int:
@@ -128,6 +153,7 @@ def write_route(session: Session, route: Route, revision: int) -> None:
             geometry_schema_version=GEOMETRY_SCHEMA_VERSION,
         )
     )
+    session.execute(insert(RouteWrite), {"owner_id": route.owner_id, "revision": revision})
     if hazards:
         session.execute(insert(HazardRow).execution_options(render_nulls=True), hazards)
 

@@ -3,6 +3,9 @@
 Each write takes the next revision of its user while it holds that user's row lock. One user's
 writes therefore commit in revision order, and a reader that has seen revision N has seen every
 earlier one. A timestamp or a sequence value gives no such guarantee.
+
+A cursor is the random id of a write and not its revision. A database that was restored from a
+backup assigns the lost revisions again, but does not know the cursors of the lost writes.
 """
 
 from dataclasses import dataclass
@@ -31,8 +34,9 @@ MAX_PAGE_BYTES = 2 * 1024 * 1024
 @dataclass(frozen=True)
 class ChangePage:
     routes: list[Route]
-    last_revision: int
+    cursor: str
     has_more: bool
+    is_reset: bool
 
 
 @dataclass(frozen=True)
@@ -42,7 +46,7 @@ class UploadResult:
 
 
 def upload_route(session: Session, uploaded: Route, now: datetime) -> UploadResult:
-    user = _get_user(session, uploaded.owner_id, should_lock=True)
+    user = _lock_user(session, uploaded.owner_id)
     stored = saved_routes.read_route(session, user.id, uploaded.id)
     merged = merge_route(stored, uploaded, now)
     is_changed = merged != stored
@@ -56,23 +60,22 @@ def upload_route(session: Session, uploaded: Route, now: datetime) -> UploadResu
     return UploadResult(merged, is_changed)
 
 
-def read_changes(session: Session, user_id: UUID, after_revision: int) -> ChangePage:
+def read_changes(session: Session, user_id: UUID, cursor: str) -> ChangePage:
+    """Return the page after `cursor`, or the first page if `cursor` is empty or unknown."""
     # One snapshot for all queries, so that a route and its hazards are of the same revision.
     session.rollback()
     session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-    if after_revision > _get_user(session, user_id, should_lock=False).revision:
-        # The database was restored from a backup that is older than the cursor.
-        after_revision = 0
+    revision = saved_routes.find_revision(session, user_id, cursor)
+    is_reset = revision is None and cursor != ""
+    after_revision = revision or 0
 
-    changes = saved_routes.read_change_sizes(
-        session, user_id, after_revision, MAX_PAGE_ROUTE_COUNT + 1
-    )
+    changes = saved_routes.list_changes(session, user_id, after_revision, MAX_PAGE_ROUTE_COUNT + 1)
     if not changes:
-        return ChangePage([], after_revision, has_more=False)
-    route_count = _count_page_routes([size_bytes for _, size_bytes in changes])
-    last_revision, _ = changes[route_count - 1]
-    routes = saved_routes.read_routes_by_revision(session, user_id, after_revision, last_revision)
-    return ChangePage(routes, last_revision, has_more=route_count < len(changes))
+        return ChangePage([], "" if is_reset else cursor, has_more=False, is_reset=is_reset)
+    route_count = _count_page_routes([change.size_bytes for change in changes])
+    last = changes[route_count - 1]
+    routes = saved_routes.read_routes_by_revision(session, user_id, after_revision, last.revision)
+    return ChangePage(routes, last.cursor, has_more=route_count < len(changes), is_reset=is_reset)
 
 
 def _count_page_routes(sizes_bytes: list[int]) -> int:
@@ -81,8 +84,8 @@ def _count_page_routes(sizes_bytes: list[int]) -> int:
     return max(1, sum(total_bytes <= MAX_PAGE_BYTES for total_bytes in totals_bytes))
 
 
-def _get_user(session: Session, user_id: UUID, should_lock: bool) -> User:
-    user = session.get(User, user_id, with_for_update=should_lock or None)
+def _lock_user(session: Session, user_id: UUID) -> User:
+    user = session.get(User, user_id, with_for_update=True)
     if user is None:
         raise UnauthorizedError("The account was deleted.")
     return user

@@ -88,7 +88,8 @@ class SavedRouteSchema(VersionedSchema):
 class SyncQuerySchema(CamelCaseSchema):
     since = fields.String(
         load_default="",
-        validate=validate.Regexp(r"^[0-9]{0,18}$", error="Not a cursor of this server."),
+        # The decimal cursors of database revision 0004 are well-formed but unknown.
+        validate=validate.Regexp(r"^([0-9a-f]{32}|[0-9]{0,18})$", error="Not a cursor of this server."),
         metadata={"description": "The opaque cursor of the previous page. Omit it at first."},
     )
 
@@ -101,4 +102,11 @@ class SyncPageSchema(CamelCaseSchema):
     )
     cursor = fields.String(required=True)
     has_more = fields.Boolean(required=True)
+    is_reset = fields.Boolean(
+        required=True,
+        metadata={
+            "description": "The cursor is unknown, as after a restore from a backup. This is the "
+            "first page, and the server may lack uploads that it has acknowledged."
+        },
+    )
     server_time = Timestamp(required=True)

@@ -44,13 +44,8 @@ def authenticate_request() -> None:
 @blueprint.response(HTTPStatus.OK, SyncPageSchema)
 def get_changes(since: str) -> dict[str, Any]:
     """Return one page of the routes that changed after a cursor."""
-    page = read_changes(db.session(), require_identity().user_id, int(since or 0))
-    return {
-        "routes": page.routes,
-        "cursor": str(page.last_revision),
-        "has_more": page.has_more,
-        "server_time": datetime.now(UTC),
-    }
+    page = read_changes(db.session(), require_identity().user_id, since)
+    return {**vars(page), "server_time": datetime.now(UTC)}
 
 
 @blueprint.put("/routes/<uuid:id>")

@@ -4,6 +4,7 @@ import type { RouteSummary } from '@/domain/routes/routeSummary';
 import { formatTimestamp } from '@/domain/routes/savedRoute';
 import { applyRemoteRoute, clampTimestamps } from '@/domain/sync/mergeRoute';
 import type { CoreAdapters } from '@/ports/core';
+import { markRoutesUnsynced } from '@/services/account/routeOwnership';
 import { runConcurrently } from '@/services/account/runConcurrently';
 import {
   readCheckpoint,
@@ -23,6 +24,9 @@ export type SyncDependencies = {
   api: AccountApi;
   routeRepository: RouteRepository;
 };
+
+type PullStart = Omit<SyncCheckpoint, 'cursor'> & { cursor: string | null };
+type PullResult = { checkpoint: SyncCheckpoint; serverTimeMs: number };
 
 /** Moves the routes of one account between the repository and the server. */
 export interface RouteExchange {
@@ -70,19 +74,34 @@ export function createRouteExchange(
     return writeCheckpoint(storage, userId, checkpoint);
   }
 
-  async function pullChanges(): Promise<{ checkpoint: SyncCheckpoint; serverTimeMs: number }> {
+  /** Stores every page after `start.cursor`, or every route if that is null. */
+  async function pullPages(start: PullStart): Promise<PullResult> {
+    const page = await api.getChanges(token, start.cursor, signal);
+    assertSessionIsActive();
+    // The server may lack any route. The pages mark those that it has as synced again.
+    if (start.cursor === null || page.isReset) await markRoutesUnsynced(routeRepository, userId);
+    for (const remote of page.routes) await storeRemoteRoute(remote);
+
+    const pulledIds = new Set(page.routes.map(({ id }) => id));
+    const uploadedRouteIds = start.uploadedRouteIds.filter((id) => !pulledIds.has(id));
+    const checkpoint = { ...start, cursor: page.cursor, uploadedRouteIds };
+    await storeCheckpoint(checkpoint);
+    if (page.hasMore) return pullPages(checkpoint);
+    return { checkpoint, serverTimeMs: Date.parse(page.serverTime) };
+  }
+
+  async function pullChanges(): Promise<PullResult> {
     const unreadableCount = await countUnreadableRecords(storage);
     const previous = await readCheckpoint(storage, userId);
     // Pulling everything again restores a record that has become unreadable.
-    let cursor = previous?.unreadableCount === unreadableCount ? previous.cursor : null;
-    for (;;) {
-      const page = await api.getChanges(token, cursor, signal);
-      for (const remote of page.routes) await storeRemoteRoute(remote);
-      cursor = page.cursor;
-      const checkpoint = { cursor, unreadableCount, syncedAtMs: previous?.syncedAtMs ?? null };
-      await storeCheckpoint(checkpoint);
-      if (!page.hasMore) return { checkpoint, serverTimeMs: Date.parse(page.serverTime) };
+    if (previous?.unreadableCount === unreadableCount) {
+      const result = await pullPages(previous);
+      // An acknowledged upload that no page returns was lost in a restore from a backup.
+      const unsyncedIds = new Set(listUnsyncedRoutes().map(({ id }) => id));
+      if (result.checkpoint.uploadedRouteIds.every((id) => unsyncedIds.has(id))) return result;
     }
+    const syncedAtMs = previous?.syncedAtMs ?? null;
+    return pullPages({ cursor: null, unreadableCount, uploadedRouteIds: [], syncedAtMs });
   }
 
   async function uploadRoute(routeId: string, serverTimeMs: number): Promise<void> {
@@ -112,12 +131,17 @@ export function createRouteExchange(
     const routeIds = listPendingUploads()
       .map(({ id }) => id)
       .sort((first, second) => getAttemptCount(first) - getAttemptCount(second));
+    await storeCheckpoint({ ...checkpoint, uploadedRouteIds: routeIds });
     await runConcurrently(routeIds, MAX_CONCURRENT_UPLOADS, async (routeId) => {
       attemptCounts.set(routeId, getAttemptCount(routeId) + 1);
       await uploadRoute(routeId, serverTimeMs + Math.max(0, clock.getNowMs() - pulledAtMs));
       attemptCounts.delete(routeId);
     });
-    await storeCheckpoint({ ...checkpoint, syncedAtMs: clock.getNowMs() });
+    await storeCheckpoint({
+      ...checkpoint,
+      uploadedRouteIds: routeIds,
+      syncedAtMs: clock.getNowMs(),
+    });
   }
 
   return {

@@ -25,6 +25,12 @@ export function transferRoutes(
   }));
 }
 
+export function markRoutesUnsynced(repository: RouteRepository, ownerId: string): Promise<void> {
+  return updateOwnedRecords(repository, [ownerId], (record) =>
+    record.isSynced ? { ...record, isSynced: false } : record,
+  );
+}
+
 /** Keeps unsynced records, because this device holds their only copy. */
 export function removeSyncedRoutes(repository: RouteRepository, ownerId: string): Promise<void> {
   return updateOwnedRecords(repository, [ownerId], (record) => (record.isSynced ? null : record));

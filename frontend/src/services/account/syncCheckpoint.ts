@@ -9,6 +9,8 @@ const checkpointSchema = z.object({
   cursor: z.string(),
   /** The number of records ever found unreadable when `cursor` was stored. */
   unreadableCount: z.number(),
+  /** Routes sent since `cursor` that no pull has returned yet. */
+  uploadedRouteIds: z.array(z.string()).default([]),
   /** The end of the last pass that both pulled and uploaded. */
   syncedAtMs: z.number().nullable(),
 });
