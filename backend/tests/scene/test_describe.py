@@ -8,6 +8,7 @@ from hypothesis import strategies as st
 from PIL import Image
 
 from tests.scene.photos import draw_sign, encode_image, encode_sideways, post_photo
+from waychime.application.scene import text_reader
 from waychime.application.scene.describer import MAX_PENDING_PHOTO_COUNT
 from waychime.application.scene.photo import decode_photo
 from waychime.domain.errors import InvalidRequestError
@@ -25,6 +26,12 @@ def test_sentence_is_in_the_requested_language(client):
 
 def test_photo_without_a_sign_gives_empty_text(client):
     assert post_photo(client, encode_image(draw_sign(""))).json == {"text": ""}
+
+
+def test_sign_with_a_line_beyond_the_line_limit_is_omitted(monkeypatch, client):
+    monkeypatch.setattr(text_reader, "MAX_LINE_COUNT", 1)
+
+    assert post_photo(client, encode_image(draw_sign("NO\nENTRY"))).json == {"text": ""}
 
 
 def test_sideways_photo_is_turned_upright():

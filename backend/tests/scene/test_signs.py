@@ -33,6 +33,6 @@ def test_repeated_sign_is_spoken_once():
     assert select_signs(lines) == ["GUDULE"]
 
 
-@pytest.mark.parametrize("text", ["WALK", "DON'T WALK", "Go"])
+@pytest.mark.parametrize("text", ["WALK", "DON'T WALK", "Go", "WALK 12"])
 def test_pedestrian_signal_text_is_never_spoken(text):
     assert select_signs([build_line(text, top=0)]) == []

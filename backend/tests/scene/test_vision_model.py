@@ -71,7 +71,7 @@ def test_request_names_the_model_and_the_language(client, model_server):
     assert "In Japanese" in body["messages"][0]["content"][0]["text"]
 
 
-def test_model_receives_a_shrunk_photo_without_metadata(client, model_server):
+def test_model_receives_a_resized_photo_without_metadata(client, model_server):
     exif = Image.Exif()
     exif[ExifTags.Base.Artist] = "private"
     post_photo(client, encode_image(draw_sign("", (4000, 3000)), exif=exif, comment="private"))
@@ -89,7 +89,7 @@ FAILURES = {
     "no choices": (200, '{"choices": []}'),
     "null content": (200, build_completion(None)),
     "blank content": (200, build_completion(" ")),
-    "cut off": (200, build_completion("The way is", finish_reason="length")),
+    "truncated": (200, build_completion("The way is", finish_reason="length")),
 }
 
 

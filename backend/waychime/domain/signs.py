@@ -1,5 +1,6 @@
-"""Chooses which of the text in a photo is worth speaking."""
+"""Groups the recognized lines of a photo into signs, and selects the signs to speak."""
 
+import string
 from collections.abc import Iterable
 from dataclasses import dataclass
 
@@ -13,7 +14,7 @@ MIN_CONFIDENCE = 0.9
 MAX_LINE_GAP_RATIO = 0.7
 MAX_LINE_HEIGHT_RATIO = 2.0
 
-# Half of "DON'T WALK" would be taken for permission to cross. Signals are the phone's job.
+# Half of "DON'T WALK" would be taken for permission to cross. The app detects signals.
 _SIGNAL_TEXTS = {"walk", "dont", "dontwalk", "go", "cross", "crossnow"}
 
 
@@ -73,4 +74,6 @@ def _is_next_line(upper: TextLine, lower: TextLine) -> bool:
 
 def _is_speakable(text: str) -> bool:
     key = compact_text(text)
-    return len(key) > 1 and len(text) <= MAX_SIGN_LENGTH and key not in _SIGNAL_TEXTS
+    # A signal's countdown is grouped with its text, as in "WALK 12".
+    is_signal = key.strip(string.digits) in _SIGNAL_TEXTS
+    return len(key) > 1 and len(text) <= MAX_SIGN_LENGTH and not is_signal

@@ -20,11 +20,17 @@ Quadrilateral = list[list[float]]
 
 
 def read_text_lines(image: Image.Image) -> list[TextLine]:
-    """Return the largest lines of text. Not thread-safe."""
+    """Return every line of text. Only the largest are recognized. Not thread-safe."""
     boxes = _load_engine()(image, use_det=True, use_rec=False).boxes
     quadrilaterals = [] if boxes is None else boxes.tolist()
     quadrilaterals.sort(key=lambda corners: -min(_measure_size(corners)))
-    return [_recognize_line(image, corners) for corners in quadrilaterals[:MAX_LINE_COUNT]]
+    lines = []
+    for index, corners in enumerate(quadrilaterals):
+        # A skipped line counts as illegible, so that the rest of its sign is not spoken alone.
+        text, confidence = _recognize_line(image, corners) if index < MAX_LINE_COUNT else ("", 0.0)
+        xs, ys = zip(*corners, strict=True)
+        lines.append(TextLine(text, confidence, min(xs), min(ys), max(xs), max(ys)))
+    return lines
 
 
 @cache
@@ -46,7 +52,8 @@ def _load_engine() -> Any:
     )
 
 
-def _recognize_line(image: Image.Image, corners: Quadrilateral) -> TextLine:
+def _recognize_line(image: Image.Image, corners: Quadrilateral) -> tuple[str, float]:
+    """Return the text and its confidence."""
     top_left, top_right, bottom_right, bottom_left = corners
     width, height = _measure_size(corners)
     source_corners = (*top_left, *bottom_left, *bottom_right, *top_right)
@@ -56,9 +63,7 @@ def _recognize_line(image: Image.Image, corners: Quadrilateral) -> TextLine:
     if height >= VERTICAL_TEXT_ASPECT_RATIO * width:
         crop = crop.transpose(Image.Transpose.ROTATE_90)
     result = _load_engine()(crop, use_det=False, use_rec=True)
-    text, confidence = (result.txts[0], result.scores[0]) if result.txts else ("", 0.0)
-    xs, ys = zip(*corners, strict=True)
-    return TextLine(text, confidence, min(xs), min(ys), max(xs), max(ys))
+    return (result.txts[0], result.scores[0]) if result.txts else ("", 0.0)
 
 
 def _measure_size(corners: Quadrilateral) -> tuple[int, int]:
