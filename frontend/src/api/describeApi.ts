@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { components } from '@/api/schema';
 import type { Language } from '@/domain/settings/settings';
 
-// A captive portal answers 200 with a page of its own, which must not be spoken.
+// The text is spoken, so a JSON body of another shape must be an error.
 const descriptionSchema: z.ZodType<components['schemas']['Description']> = z.object({
   text: z.string(),
 });

@@ -206,3 +206,15 @@ test('a first sync follows every page', async () => {
 
   expect((await createSignedInPhone(backend)).listRoutes()).toHaveLength(101);
 });
+
+test("a proxy's HTML page with status 200 is a server failure", async () => {
+  const phone = await createSignedInPhone({
+    ...backend,
+    httpAdapter: async (config) => {
+      const response = await backend.httpAdapter(config);
+      return config.url === '/sync' ? { ...response, data: '<html>Maintenance</html>' } : response;
+    },
+  });
+
+  expect(getStatus(phone)).toBe('serverFailure');
+});
