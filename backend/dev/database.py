@@ -1,4 +1,4 @@
-"""Creates and drops the development and test databases."""
+"""Creates, drops and blocks the development and test databases."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -44,6 +44,17 @@ def drop_database(database_url: str) -> None:
     name = sql.Identifier(_get_database_name(database_url))
     with _connect_to_server(database_url) as connection:
         connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
+
+
+def set_connections_allowed(database_url: str, is_allowed: bool) -> None:
+    """Disallowing also closes the open connections. Other databases are not affected."""
+    name = _get_database_name(database_url)
+    statement = sql.SQL("ALTER DATABASE {} ALLOW_CONNECTIONS {}")
+    with _connect_to_server(database_url) as connection:
+        connection.execute(statement.format(sql.Identifier(name), is_allowed))
+        if not is_allowed:
+            query = "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = %s"
+            connection.execute(query, [name])
 
 
 @contextmanager

@@ -4,10 +4,11 @@ import os
 import secrets
 from pathlib import Path
 
-from dotenv import load_dotenv
+from dotenv import dotenv_values, load_dotenv
 
 BACKEND_DIRECTORY = Path(__file__).parents[1]
 SECRET_KEY_PATH = BACKEND_DIRECTORY / ".dev-secret-key"
+DEFAULT_TEST_DATABASE_URL = "postgresql://localhost/waychime_test"
 
 _DEFAULTS = {
     # Not 5000, which macOS's AirPlay receiver occupies.
@@ -24,6 +25,11 @@ def load_dev_environment() -> None:
     load_dotenv(BACKEND_DIRECTORY / ".env")
     for name, value in {**_DEFAULTS, "SECRET_KEY": _load_secret_key()}.items():
         os.environ[name] = os.environ.get(name) or value
+
+
+def get_test_database_url() -> str:
+    variables = {**dotenv_values(BACKEND_DIRECTORY / ".env"), **os.environ}
+    return variables.get("TEST_DATABASE_URL") or DEFAULT_TEST_DATABASE_URL
 
 
 def _load_secret_key() -> str:

@@ -1,20 +1,15 @@
 """Fixtures on a real PostgreSQL database that each test run recreates."""
 
-import os
-
 import pytest
-from dotenv import dotenv_values
 from flask_migrate import upgrade
 from hypothesis import HealthCheck, settings
 from sqlalchemy.orm import Session
 
 from dev.database import PrerequisiteError, create_database, drop_database
-from dev.environment import BACKEND_DIRECTORY
+from dev.environment import get_test_database_url
 from waychime.app import create_app
 from waychime.config import load_config, parse_database_url
 from waychime.persistence.database import db
-
-DEFAULT_TEST_DATABASE_URL = "postgresql://localhost/waychime_test"
 
 settings.register_profile(
     "seeded",
@@ -39,8 +34,7 @@ def dispose_engines():
 @pytest.fixture(scope="session")
 def database_url():
     """The address of a freshly created and migrated database."""
-    variables = {**dotenv_values(BACKEND_DIRECTORY / ".env"), **os.environ}
-    url = variables.get("TEST_DATABASE_URL") or DEFAULT_TEST_DATABASE_URL
+    url = get_test_database_url()
     if "test" not in (parse_database_url(url).database or ""):
         pytest.exit('TEST_DATABASE_URL is dropped, so its database name must contain "test".')
     try:

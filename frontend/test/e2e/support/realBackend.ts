@@ -1,3 +1,5 @@
+import { Agent } from 'node:http';
+
 import { getAdapter } from 'axios';
 
 import { socketChangeFeed } from '@/platform/account/socketChangeFeed';
@@ -6,11 +8,14 @@ import { createSimulatedClock } from '@dev/simulation/simulatedClock';
 
 import { API_URL } from './addresses';
 
+// Node does not retry a request on an idle connection that the server has just closed.
+const httpAgent = new Agent({ keepAlive: false });
+
 /** The running API, worker and mail sink, with the members of createTestBackend(). */
-export function createRealBackend() {
+export function createRealBackend(apiUrl = API_URL) {
   return {
-    apiUrl: API_URL,
-    httpAdapter: getAdapter('http'),
+    apiUrl,
+    httpAdapter: (config) => getAdapter('http')({ ...config, httpAgent }),
     changeFeed: socketChangeFeed,
     // Phones' timers never fire by themselves, so only the socket can cause an unrequested pull.
     clock: { ...createSimulatedClock(0), getNowMs: Date.now },
