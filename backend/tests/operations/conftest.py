@@ -79,3 +79,13 @@ def start_server(start_process):
         return server
 
     return start_server
+
+
+@pytest.fixture
+def start_worker(start_process, smtp_server):
+    def start_worker(*options, **variables):
+        command = [sys.executable, "-m", "celery", "--app", "waychime.worker", "worker"]
+        defaults = {**smtp_server.environment, "PUBLIC_URL": "https://api.example.org"}
+        return start_process([*command, "--concurrency", "1", *options], defaults | variables)
+
+    return start_worker

@@ -1,7 +1,6 @@
 """Two servers and a worker that share a redis-server of the test's own."""
 
 import socket
-import sys
 
 import pytest
 import socketio
@@ -61,12 +60,10 @@ def test_upload_to_one_server_notifies_a_socket_on_the_other(server, other_serve
         assert client.receive(TIMEOUT_S) == ["changed"]
 
 
-def test_worker_sends_the_mail_that_a_server_queued(server, redis, start_process, smtp_server):
+def test_worker_sends_the_mail_that_a_server_queued(server, redis, start_worker, smtp_server):
     smtp_server.start()
-    variables = {**smtp_server.environment, "REDIS_URL": redis.url, "PUBLIC_URL": server.url}
     # Without --beat there is no sweep, so the task can only have come through Redis.
-    command = [sys.executable, "-m", "celery", "--app", "waychime.worker", "worker", "-c", "1"]
-    worker = start_process(command, {**variables, "PYTHONUNBUFFERED": "1"})
+    worker = start_worker(REDIS_URL=redis.url, PYTHONUNBUFFERED="1")
     wait_until(lambda: "[queues]" in worker.read_log())
 
     server.send("POST", "/auth/request", json={"email": "walker@example.org"})

@@ -5,10 +5,9 @@ from http import HTTPStatus
 from flask import Response, render_template
 from flask_smorest import Blueprint
 
+from waychime.domain.languages import get_text_direction
 from waychime.domain.locales import LOCALES
 from waychime.presentation.schemas import LanguageQuerySchema
-
-RIGHT_TO_LEFT_LANGUAGES = ("ar",)
 
 blueprint = Blueprint(
     "safety_notice",
@@ -29,7 +28,7 @@ def get_safety_notice(arguments: dict[str, str]) -> Response:
     page = render_template(
         "safety_notice.html",
         language=language,
-        direction="rtl" if language in RIGHT_TO_LEFT_LANGUAGES else "ltr",
+        direction=get_text_direction(language),
         notice=LOCALES[language].safety_notice,
     )
     return Response(page, headers={"Content-Security-Policy": "default-src 'self'"})

@@ -1,6 +1,6 @@
 """The outbox of sign-in mails.
 
-A row is the durable record and a Celery task is only a prompt to send it, so a lost task loses no
+A row is the durable record and a Celery task only triggers its delivery, so a lost task loses no
 mail. The code is generated at sending time: it is never stored in clear text, and an outage does
 not shorten its lifetime.
 """

@@ -1,4 +1,4 @@
-"""Validates, shrinks and uprights an uploaded JPEG."""
+"""Validates an uploaded JPEG, applies its EXIF orientation and resizes it."""
 
 from io import BytesIO
 

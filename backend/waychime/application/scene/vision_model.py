@@ -1,4 +1,4 @@
-"""A client for a self-hosted vision model that speaks the chat-completions format."""
+"""A client for a self-hosted vision model that implements the chat-completions format."""
 
 import base64
 import logging

@@ -2,8 +2,7 @@
 
 from marshmallow import fields, validate
 
-from waychime.domain.languages import DEFAULT_LANGUAGE
-from waychime.presentation.schemas import CamelCaseSchema, Language, Text
+from waychime.presentation.schemas import CamelCaseSchema, LanguageQuerySchema, Text
 
 MAX_EMAIL_LENGTH = 320
 MAX_CODE_LENGTH = 64
@@ -17,11 +16,7 @@ class EmailAddressSchema(CamelCaseSchema):
     )
 
 
-class SignInLinkQuerySchema(CamelCaseSchema):
-    language = Language(load_default=DEFAULT_LANGUAGE)
-
-
-class CodeRequestSchema(EmailAddressSchema, SignInLinkQuerySchema):
+class CodeRequestSchema(EmailAddressSchema, LanguageQuerySchema):
     pass
 
 

@@ -18,13 +18,13 @@ from waychime.presentation.accounts.auth_schemas import (
     CodeVerificationSchema,
     EmailAddressSchema,
     SessionSchema,
-    SignInLinkQuerySchema,
 )
 from waychime.presentation.accounts.authentication import SECURITY_REQUIREMENT, require_identity
 from waychime.presentation.accounts.jobs import enqueue_mail
 from waychime.presentation.accounts.live_updates import notify_sessions
 from waychime.presentation.accounts.sign_in_texts import get_template_context
 from waychime.presentation.extensions import limiter
+from waychime.presentation.schemas import LanguageQuerySchema
 
 EMAIL_RATE_LIMIT = "5 per 15 minutes; 20 per day"
 # Many phones share one IP address behind a mobile carrier's NAT.
@@ -65,7 +65,7 @@ def create_session(email: str, code: str) -> SignInResult:
 
 
 @blueprint.get("/auth/link")
-@blueprint.arguments(SignInLinkQuerySchema, location="query", as_kwargs=True, unknown="exclude")
+@blueprint.arguments(LanguageQuerySchema, location="query", as_kwargs=True, unknown="exclude")
 @blueprint.response(HTTPStatus.OK, {"type": "string"}, content_type="text/html")
 def get_link_page(language: str) -> Response:
     """Return the page behind the mailed link, which opens the app.

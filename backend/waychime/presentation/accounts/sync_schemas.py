@@ -89,7 +89,9 @@ class SyncQuerySchema(CamelCaseSchema):
     since = fields.String(
         load_default="",
         # The decimal cursors of database revision 0004 are well-formed but unknown.
-        validate=validate.Regexp(r"^([0-9a-f]{32}|[0-9]{0,18})$", error="Not a cursor of this server."),
+        validate=validate.Regexp(
+            r"^([0-9a-f]{32}|[0-9]{0,18})$", error="Not a cursor of this server."
+        ),
         metadata={"description": "The opaque cursor of the previous page. Omit it at first."},
     )
 

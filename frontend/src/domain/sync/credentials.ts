@@ -20,7 +20,7 @@ export function normalizeEmail(text: string): string {
   return text.normalize('NFKC').replace(/\s/g, '').toLowerCase();
 }
 
-/** Catches obvious slips without a connection. The server decides what is valid. */
+/** Detects typing errors offline. The server does the full validation. */
 export function isPlausibleEmail(text: string): boolean {
   return /^[^@]+@[^@.]+(\.[^@.]+)+$/.test(normalizeEmail(text));
 }

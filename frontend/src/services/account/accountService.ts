@@ -13,7 +13,7 @@ import { removeSyncedRoutes, transferRoutes } from '@/services/account/routeOwne
 import { removeCheckpoint } from '@/services/account/syncCheckpoint';
 import { startSyncSession, type SyncSession } from '@/services/account/syncSession';
 import { INITIAL_SYNC_STATE, type SyncState } from '@/services/account/syncState';
-import { createTokenVault, type Credentials } from '@/services/account/tokenVault';
+import { createCredentialStore, type Credentials } from '@/services/account/credentialStore';
 import { readStoredValue, writeStoredValue } from '@/services/core/storedValue';
 import type { BaseServices } from '@/services/createBaseServices';
 import type { RouteRepository } from '@/services/routes/routeRepository';
@@ -41,7 +41,7 @@ export async function createAccountService(
   const { adapters, routeRepository } = services;
   const { storage } = adapters;
   const api = createAccountApi(services.httpClient);
-  const vault = createTokenVault(adapters.secureStorage, api);
+  const credentialStore = createCredentialStore(adapters.secureStorage, api);
   const mutex = new Mutex();
   const storedState = await readStoredValue(storage, STORAGE_KEY, accountStateSchema);
   const store = createStore(() => storedState ?? INITIAL_ACCOUNT_STATE);
@@ -96,7 +96,7 @@ export async function createAccountService(
     const { token, userId, email } = await api.verifyCode({ email: typedEmail, code });
     const user = { id: userId, email };
     const otherUsers = store.getState().knownUsers.filter(({ id }) => id !== userId);
-    await vault.replaceCredentials({ userId, email, token });
+    await credentialStore.replaceCredentials({ userId, email, token });
     const knownUsers = [...otherUsers, user];
     await saveState({ status: 'signedIn', user, knownUsers, codeRequest: null });
     startSync({ userId, email, token });
@@ -106,7 +106,7 @@ export async function createAccountService(
     await saveState({ status: 'signedOut' });
     stopSync();
     // If this fails, the next start retires the token.
-    await vault.replaceCredentials(null);
+    await credentialStore.replaceCredentials(null);
   }
 
   function hasRecords(userId: string): boolean {
@@ -123,7 +123,7 @@ export async function createAccountService(
   async function removeLocalRoutes(): Promise<void> {
     const { user } = store.getState();
     if (session || !user) return;
-    // The cursor goes first: if it outlived the records, the next sign-in would not pull them.
+    // The cursor is removed first: if it outlived the records, the next sign-in would not pull them.
     await removeCheckpoint(storage, user.id);
     await removeSyncedRoutes(routeRepository, user.id);
     await forgetUser(user.id);
@@ -149,7 +149,7 @@ export async function createAccountService(
 
   /** Rebuilds an unreadable account record from the keychain. An uninstall leaves no routes. */
   async function recoverState(): Promise<void> {
-    const credentials = await vault.readCredentials();
+    const credentials = await credentialStore.readCredentials();
     if (!credentials || !hasRecords(credentials.userId)) return;
     const user = { id: credentials.userId, email: credentials.email };
     store.setState({ status: 'signedIn', user, knownUsers: [user] });
@@ -161,21 +161,21 @@ export async function createAccountService(
     if (!storedState) await recoverState();
     const { status, user } = store.getState();
     showState({ status: status === 'signedIn' ? 'expired' : status });
-    const credentials = await vault.readCredentials();
+    const credentials = await credentialStore.readCredentials();
     if (status === 'signedIn' && credentials && credentials.userId === user?.id) {
       showState({ status });
       startSync(credentials);
     } else if (credentials) {
       // The iOS keychain keeps the token of an uninstalled app.
-      await vault.replaceCredentials(null);
+      await credentialStore.replaceCredentials(null);
     }
-    void vault.revokeRetiredTokens();
+    void credentialStore.revokeRetiredTokens();
   }
 
   // Guidance must start even when the keychain cannot be read.
   await restoreSession().catch(() => {});
   for (const observable of [adapters.isOnline, adapters.isForeground]) {
-    observable.subscribe((isActive) => isActive && void vault.revokeRetiredTokens());
+    observable.subscribe((isActive) => isActive && void credentialStore.revokeRetiredTokens());
   }
 
   return {

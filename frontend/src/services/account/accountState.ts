@@ -3,7 +3,7 @@ import { z } from 'zod';
 const userSchema = z.object({ id: z.string(), email: z.string() });
 
 export const accountStateSchema = z.object({
-  /** `expired` is signed out without the user's wish: the token was refused or lost. */
+  /** `expired` means that the server rejected the token, or the keychain lost it. */
   status: z.enum(['signedOut', 'signedIn', 'expired']),
   /** Whose routes the route book shows. It outlasts the session, so that they stay usable. */
   user: userSchema.nullable(),

@@ -12,7 +12,7 @@ import {
   writeCheckpoint,
 } from '@/services/account/syncCheckpoint';
 import type { Refusal } from '@/services/account/syncState';
-import type { Credentials } from '@/services/account/tokenVault';
+import type { Credentials } from '@/services/account/credentialStore';
 import type { RouteRepository } from '@/services/routes/routeRepository';
 import { countUnreadableRecords } from '@/services/routes/routeStorage';
 

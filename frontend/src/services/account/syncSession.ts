@@ -8,9 +8,9 @@ import { createRouteExchange, type SyncDependencies } from '@/services/account/r
 import { transferRoutes } from '@/services/account/routeOwnership';
 import { readCheckpoint } from '@/services/account/syncCheckpoint';
 import type { SyncOutcome, SyncState } from '@/services/account/syncState';
-import type { Credentials } from '@/services/account/tokenVault';
+import type { Credentials } from '@/services/account/credentialStore';
 
-/** Covers a socket that a proxy blocks. */
+/** Polling is the fallback when a proxy blocks the socket. */
 export const POLL_INTERVAL_MS = 120_000;
 export const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 300_000;
@@ -89,7 +89,7 @@ export function startSyncSession(
   }
 
   function handleConnectivityChange(): void {
-    // Passes without a connection say nothing about the server.
+    // Failures while offline do not count towards the back-off.
     retryDelayMs = FIRST_RETRY_DELAY_MS;
     closeFeed?.();
     closeFeed = isOnline.getState()

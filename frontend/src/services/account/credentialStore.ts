@@ -9,17 +9,17 @@ const STORAGE_KEY = 'session';
 const MAX_RETIRED_TOKEN_COUNT = 5;
 
 const credentialsSchema = z.object({ userId: z.string(), email: z.string(), token: z.string() });
-const vaultSchema = z.object({
+const entrySchema = z.object({
   schemaVersion: z.literal(1),
   credentials: credentialsSchema.nullable(),
   retiredTokens: z.array(z.string()),
 });
 
 export type Credentials = z.infer<typeof credentialsSchema>;
-type Vault = z.infer<typeof vaultSchema>;
+type Entry = z.infer<typeof entrySchema>;
 
 /** The session token, and earlier tokens that the server has not revoked yet. */
-export interface TokenVault {
+export interface CredentialStore {
   readCredentials(): Promise<Credentials | null>;
   /** Retires the current token. It is revoked now or, without a connection, later. */
   replaceCredentials(credentials: Credentials | null): Promise<void>;
@@ -28,25 +28,25 @@ export interface TokenVault {
 }
 
 /** A corrupt entry holds no usable token, and must not prevent storing a new one. */
-function parseVault(text: string | null): Vault {
+function parseEntry(text: string | null): Entry {
   try {
-    return vaultSchema.parse(JSON.parse(text ?? 'null'));
+    return entrySchema.parse(JSON.parse(text ?? 'null'));
   } catch {
     return { schemaVersion: 1, credentials: null, retiredTokens: [] };
   }
 }
 
-export function createTokenVault(storage: SecureStorage, api: AccountApi): TokenVault {
+export function createCredentialStore(storage: SecureStorage, api: AccountApi): CredentialStore {
   const mutex = new Mutex();
 
-  async function readVault(): Promise<Vault> {
-    return parseVault(await storage.getItem(STORAGE_KEY));
+  async function readEntry(): Promise<Entry> {
+    return parseEntry(await storage.getItem(STORAGE_KEY));
   }
 
-  function updateVault(getChanges: (vault: Vault) => Partial<Vault>): Promise<void> {
+  function updateEntry(getChanges: (entry: Entry) => Partial<Entry>): Promise<void> {
     return mutex.runExclusive(async () => {
-      const vault = await readVault();
-      await storage.setItem(STORAGE_KEY, JSON.stringify({ ...vault, ...getChanges(vault) }));
+      const entry = await readEntry();
+      await storage.setItem(STORAGE_KEY, JSON.stringify({ ...entry, ...getChanges(entry) }));
     });
   }
 
@@ -54,25 +54,25 @@ export function createTokenVault(storage: SecureStorage, api: AccountApi): Token
     await api.revokeToken(token).catch((error: unknown) => {
       if (!isUnauthorized(error)) throw error;
     });
-    await updateVault((vault) => ({
-      retiredTokens: vault.retiredTokens.filter((retiredToken) => retiredToken !== token),
+    await updateEntry((entry) => ({
+      retiredTokens: entry.retiredTokens.filter((retiredToken) => retiredToken !== token),
     }));
   }
 
   async function revokeRetiredTokens(): Promise<void> {
     try {
-      await Promise.all((await readVault()).retiredTokens.map(revokeToken));
+      await Promise.all((await readEntry()).retiredTokens.map(revokeToken));
     } catch {
       // The next start, reconnection or return to the foreground tries again.
     }
   }
 
   return {
-    readCredentials: async () => (await readVault()).credentials,
+    readCredentials: async () => (await readEntry()).credentials,
     replaceCredentials: async (credentials) => {
-      await updateVault((vault) => {
-        const currentTokens = vault.credentials ? [vault.credentials.token] : [];
-        const retiredTokens = [...currentTokens, ...vault.retiredTokens];
+      await updateEntry((entry) => {
+        const currentTokens = entry.credentials ? [entry.credentials.token] : [];
+        const retiredTokens = [...currentTokens, ...entry.retiredTokens];
         return { credentials, retiredTokens: retiredTokens.slice(0, MAX_RETIRED_TOKEN_COUNT) };
       });
       void revokeRetiredTokens();
