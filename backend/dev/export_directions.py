@@ -1,4 +1,4 @@
-"""Prints, as JSON by city, this server's /directions replies for the reference pairs.
+"""Prints, as JSON by city, the /directions responses for the reference pairs.
 
 The guidance benchmark walks these routes. They are planned in a scratch database beside
 DATABASE_URL, which is dropped afterwards.
@@ -6,19 +6,17 @@ DATABASE_URL, which is dropped afterwards.
 
 import argparse
 import json
-import os
 import sys
 from pathlib import Path
 from typing import Any
 
 from flask import Flask
-from flask_migrate import upgrade
 
-from dev.database import create_database, drop_database
 from dev.environment import load_dev_environment
+from dev.scratch_database import create_scratch_database
 from waychime.app import create_app
 from waychime.application.import_region import import_region
-from waychime.config import load_config, parse_database_url
+from waychime.config import load_config
 from waychime.persistence.database import db
 
 
@@ -45,20 +43,11 @@ def main() -> None:
     arguments = parser.parse_args()
 
     load_dev_environment()
-    url = parse_database_url(os.environ["DATABASE_URL"])
-    scratch_url = url.set(database=f"{url.database}_directions_{os.getpid()}")
-    database_url = scratch_url.render_as_string(hide_password=False)
-    create_database(database_url)
-    try:
-        config = load_config({**os.environ, "DATABASE_URL": database_url})
-        app = create_app({**config, "RATELIMIT_ENABLED": False})
-        with app.app_context():
-            upgrade()
+    with create_scratch_database() as environment:
+        app = create_app({**load_config(environment), "RATELIMIT_ENABLED": False})
         routes = {
             city: plan_city_routes(app, arguments.data_directory, city) for city in arguments.cities
         }
-    finally:
-        drop_database(database_url)
     json.dump(routes, sys.stdout)
 
 
