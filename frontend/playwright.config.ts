@@ -9,6 +9,7 @@ const SCREENSHOT_VARIANTS = {
   narrow: { viewport: { width: 320, height: 640 } },
   'large-text': { textScale: 2 },
   german: { language: 'de' },
+  'large-german': { textScale: 2, language: 'de' },
   arabic: { language: 'ar' },
 } as const;
 
@@ -27,6 +28,7 @@ export default defineConfig<PreviewFixtureOptions>({
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'benchmark', testDir: 'benchmarks/screens' },
     { name: 'screenshots-light', testDir: 'test/screenshots', use: { colorScheme: 'light' } },
     { name: 'screenshots-dark', testDir: 'test/screenshots', use: { colorScheme: 'dark' } },
     ...Object.entries(SCREENSHOT_VARIANTS).map(([name, use]) => ({
