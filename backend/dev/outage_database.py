@@ -1,13 +1,14 @@
 """Controls the database of frontend/test/e2e/outage.spec.ts, and prints its address."""
 
 import argparse
+from collections.abc import Callable
 from functools import partial
 
 from dev.database import create_database, drop_database, set_connections_allowed
 from dev.environment import get_test_database_url
 from waychime.config import parse_database_url
 
-_COMMANDS = {
+_COMMANDS: dict[str, Callable[[str], None]] = {
     "create": create_database,
     "drop": drop_database,
     "block": partial(set_connections_allowed, is_allowed=False),

@@ -6,6 +6,8 @@ from typing import Any
 from sqlalchemy import URL, make_url
 from sqlalchemy.exc import ArgumentError
 
+from waychime.json_codec import decode_json, encode_json
+
 MIN_SECRET_KEY_LENGTH = 32
 MAX_JSON_BODY_BYTES = 2 * 1024 * 1024
 DATABASE_CONNECT_TIMEOUT_S = 3
@@ -70,6 +72,8 @@ def _read_database_config(variables: Mapping[str, str]) -> dict[str, Any]:
         "SQLALCHEMY_DATABASE_URI": url.render_as_string(hide_password=False),
         "SQLALCHEMY_ENGINE_OPTIONS": {
             **engine_options,
+            "json_serializer": encode_json,
+            "json_deserializer": decode_json,
             "pool_pre_ping": True,
             "pool_size": DATABASE_POOL_SIZE,
         },

@@ -4,6 +4,21 @@ from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
 START_TIME = datetime(2025, 1, 1, tzinfo=UTC)
+STEP = {
+    "index": 0,
+    "maneuver": "depart",
+    "lat": 60.173,
+    "lon": 24.938,
+    "offsetM": 0,
+    "distanceM": 120.5,
+    "bearingDeg": 0,
+    "streetName": "Mill Street",
+    "nextStreetName": None,
+    "pathType": "sidewalk",
+    "followsCenterLine": False,
+    "forkBranch": None,
+    "stairsDirection": None,
+}
 
 
 def format_time(offset_s):
@@ -24,7 +39,7 @@ def build_route(**overrides):
         "lengthM": 120.5,
         "walkCount": 1,
         "points": [{"lat": 60.173, "lon": 24.938, "t": format_time(0), "accuracyM": 4.5}],
-        "steps": [],
+        "steps": [STEP],
         "crossings": [],
         "intersections": [{"lat": 60.1735, "lon": 24.938, "offsetM": 55.5, "streetName": None}],
         "hazards": [],

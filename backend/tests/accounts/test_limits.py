@@ -1,6 +1,6 @@
 import pytest
 
-from tests.accounts.builders import add_hazards, build_route, build_tombstone, format_time
+from tests.accounts.builders import STEP, add_hazards, build_route, build_tombstone, format_time
 from waychime.application.accounts import sync_routes
 
 GRAPHEMES = ["a", "e\u0301", "👩🏽‍🦯", "🇫🇮", "क्षि"]
@@ -67,9 +67,15 @@ def test_body_above_2_megabytes_is_refused(device):
         ("points", [{"lat": 0, "lon": 0, "t": format_time(0), "accuracyM": float("inf")}]),
         ("points", [{"lat": float("nan"), "lon": 0, "t": format_time(0), "accuracyM": 1}]),
         ("points", [{"lat": 0, "lon": 0, "t": "\ud800", "accuracyM": 1}]),
+        ("points", [{"lat": 0, "lon": 0, "t": "2025-02-30T00:00:00.000Z", "accuracyM": 1}]),
         ("points", [{"\ud800": 0}]),
         ("intersections", [{"lat": 0, "lon": 0, "offsetM": 0, "streetName": None, "x": 1}]),
         ("hazards", add_hazards(build_route())["hazards"]),
+        ("intersections", [{"lat": 0, "lon": 0, "offsetM": float("nan"), "streetName": None}]),
+        ("intersections", [{"lat": 0, "lon": 0, "offsetM": None, "streetName": None}]),
+        ("intersections", [{"lat": 0, "lon": 0, "offsetM": 0}]),
+        ("steps", [{**STEP, "maneuver": "jump"}]),
+        ("steps", [STEP] * 2001),
         ("hazards", None),
     ],
 )

@@ -76,6 +76,14 @@ def test_timestamps_are_normalized_to_utc_milliseconds(device):
     assert merged["updatedAt"] == "2025-01-01T00:00:00.123Z"
 
 
+def test_point_timestamps_are_normalized_to_utc_milliseconds(device):
+    point = {"lat": 0, "lon": 0, "t": "2025-01-01T02:00:00.123456+02:00", "accuracyM": 1}
+
+    merged = device.upload(build_route(points=[point])).json
+
+    assert merged["points"] == [{**point, "t": "2025-01-01T00:00:00.123Z"}]
+
+
 def test_tombstone_erases_name_geometry_and_hazards(session, device):
     route = add_hazards(build_route())
     device.upload(route)

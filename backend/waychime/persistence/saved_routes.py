@@ -1,6 +1,5 @@
 """Synced routes and hazards. The owner's id is part of every primary key and every query."""
 
-import json
 from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import fields
@@ -26,6 +25,7 @@ from sqlalchemy.dialects.postgresql import JSON
 from sqlalchemy.orm import Mapped, Session, mapped_column
 
 from waychime.domain.sync.model import Hazard, JsonObject, Route
+from waychime.json_codec import encode_json
 from waychime.persistence.accounts import User
 from waychime.persistence.database import Base
 
@@ -141,26 +141,30 @@ def write_route(session: Session, route: Route, revision: int) -> None:
     """Replace the route and its hazards."""
     geometry = _get_attributes(route, _GEOMETRY_FIELDS)
     hazards = [{**vars(hazard), "owner_id": route.owner_id} for hazard in route.hazards]
-    session.execute(
+    # The Session would add the overhead of its bulk operations to each statement.
+    connection = session.connection()
+    connection.execute(
         delete(RouteRow).where(RouteRow.owner_id == route.owner_id, RouteRow.id == route.id)
     )
-    session.execute(
-        insert(RouteRow).values(
-            **_get_attributes(route, _HEADER_FIELDS),
-            revision=revision,
-            size_bytes=len(json.dumps([geometry, hazards], default=str)),
-            geometry=geometry,
-            geometry_schema_version=GEOMETRY_SCHEMA_VERSION,
-        )
-    )
-    session.execute(insert(RouteWrite), {"owner_id": route.owner_id, "revision": revision})
+    row = {
+        **_get_attributes(route, _HEADER_FIELDS),
+        "revision": revision,
+        "size_bytes": len(encode_json([geometry, hazards])),
+        "geometry": geometry,
+        "geometry_schema_version": GEOMETRY_SCHEMA_VERSION,
+    }
+    connection.execute(insert(RouteRow), row)
+    connection.execute(insert(RouteWrite), {"owner_id": route.owner_id, "revision": revision})
     if hazards:
-        session.execute(insert(HazardRow).execution_options(render_nulls=True), hazards)
+        connection.execute(insert(HazardRow), hazards)
 
 
 def _read_routes(session: Session, owner_id: UUID, condition: ColumnElement[bool]) -> list[Route]:
     """Uses two queries for any number of routes."""
     route_filter = (RouteRow.owner_id == owner_id) & condition
+    rows = session.scalars(select(RouteRow).where(route_filter).order_by(RouteRow.revision)).all()
+    if not rows:
+        return []
     hazard_rows = session.execute(
         select(*(getattr(HazardRow, field.name) for field in fields(Hazard)))
         .join(RouteRow)
@@ -177,7 +181,7 @@ def _read_routes(session: Session, owner_id: UUID, condition: ColumnElement[bool
             **row.geometry,
             hazards=hazards_by_route_id[row.id],
         )
-        for row in session.scalars(select(RouteRow).where(route_filter).order_by(RouteRow.revision))
+        for row in rows
     ]
 
 

@@ -53,7 +53,7 @@ def upload_route(session: Session, uploaded: Route, now: datetime) -> UploadResu
     if is_changed:
         _check_hazard_count(merged)
         if merged.deleted_at is None and (stored is None or stored.deleted_at):
-            _check_route_count(session, user.id)
+            _check_route_count(session, user)
         user.revision += 1
         saved_routes.write_route(session, merged, user.revision)
     session.commit()
@@ -100,6 +100,9 @@ def _check_hazard_count(route: Route) -> None:
         )
 
 
-def _check_route_count(session: Session, user_id: UUID) -> None:
-    if saved_routes.count_routes(session, user_id) >= MAX_ROUTE_COUNT:
+def _check_route_count(session: Session, user: User) -> None:
+    # Counting reads every route, and a user has no more routes than writes.
+    if user.revision < MAX_ROUTE_COUNT:
+        return
+    if saved_routes.count_routes(session, user.id) >= MAX_ROUTE_COUNT:
         raise TooManyRoutesError(f"An account may have {MAX_ROUTE_COUNT} routes.")

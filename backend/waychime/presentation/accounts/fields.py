@@ -65,14 +65,3 @@ class BoundedList(fields.List[Any]):
         if isinstance(value, list):
             self.length_validator(value)
         return super()._deserialize(value, attr, data, **kwargs)
-
-
-class StoredList(BoundedList):
-    """Validated and normalized once, on upload. Downloads return the stored JSON unchanged."""
-
-    def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> list[Any]:
-        items = super()._deserialize(value, attr, data, **kwargs)
-        return super()._serialize(items, attr, data) or []
-
-    def _serialize(self, value: Any, attr: str | None, obj: Any, **kwargs: Any) -> Any:
-        return value

@@ -10,16 +10,18 @@ from waychime.domain.sync.model import (
     MAX_HAZARD_COUNT_WITH_TOMBSTONES,
     MAX_NAME_GRAPHEME_COUNT,
     MAX_NOTE_GRAPHEME_COUNT,
+    MAX_POINT_COUNT,
     MAX_STEP_COUNT,
     ROUTE_SOURCES,
     Hazard,
 )
-from waychime.presentation.accounts.fields import BoundedList, GraphemeText, StoredList, Timestamp
-from waychime.presentation.accounts.point_list import PointList
+from waychime.presentation.accounts.fields import BoundedList, GraphemeText, Timestamp
+from waychime.presentation.accounts.stored_list import StoredList
 from waychime.presentation.directions.schemas import CrossingSchema, IntersectionSchema, StepSchema
 from waychime.presentation.schemas import CamelCaseSchema, Latitude, Longitude, Text
 
 MAX_WALK_COUNT = 1_000_000
+MAX_ACCURACY_M = 1e9
 
 
 class CoordinateSchema(CamelCaseSchema):
@@ -29,6 +31,11 @@ class CoordinateSchema(CamelCaseSchema):
 
 class DestinationSchema(CoordinateSchema):
     name = Text(required=True)
+
+
+class RoutePointSchema(CoordinateSchema):
+    t = Timestamp(required=True)
+    accuracy_m = fields.Float(required=True, validate=validate.Range(0, MAX_ACCURACY_M))
 
 
 class VersionedSchema(CamelCaseSchema):
@@ -65,7 +72,7 @@ class SavedRouteSchema(VersionedSchema):
     walk_count = fields.Integer(
         required=True, strict=True, validate=validate.Range(0, MAX_WALK_COUNT)
     )
-    points = PointList()
+    points = StoredList(RoutePointSchema, MAX_POINT_COUNT)
     steps = StoredList(StepSchema, MAX_STEP_COUNT)
     crossings = StoredList(CrossingSchema, MAX_STEP_COUNT)
     intersections = StoredList(IntersectionSchema, MAX_STEP_COUNT)

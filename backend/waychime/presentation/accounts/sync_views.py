@@ -51,7 +51,7 @@ def get_changes(since: str) -> dict[str, Any]:
 @blueprint.put("/routes/<uuid:id>")
 @limit_per_user
 @blueprint.doc(security=SECURITY_REQUIREMENT)
-@blueprint.arguments(SavedRouteSchema)
+@blueprint.arguments(SavedRouteSchema())
 @blueprint.response(HTTPStatus.OK, SavedRouteSchema)
 def put_route(body: dict[str, Any], id: UUID) -> Route:
     """Merge a route or its tombstone into the stored one, and return the result."""

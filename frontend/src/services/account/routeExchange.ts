@@ -1,7 +1,7 @@
 import { type AccountApi, isRefusal, type RemoteRoute } from '@/api/accountApi';
 import { getErrorCode } from '@/api/httpClient';
 import type { RouteSummary } from '@/domain/routes/routeSummary';
-import { formatTimestamp } from '@/domain/routes/savedRoute';
+import { formatTimestamp, type Timestamp } from '@/domain/routes/savedRoute';
 import { applyRemoteRoute, clampTimestamps } from '@/domain/sync/mergeRoute';
 import type { CoreAdapters } from '@/ports/core';
 import { markRoutesUnsynced } from '@/services/account/routeOwnership';
@@ -104,17 +104,19 @@ export function createRouteExchange(
     return pullPages({ cursor: null, unreadableCount, uploadedRouteIds: [], syncedAtMs });
   }
 
-  async function uploadRoute(routeId: string, serverTimeMs: number): Promise<void> {
-    // Left to the server, a future timestamp would be clamped anew at each retry, and a retry after
-    // a lost response would overwrite what another device wrote in between.
-    await routeRepository.updateRecord(routeId, (record) => {
-      if (!record) return null;
-      const route = clampTimestamps(record.route, formatTimestamp(serverTimeMs));
-      return route === record.route ? record : { ...record, route };
-    });
+  async function uploadRoute(routeId: string, serverTime: Timestamp): Promise<void> {
     const summary = routeRepository.listSummaries().find(({ id }) => id === routeId);
     const record = await routeRepository.readRecord(routeId);
     if (!summary || record?.route.ownerId !== userId) return;
+    // Left to the server, a future timestamp would be clamped anew at each retry, and a retry after
+    // a lost response would overwrite what another device wrote in between.
+    if (clampTimestamps(record.route, serverTime) !== record.route) {
+      await routeRepository.updateRecord(
+        routeId,
+        (current) => current && { ...current, route: clampTimestamps(current.route, serverTime) },
+      );
+      return uploadRoute(routeId, serverTime);
+    }
     try {
       await storeRemoteRoute(await api.putRoute(token, record.route, signal));
     } catch (error) {
@@ -134,7 +136,8 @@ export function createRouteExchange(
     await storeCheckpoint({ ...checkpoint, uploadedRouteIds: routeIds });
     await runConcurrently(routeIds, MAX_CONCURRENT_UPLOADS, async (routeId) => {
       attemptCounts.set(routeId, getAttemptCount(routeId) + 1);
-      await uploadRoute(routeId, serverTimeMs + Math.max(0, clock.getNowMs() - pulledAtMs));
+      const elapsedMs = Math.max(0, clock.getNowMs() - pulledAtMs);
+      await uploadRoute(routeId, formatTimestamp(serverTimeMs + elapsedMs));
       attemptCounts.delete(routeId);
     });
     await storeCheckpoint({
