@@ -8,8 +8,9 @@ from pathlib import Path
 from flask_migrate import upgrade
 from sqlalchemy import select
 
-from dev.app import create_dev_app
 from dev.database import create_database, drop_database
+from dev.environment import load_dev_environment
+from waychime.app import create_app
 from waychime.application.import_region import import_region
 from waychime.persistence.database import db
 from waychime.persistence.map_models import Region
@@ -22,7 +23,8 @@ def main() -> None:
     parser.add_argument("--reset", action="store_true", help="drop the database first")
     arguments = parser.parse_args()
 
-    app = create_dev_app()
+    load_dev_environment()
+    app = create_app()
     if arguments.reset:
         drop_database(os.environ["DATABASE_URL"])
     create_database(os.environ["DATABASE_URL"])

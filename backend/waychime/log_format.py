@@ -41,6 +41,7 @@ LOGGING_CONFIG: dict[str, Any] = {
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "redacting"}},
     "root": {"level": "WARNING", "handlers": ["console"]},
     "loggers": {
+        "waychime": {"level": "INFO"},
         "gunicorn.access": {"level": "INFO", "propagate": True},
         "gunicorn.error": {"level": "INFO", "propagate": True},
         # Without a level, these two add a handler of their own, which does not redact.

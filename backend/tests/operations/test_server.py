@@ -20,6 +20,14 @@ def test_server_refuses_two_processes_without_redis(start_server):
     assert "requires REDIS_URL" in server.read_log()
 
 
+def test_server_loads_the_text_reader_before_the_first_photo(start_server):
+    server = start_server()
+
+    wait_until(lambda: "The text recognition models" in server.read_log())
+
+    assert "models are loaded" in server.read_log()
+
+
 def test_server_reads_a_sign_in_its_thread_pool(start_server):
     jpeg = encode_image(draw_sign("PHARMACY"))
 

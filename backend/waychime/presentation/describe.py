@@ -2,6 +2,7 @@
 
 from http import HTTPStatus
 
+import gevent
 from flask import Flask, current_app, request
 from flask_smorest import Api, Blueprint, abort
 from marshmallow import Schema, fields
@@ -27,6 +28,11 @@ def register_describe(app: Flask, api: Api) -> None:
     vision_model = VisionModel(url, name, api_key) if url else None
     app.extensions["scene_describer"] = SceneDescriber(vision_model)
     api.register_blueprint(blueprint)
+
+
+def preload_text_reader(app: Flask) -> None:
+    """Loads in the background. At the first photo, loading could outlast the app's timeout."""
+    gevent.spawn(app.extensions["scene_describer"].load_text_reader)
 
 
 @blueprint.post("/describe")

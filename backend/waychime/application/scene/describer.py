@@ -1,5 +1,6 @@
 """Describes a photo with the vision model if there is one, and otherwise by its signs."""
 
+import logging
 from collections.abc import Iterator
 from contextlib import contextmanager
 
@@ -7,7 +8,7 @@ from gevent.lock import BoundedSemaphore
 from gevent.threadpool import ThreadPoolExecutor
 
 from waychime.application.scene.photo import decode_photo, encode_photo
-from waychime.application.scene.text_reader import read_text_lines
+from waychime.application.scene.text_reader import load_models, read_text_lines
 from waychime.application.scene.vision_model import VisionModel
 from waychime.domain.errors import ServiceUnavailableError
 from waychime.domain.locales import LOCALES
@@ -15,6 +16,8 @@ from waychime.domain.signs import select_signs
 
 # Per process. One more would be answered after the app's timeout of 8 s.
 MAX_PENDING_PHOTO_COUNT = 4
+
+logger = logging.getLogger(__name__)
 
 
 class SceneDescriber:
@@ -24,6 +27,16 @@ class SceneDescriber:
         # In the request's own greenlet, this work would block every other request of the process.
         self._executor = ThreadPoolExecutor(MAX_PENDING_PHOTO_COUNT)
         self._text_reader_lock = BoundedSemaphore(1)
+
+    def load_text_reader(self) -> None:
+        """A failure is only logged, because directions must work without this feature."""
+        try:
+            with self._text_reader_lock:
+                self._executor.submit(load_models).result()
+        except Exception:
+            logger.exception("The text recognition models failed to load.")
+        else:
+            logger.info("The text recognition models are loaded.")
 
     def describe_photo(self, jpeg: bytes, language: str) -> str:
         """Return sentences in `language`, or "" if there is nothing to say."""

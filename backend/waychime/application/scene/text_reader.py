@@ -33,9 +33,16 @@ def read_text_lines(image: Image.Image) -> list[TextLine]:
     return lines
 
 
+def load_models() -> None:
+    """RapidOCR loads each model at its first use, so this runs both. Not thread-safe."""
+    blank_image = Image.new("RGB", (64, 32))
+    _load_engine()(blank_image, use_det=True, use_rec=False)
+    _load_engine()(blank_image, use_det=False, use_rec=True)
+
+
 @cache
 def _load_engine() -> Any:
-    """Loaded on first use: the worker and the commands never need it."""
+    """Not loaded at import: the worker and the commands never need it."""
     # Unless this is set before its import, ONNX Runtime reports telemetry to Microsoft.
     os.environ["ORT_DISABLE_TELEMETRY"] = "1"
     from rapidocr import RapidOCR
