@@ -2,7 +2,12 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 
-import { formatSvgPath, getViewport, type Projection } from '@/components/map/mapViewport';
+import {
+  formatSvgPath,
+  getViewport,
+  type Projection,
+  type Size,
+} from '@/components/map/mapViewport';
 import PlainMapView from '@/components/map/PlainMapView';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
@@ -29,7 +34,7 @@ export default function StreetMapView(props: MapViewProps): ReactNode {
     gcTime: Infinity,
   });
 
-  function renderStreets(project: Projection): ReactNode {
+  function renderStreets(project: Projection, size: Size): ReactNode {
     return [false, true].map((isRoad) => (
       <Path
         key={String(isRoad)}
@@ -37,8 +42,8 @@ export default function StreetMapView(props: MapViewProps): ReactNode {
           .filter((street) => street.isRoad === isRoad)
           .map(({ points }) =>
             formatSvgPath(
-              points.map(([x, y]) => ({ lon: x, lat: y })),
-              project,
+              points.map(([x, y]) => project({ lon: x, lat: y })),
+              size,
             ),
           )
           .join('')}

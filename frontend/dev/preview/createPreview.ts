@@ -17,6 +17,8 @@ const TICK_MS = 100;
 /** The starting state, which browser tests set as `window.previewOptions`. */
 export type PreviewOptions = {
   apiUrl?: string;
+  /** The phone's text size, where 1 is the default. */
+  fontScale?: number;
   settings?: Partial<Settings>;
   permissions?: StandIns['permissions']['statuses'];
   walker?: Partial<WalkerSettings>;

@@ -87,6 +87,7 @@ export const typography = {
   button: { fontSize: 20, lineHeight: 26, weight: 'bold' },
   lead: { fontSize: 20, lineHeight: 28, weight: 'regular' },
   label: { fontSize: 18, lineHeight: 24, weight: 'bold' },
+  announcement: { fontSize: 18, lineHeight: 23, weight: 'bold' },
   body: { fontSize: 18, lineHeight: 25, weight: 'regular' },
   chip: { fontSize: 16, lineHeight: 22, weight: 'bold' },
   caption: { fontSize: 16, lineHeight: 22, weight: 'regular' },
@@ -94,11 +95,12 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-/** Large type grows less with the system text size, or a single word would not fit a line. */
+/** These grow less with the system text size, or a word would not fit a line nor a prompt the screen. */
 export const maxTextScales: Partial<Record<TextVariant, number>> = {
   distance: 1.3,
   title: 1.3,
   heading: 1.5,
+  announcement: 1.5,
 };
 
 /** Three labels share the width; Home repeats each tab at full text size. */

@@ -4,6 +4,7 @@ import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'r
 import Icon, { type IconName } from '@/components/common/Icon';
 import Text from '@/components/common/Text';
 import Touchable from '@/components/common/Touchable';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useTheme } from '@/hooks/useTheme';
 import { DISABLED_OPACITY, spacing, type Tone, tones, touchSizes } from '@/styles/theme';
 
@@ -33,6 +34,7 @@ export default function Button({
   ...touchableProps
 }: Props): ReactNode {
   const { colors } = useTheme();
+  const hasIcons = !useHasLargeText();
   const foreground = tone === 'text' ? 'primary' : tones[tone].foreground;
   const backgroundColor = tone === 'text' ? undefined : colors[tones[tone].background];
 
@@ -52,12 +54,12 @@ export default function Button({
       {touchableProps.isBusy ? (
         <ActivityIndicator aria-hidden color={colors[foreground]} />
       ) : (
-        icon && <Icon name={icon} color={foreground} />
+        hasIcons && icon && <Icon name={icon} color={foreground} />
       )}
       <Text variant={size === 'large' ? 'button' : 'label'} color={foreground} isCentered>
         {label}
       </Text>
-      {trailingIcon && <Icon name={trailingIcon} color={foreground} />}
+      {hasIcons && trailingIcon && <Icon name={trailingIcon} color={foreground} />}
     </Touchable>
   );
 }

@@ -1,6 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import Divider from '@/components/common/Divider';
 import { useTheme } from '@/hooks/useTheme';
 import { radii, shadows, spacing } from '@/styles/theme';
 
@@ -24,9 +25,7 @@ export default function Card({ variant = 'list', style, children }: Props): Reac
     >
       {Children.toArray(children).map((child, index) => (
         <Fragment key={isValidElement(child) ? child.key : index}>
-          {variant === 'list' && index > 0 && (
-            <View style={[styles.divider, { backgroundColor: colors.divider }]} />
-          )}
+          {variant === 'list' && index > 0 && <Divider />}
           {child}
         </Fragment>
       ))}
@@ -37,5 +36,4 @@ export default function Card({ variant = 'list', style, children }: Props): Reac
 const styles = StyleSheet.create({
   card: { borderRadius: radii.card, overflow: 'hidden', boxShadow: shadows.card },
   padded: { padding: spacing.lg, gap: spacing.md },
-  divider: { height: 1, marginHorizontal: spacing.lg },
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import Icon, { type IconName } from '@/components/common/Icon';
 import Text from '@/components/common/Text';
 import Touchable from '@/components/common/Touchable';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useTheme } from '@/hooks/useTheme';
 import { halfWidthItem, radii, spacing, type Tone, tones, touchSizes } from '@/styles/theme';
 
@@ -15,7 +16,7 @@ type Props = {
   tone?: Tone;
 };
 
-/** A large walk control. */
+/** A large walk control. With large text it is its label alone, so that all four stay on screen. */
 export default function ControlTile({
   icon,
   label,
@@ -24,14 +25,19 @@ export default function ControlTile({
   tone = 'neutral',
 }: Props): ReactNode {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { foreground, background } = tones[tone];
   return (
     <Touchable
       label={accessibleName}
       onPress={onPress}
-      style={[styles.tile, { backgroundColor: colors[background] }]}
+      style={[
+        styles.tile,
+        hasLargeText && styles.textTile,
+        { backgroundColor: colors[background] },
+      ]}
     >
-      <Icon name={icon} size={32} color={foreground} />
+      {!hasLargeText && <Icon name={icon} size={32} color={foreground} />}
       <Text variant="button" color={foreground} isCentered>
         {label}
       </Text>
@@ -49,4 +55,5 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     borderRadius: radii.card,
   },
+  textTile: { minHeight: touchSizes.primary },
 });

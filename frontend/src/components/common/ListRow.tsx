@@ -6,6 +6,7 @@ import type { IconName } from '@/components/common/Icon';
 import IconTile from '@/components/common/IconTile';
 import Text from '@/components/common/Text';
 import Touchable from '@/components/common/Touchable';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { spacing, type Tone } from '@/styles/theme';
 
 type Props = Pick<
@@ -27,6 +28,7 @@ type Props = Pick<
   controls?: ReactNode;
 };
 
+/** With large text the words get the whole width: no icon, and the rest goes beneath them. */
 export default function ListRow({
   title,
   subtitle,
@@ -39,11 +41,13 @@ export default function ListRow({
   controls,
   ...touchableProps
 }: Props): ReactNode {
+  const hasLargeText = useHasLargeText();
+  const contentStyle = hasLargeText ? styles.stackedContent : styles.content;
   const content = (
     <>
-      {icon && <IconTile name={icon} tone={tone} />}
-      <View style={styles.texts}>
-        <View style={styles.titles}>
+      {icon && !hasLargeText && <IconTile name={icon} tone={tone} />}
+      <View style={hasLargeText ? styles.stackedTexts : styles.texts}>
+        <View style={!hasLargeText && styles.titles}>
           <Text variant="label">{title}</Text>
           {!!subtitle && (
             <Text variant="caption" color="secondaryText">
@@ -62,23 +66,23 @@ export default function ListRow({
   );
 
   return (
-    <View style={styles.row}>
+    <View style={hasLargeText ? styles.stackedRow : styles.row}>
       {onPress ? (
         <Touchable
           {...touchableProps}
           label={label}
           voiceLabel={title}
           onPress={onPress}
-          style={styles.content}
+          style={contentStyle}
         >
           {content}
         </Touchable>
       ) : (
-        <AccessibleGroup label={label} style={styles.content}>
+        <AccessibleGroup label={label} style={contentStyle}>
           {content}
         </AccessibleGroup>
       )}
-      {controls}
+      {controls && <View style={hasLargeText && styles.stackedControls}>{controls}</View>}
     </View>
   );
 }
@@ -105,4 +109,8 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: '58%' },
+  stackedRow: { paddingHorizontal: spacing.lg },
+  stackedContent: { alignItems: 'flex-start', gap: spacing.sm, paddingVertical: spacing.md },
+  stackedTexts: { alignSelf: 'stretch' },
+  stackedControls: { alignItems: 'flex-start', paddingBottom: spacing.md },
 });

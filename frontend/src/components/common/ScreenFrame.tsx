@@ -15,6 +15,8 @@ type Props = {
   background?: ColorName;
   /** The content behind the status bar is dark in both colour schemes. */
   hasDarkTop?: boolean;
+  /** False when the screen places the toast itself. */
+  hasToast?: boolean;
   /** Called on the screen reader's escape gesture. */
   onEscape?: () => void;
   /** The main actions, which stay above the keyboard and the home bar. */
@@ -26,6 +28,7 @@ type Props = {
 export default function ScreenFrame({
   background = 'background',
   hasDarkTop = false,
+  hasToast = true,
   onEscape,
   footer,
   children,
@@ -49,7 +52,7 @@ export default function ScreenFrame({
       {isFocused && <StatusBar style={hasDarkTop || scheme === 'dark' ? 'light' : 'dark'} />}
       <View style={[styles.fill, { paddingBottom: hasTabBar ? 0 : insets.bottom }]}>
         <View style={styles.fill}>{children}</View>
-        <ToastView />
+        {hasToast && <ToastView style={styles.toast} />}
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
@@ -58,5 +61,6 @@ export default function ScreenFrame({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  toast: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
   footer: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

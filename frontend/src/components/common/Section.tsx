@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Text from '@/components/common/Text';
 import { spacing } from '@/styles/theme';
 
-type Props = { title: string; control?: ReactNode; children: ReactNode };
+type Props = { title: string; control?: ReactNode; children?: ReactNode };
 
 export default function Section({ title, control, children }: Props): ReactNode {
   return (

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 
 import Button from '@/components/common/Button';
@@ -10,8 +10,10 @@ import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import { radii, spacing } from '@/styles/theme';
 
+type Props = { style?: StyleProp<ViewStyle> };
+
 /** The current toast. It is part of the focused screen's layout, so it covers no control. */
-export default function ToastView(): ReactNode {
+export default function ToastView({ style }: Props): ReactNode {
   const { messages } = useServices();
   const { colors } = useTheme();
   const toast = useStore(messages.toast);
@@ -20,7 +22,7 @@ export default function ToastView(): ReactNode {
 
   const { text, tone, action } = toast;
   return (
-    <View style={[styles.toast, { backgroundColor: colors.text }]}>
+    <View style={[styles.toast, { backgroundColor: colors.text }, style]}>
       <Icon name={tone === 'error' ? 'alert-circle' : 'check-circle'} color="background" />
       <Text variant="label" color="background" style={styles.text}>
         {text}
@@ -46,8 +48,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.md,
-    marginHorizontal: spacing.lg,
-    marginVertical: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.card,

@@ -5,6 +5,7 @@ import Icon from '@/components/common/Icon';
 import Text from '@/components/common/Text';
 import { useCompassPoint } from '@/hooks/useCompassPoint';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { PositionStatus } from '@/hooks/usePositionStatus';
 import { spacing } from '@/styles/theme';
 
@@ -13,6 +14,7 @@ type Props = { status: PositionStatus; street: string | null };
 export default function LocationLine({ status, street }: Props): ReactNode {
   const { t } = useFormatter();
   const compassPoint = useCompassPoint();
+  const separator = useHasLargeText() ? '\n' : ' · ';
   const isOff = status === 'denied' || status === 'unavailable';
 
   function formatLocation(): string {
@@ -22,7 +24,7 @@ export default function LocationLine({ status, street }: Props): ReactNode {
       street && t('home.onStreet', { street }),
       compassPoint && t(`common.facing.${compassPoint}`),
     ];
-    return parts.filter(Boolean).join(' · ') || t('home.located');
+    return parts.filter(Boolean).join(separator) || t('home.located');
   }
 
   return (

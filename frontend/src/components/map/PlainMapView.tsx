@@ -15,7 +15,7 @@ import {
 import { useTheme } from '@/hooks/useTheme';
 import type { MapViewProps } from '@/ports/core';
 
-type Props = MapViewProps & { renderGround?: (project: Projection) => ReactNode };
+type Props = MapViewProps & { renderGround?: (project: Projection, size: Size) => ReactNode };
 
 /** The route on a plain ground, for builds without map tiles. */
 export default function PlainMapView({ renderGround, ...mapProps }: Props): ReactNode {
@@ -31,9 +31,9 @@ export default function PlainMapView({ renderGround, ...mapProps }: Props): Reac
     >
       {project && (
         <Svg width={size.width} height={size.height} style={StyleSheet.absoluteFill}>
-          {renderGround?.(project)}
+          {renderGround?.(project, size)}
           <Path
-            d={formatSvgPath(mapProps.points, project)}
+            d={formatSvgPath(mapProps.points.map(project), size)}
             fill="none"
             stroke={colors.primary}
             strokeWidth={6}

@@ -7,7 +7,8 @@ const PADDING_FACTOR = 1.9;
 
 export type MapViewport = { center: Coordinate; widthM: number; heightM: number };
 export type Size = { width: number; height: number };
-export type Projection = (coordinate: Coordinate) => { x: number; y: number };
+type Pixel = { x: number; y: number };
+export type Projection = (coordinate: Coordinate) => Pixel;
 
 /** Returns the area that shows all of `focus` with a margin, or null when `focus` is empty. */
 export function getViewport(focus: Coordinate[]): MapViewport | null {
@@ -35,9 +36,25 @@ export function createProjection({ center, widthM, heightM }: MapViewport, size:
   });
 }
 
-export function formatSvgPath(points: Coordinate[], project: Projection): string {
-  return points
-    .map(project)
-    .map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${x.toFixed(1)} ${y.toFixed(1)}`)
-    .join('');
+function isBeyondOneEdge(start: Pixel, end: Pixel, { width, height }: Size): boolean {
+  return (
+    Math.max(start.x, end.x) < 0 ||
+    Math.min(start.x, end.x) > width ||
+    Math.max(start.y, end.y) < 0 ||
+    Math.min(start.y, end.y) > height
+  );
+}
+
+/** Leaves out segments that cannot be seen in `size`, so that a long route costs no more to draw. */
+export function formatSvgPath(pixels: Pixel[], size: Size): string {
+  const formatPixel = ({ x, y }: Pixel): string => `${x.toFixed(1)} ${y.toFixed(1)}`;
+  let path = '';
+  let isConnected = false;
+  for (let index = 1; index < pixels.length; index++) {
+    const [start, end] = [pixels[index - 1]!, pixels[index]!];
+    const isVisible = !isBeyondOneEdge(start, end, size);
+    if (isVisible) path += `${isConnected ? '' : `M${formatPixel(start)}`}L${formatPixel(end)}`;
+    isConnected = isVisible;
+  }
+  return path;
 }

@@ -12,6 +12,7 @@ import type { RoutePlan } from '@/domain/guidance/routePlan';
 import { useAccessibilityLanguage } from '@/hooks/useAccessibilityLanguage';
 import { useDirection } from '@/hooks/useDirection';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useServices } from '@/hooks/useServices';
 import { formatStep } from '@/i18n/guidance/formatStep';
 import { halfWidthItem, spacing } from '@/styles/theme';
@@ -26,6 +27,7 @@ export default function StepPager({ plan }: Props): ReactNode {
   const { t } = formatter;
   const { messages } = useServices();
   const forwardSign = useDirection() === 'rtl' ? 1 : -1;
+  const hasLargeText = useHasLargeText();
   const accessibilityLanguage = useAccessibilityLanguage();
   const [selectedIndex, setSelectedIndex] = useState(0);
   // The route is planned again when the position returns, and can then have fewer steps.
@@ -86,7 +88,9 @@ export default function StepPager({ plan }: Props): ReactNode {
             {formatPosition(stepIndex)}
           </Text>
           <View style={styles.step}>
-            <Icon name={MANEUVER_ICONS[step.maneuver]} size={48} color="primary" />
+            {!hasLargeText && (
+              <Icon name={MANEUVER_ICONS[step.maneuver]} size={48} color="primary" />
+            )}
             <View style={styles.texts}>
               <Text variant="button">{instruction}</Text>
               {!!detail && (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import type { Action } from '@/components/common/ActionButtons';
@@ -14,7 +14,7 @@ import { useTheme } from '@/hooks/useTheme';
 
 type Props = { hazard: Hazard };
 
-export default function HazardRow({ hazard }: Props): ReactNode {
+export default memo(function HazardRow({ hazard }: Props): ReactNode {
   const { t } = useFormatter();
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -89,4 +89,4 @@ export default function HazardRow({ hazard }: Props): ReactNode {
       )}
     </View>
   );
-}
+});

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import type { Action } from '@/components/common/ActionButtons';
 import ActionRow from '@/components/common/ActionRow';
 import Card from '@/components/common/Card';
+import Chevron from '@/components/common/Chevron';
 import Icon from '@/components/common/Icon';
 import type { RouteSummary } from '@/domain/routes/routeSummary';
 import type { RouteActions } from '@/hooks/routes/useRouteActions';
@@ -59,7 +60,7 @@ export default function RouteCard({ route, routeActions }: Props): ReactNode {
         accessory={
           <>
             {isUnsynced && <Icon name="cloud-upload-outline" color="secondaryText" />}
-            <Icon name="chevron-right" color="secondaryText" />
+            <Chevron />
           </>
         }
         onPress={() => navigation.navigate('RouteDetail', { routeId: route.id })}

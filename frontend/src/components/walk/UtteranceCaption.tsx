@@ -6,6 +6,7 @@ import AccessibleGroup from '@/components/common/AccessibleGroup';
 import Icon from '@/components/common/Icon';
 import Text from '@/components/common/Text';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import { radii, spacing } from '@/styles/theme';
@@ -17,6 +18,7 @@ const CAPTION_DURATION_MS = 6000;
 export default function UtteranceCaption(): ReactNode {
   const { t } = useFormatter();
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { announcer, adapters } = useServices();
   const { latestUtterance, isSpeaking } = useStore(announcer.store);
   const [expiredUtterance, setExpiredUtterance] = useState(latestUtterance);
@@ -34,8 +36,8 @@ export default function UtteranceCaption(): ReactNode {
       label={t('walk.latestAnnouncement', { text })}
       style={[styles.caption, { backgroundColor: colors.text }]}
     >
-      <Icon name="volume-high" color="background" />
-      <Text variant="label" color="background" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+      {!hasLargeText && <Icon name="volume-high" color="background" />}
+      <Text variant="announcement" color="background">
         {text}
       </Text>
     </AccessibleGroup>

@@ -1,15 +1,19 @@
 import type { ReactNode } from 'react';
 
 import Metrics from '@/components/common/Metrics';
+import type { Walk } from '@/domain/guidance/walk';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
 
-type Props = { remainingM: number; etaAtMs: number };
+type Props = { walk: Walk };
 
-export default function WalkProgress({ remainingM, etaAtMs }: Props): ReactNode {
+export default function WalkProgress({ walk: { status, remainingM, etaAtMs } }: Props): ReactNode {
   const formatter = useFormatter();
   const { t } = formatter;
-  const durationMs = etaAtMs - useServices().adapters.clock.getNowMs();
+  const { clock } = useServices().adapters;
+  if (status === 'arrived' || remainingM === null || etaAtMs === null) return null;
+
+  const durationMs = etaAtMs - clock.getNowMs();
   const time = formatter.formatClockTime(etaAtMs);
   return (
     <Metrics

@@ -9,8 +9,9 @@ import UtteranceCaption from '@/components/walk/UtteranceCaption';
 import WalkMap from '@/components/walk/WalkMap';
 import type { Walk } from '@/domain/guidance/walk';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useTheme } from '@/hooks/useTheme';
-import { radii, spacing } from '@/styles/theme';
+import { radii, spacing, touchSizes } from '@/styles/theme';
 
 type Props = { walk: Walk };
 
@@ -19,6 +20,8 @@ export default function WalkView({ walk }: Props): ReactNode {
   const { t } = useFormatter();
   const { colors } = useTheme();
   const navigation = useNavigation();
+  // Large text pushes this view off the screen, so the sheet takes the voice button and the caption.
+  const hasLargeText = useHasLargeText();
 
   return (
     <View style={[styles.view, { backgroundColor: colors.mapGround }]}>
@@ -27,7 +30,7 @@ export default function WalkView({ walk }: Props): ReactNode {
       </View>
       <View style={styles.top}>
         <View style={styles.buttons}>
-          <VoiceCommandButton />
+          {!hasLargeText && <VoiceCommandButton />}
           <IconButton
             icon="home"
             label={t('walk.minimize')}
@@ -41,9 +44,7 @@ export default function WalkView({ walk }: Props): ReactNode {
           </View>
         )}
       </View>
-      <View style={styles.caption}>
-        <UtteranceCaption />
-      </View>
+      {!hasLargeText && <UtteranceCaption />}
     </View>
   );
 }
@@ -52,17 +53,15 @@ const styles = StyleSheet.create({
   view: {
     flexGrow: 1,
     minHeight: 210,
+    justifyContent: 'space-between',
+    gap: spacing.sm,
     padding: spacing.md,
+    paddingBottom: radii.sheet + spacing.sm,
     overflow: 'hidden',
   },
   backdrop: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   top: { flexDirection: 'row', justifyContent: 'space-between' },
   buttons: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  camera: { width: 72, height: 96 },
-  caption: {
-    position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
-    bottom: radii.sheet + spacing.sm,
-  },
+  // It overhangs the row, so that a caption needs no room beneath it.
+  camera: { width: 72, height: 96, marginBottom: touchSizes.minimum - 96 },
 });

@@ -7,9 +7,10 @@ import PositionStatusView from '@/components/plan/PositionStatusView';
 import RequestErrorView from '@/components/plan/RequestErrorView';
 import RouteOverview from '@/components/plan/RouteOverview';
 import StartWalkButton from '@/components/plan/StartWalkButton';
-import StepList from '@/components/plan/StepList';
 import StepPager from '@/components/plan/StepPager';
+import StepRow from '@/components/plan/StepRow';
 import SaveAsRouteButton from '@/components/routes/SaveAsRouteButton';
+import type { RouteStep } from '@/domain/guidance/routePlan';
 import { useDirections } from '@/hooks/queries/directionQueries';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePositionStatus } from '@/hooks/usePositionStatus';
@@ -32,7 +33,6 @@ export default function PreviewScreen({ navigation, route }: ScreenProps<'Previe
         <>
           <RouteOverview plan={plan} />
           <StepPager plan={plan} />
-          <StepList plan={plan} />
         </>
       );
     }
@@ -46,9 +46,17 @@ export default function PreviewScreen({ navigation, route }: ScreenProps<'Previe
   const walker = start ? { lat: start.lat, lon: start.lon, headingDeg: start.bearingDeg } : null;
 
   return (
-    <MapScreen
+    <MapScreen<RouteStep>
       map={{ points, focus: points, hazards: [], walker }}
       onBack={navigation.goBack}
+      list={
+        plan && {
+          title: t('plan.preview.allSteps'),
+          items: plan.steps,
+          getKey: ({ index }) => String(index),
+          renderItem: (step) => <StepRow plan={plan} step={step} />,
+        }
+      }
       footer={
         plan && (
           <>

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import Screen from '@/components/common/Screen';
 import StatusView from '@/components/common/StatusView';
+import VirtualList from '@/components/common/VirtualList';
 import EmptyRouteBook from '@/components/routes/EmptyRouteBook';
 import ReadFailureView from '@/components/routes/ReadFailureView';
 import RouteBookNotices from '@/components/routes/RouteBookNotices';
@@ -33,7 +34,7 @@ export default function RouteBookScreen(): ReactNode {
         </>
       )}
       {hasRoutes && (
-        <FlatList
+        <VirtualList
           data={visibleRoutes}
           renderItem={({ item }) => <RouteCard route={item} routeActions={routeActions} />}
           ListHeaderComponent={RouteBookNotices}

@@ -6,9 +6,11 @@ import { useStore } from 'zustand';
 import ScreenFrame from '@/components/common/ScreenFrame';
 import InstructionHeader from '@/components/walk/InstructionHeader';
 import WalkChips from '@/components/walk/WalkChips';
+import WalkProgress from '@/components/walk/WalkProgress';
 import WalkSheet from '@/components/walk/WalkSheet';
 import WalkView from '@/components/walk/WalkView';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import { radii, spacing } from '@/styles/theme';
@@ -16,12 +18,13 @@ import { radii, spacing } from '@/styles/theme';
 export default function NavigateScreen(): ReactNode {
   const { t } = useFormatter();
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const insets = useSafeAreaInsets();
   const { walk, banner } = useStore(useServices().navigationSession.store);
   if (!walk) return <ScreenFrame>{null}</ScreenFrame>;
 
   return (
-    <ScreenFrame background="sheet">
+    <ScreenFrame background="sheet" hasToast={false}>
       <View style={{ height: insets.top, backgroundColor: colors.background }} />
       <ScrollView bounces={false} style={styles.top} contentContainerStyle={styles.content}>
         <View style={[styles.header, { backgroundColor: colors.background }]}>
@@ -36,6 +39,7 @@ export default function NavigateScreen(): ReactNode {
             />
           )}
           <WalkChips walk={walk} />
+          {hasLargeText && <WalkProgress walk={walk} />}
         </View>
         <WalkView walk={walk} />
       </ScrollView>
@@ -48,8 +52,8 @@ export default function NavigateScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   top: { flex: 1, marginBottom: -radii.sheet },
-  // The controls keep their position under the thumb; with large text they scroll by themselves.
-  controls: { flexGrow: 0, flexShrink: 0, maxHeight: '55%' },
+  // The instruction keeps the rest of the screen; a taller sheet scrolls by itself.
+  controls: { flexGrow: 0, flexShrink: 0, maxHeight: '70%' },
   content: { flexGrow: 1 },
   header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

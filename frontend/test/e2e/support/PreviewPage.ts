@@ -13,12 +13,14 @@ export class PreviewPage {
   constructor(
     readonly page: Page,
     readonly language: Language,
+    readonly fontScale = 1,
   ) {}
 
   /** Opens the app past onboarding, with a walker who stands until `setWalker` says otherwise. */
   async open({ settings, walker, ...options }: PreviewOptions = {}) {
     await this.page.addInitScript((previewOptions) => Object.assign(window, { previewOptions }), {
       apiUrl: API_URL,
+      fontScale: this.fontScale,
       settings: { isOnboarded: true, language: this.language, ...settings },
       walker: { isWalking: false, ...walker },
       ...options,
@@ -34,7 +36,7 @@ export class PreviewPage {
     );
   }
 
-  /** Presses the visible control whose name contains the text of translation `key`, or is it. */
+  /** Presses the visible control whose name, up to its first comma, is the translation of `key`. */
   async press(key: string, role = 'button') {
     const name = await this.translate(key);
     const escapedName = name.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');

@@ -9,10 +9,10 @@ export type PreviewFixtureOptions = { language: Language; textScale: number };
 export const test = base.extend<PreviewFixtureOptions & { app: PreviewPage }>({
   language: ['en', { option: true }],
   textScale: [1, { option: true }],
-  app: async ({ page, language }, runTest) => {
+  app: async ({ page, language, textScale }, runTest) => {
     const pageErrors: Error[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
-    await runTest(new PreviewPage(page, language));
+    await runTest(new PreviewPage(page, language, textScale));
     expect(pageErrors).toEqual([]);
   },
 });

@@ -25,8 +25,8 @@ async function openRouteBook(
   return { ...context, readRoute: () => routeBook.readRoute('route-1') };
 }
 
-async function openRouteDetail() {
-  const context = await openRouteBook();
+async function openRouteDetail(routes?) {
+  const context = await openRouteBook(routes);
   await pressControl(/^Central Library,/);
   await screen.findByText('Steps and hazards');
   return context;
@@ -109,6 +109,12 @@ test('Route detail lists a hazard between the steps around it', async () => {
     'Hazard: Construction',
     'Turn right onto Abbey Lane',
   ]);
+});
+
+test('a long Route detail renders only its first rows', async () => {
+  const hazards = Array.from({ length: 200 }, (_, index) => buildHazard({ id: `hazard-${index}` }));
+  await openRouteDetail([buildRoute({ hazards })]);
+  expect(screen.getAllByLabelText('Edit Construction').length).toBeLessThan(50);
 });
 
 test('a helper adds a hazard 10 m after a step without walking', async () => {
