@@ -1,4 +1,10 @@
-import { getTurnAwayDelayMs, RESUME_DELAY_MS, type Tilt } from '@/domain/perception/cameraAim';
+import {
+  type Aim,
+  appendCourse,
+  isAimedAway,
+  RESUME_DELAY_MS,
+  TURN_AWAY_DELAY_MS,
+} from '@/domain/perception/cameraAim';
 import { createDelayedFlag } from '@/services/perception/delayedFlag';
 import type { PerceptionDependencies } from '@/services/perception/perceptionState';
 
@@ -18,34 +24,31 @@ export function startAimMonitor(
   onChange: () => void,
 ): AimMonitor {
   const turnedAway = createDelayedFlag(adapters.clock, onChange);
-  let tilt: Tilt = { pitchDeg: 0, rollDeg: 0 };
-  let compassDeg: number | null = null;
-  let isAimedAway = false;
+  let aim: Aim = { pitchDeg: 0, rollDeg: 0, compassDeg: null, coursesDeg: [] };
+  let isAway = false;
 
-  function evaluateAim(): void {
+  function updateAim(change: Partial<Aim>): void {
     const { walk } = navigationSession.store.getState();
-    const delayMs = walk && getTurnAwayDelayMs(tilt, compassDeg, walk);
-    isAimedAway = delayMs !== null;
-    turnedAway.setInput(isAimedAway, delayMs ?? RESUME_DELAY_MS);
+    aim = { ...aim, ...change };
+    isAway = walk !== null && isAimedAway(aim, walk);
+    turnedAway.setInput(isAway, isAway ? TURN_AWAY_DELAY_MS : RESUME_DELAY_MS);
   }
 
   const subscriptions = [
-    adapters.watchTilt((nextTilt) => {
-      tilt = nextTilt;
-      evaluateAim();
+    adapters.watchTilt(updateAim),
+    adapters.location.watchHeading((compassDeg) => updateAim({ compassDeg })),
+    navigationSession.store.subscribe(({ walk }, { walk: previousWalk }) => {
+      const courseDeg = walk?.travelHeadingDeg ?? null;
+      if (courseDeg !== null && walk?.fix === previousWalk?.fix) return;
+      updateAim({ coursesDeg: appendCourse(aim.coursesDeg, courseDeg) });
     }),
-    adapters.location.watchHeading((headingDeg) => {
-      compassDeg = headingDeg;
-      evaluateAim();
-    }),
-    navigationSession.store.subscribe(evaluateAim),
   ];
 
   return {
-    getPitchDeg: () => tilt.pitchDeg,
-    getCompassDeg: () => compassDeg,
+    getPitchDeg: () => aim.pitchDeg,
+    getCompassDeg: () => aim.compassDeg,
     isTurnedAway: turnedAway.getValue,
-    isAimedAway: () => isAimedAway,
+    isAimedAway: () => isAway,
     stop: () => {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       turnedAway.dispose();

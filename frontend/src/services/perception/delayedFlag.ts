@@ -1,6 +1,6 @@
 import type { Clock, Unsubscribe } from '@/ports/core';
 
-/** A flag that takes a new value only after its input has held that value for a while. */
+/** A flag that takes a new value only after its input has held that value for `delayMs`. */
 export interface DelayedFlag {
   getValue(): boolean;
   setInput(input: boolean, delayMs: number): void;
@@ -9,25 +9,22 @@ export interface DelayedFlag {
 
 export function createDelayedFlag(clock: Clock, onChange: () => void): DelayedFlag {
   let value = false;
-  let pending: { dueAtMs: number; cancel: Unsubscribe } | null = null;
+  let cancelTimer: Unsubscribe | null = null;
 
   function cancelPending(): void {
-    pending?.cancel();
-    pending = null;
+    cancelTimer?.();
+    cancelTimer = null;
   }
 
   function flipValue(): void {
-    pending = null;
+    cancelTimer = null;
     value = !value;
     onChange();
   }
 
   function setInput(input: boolean, delayMs: number): void {
-    if (input === value) return cancelPending();
-    const dueAtMs = clock.getNowMs() + delayMs;
-    if (pending && pending.dueAtMs <= dueAtMs) return;
-    cancelPending();
-    pending = { dueAtMs, cancel: clock.setTimer(flipValue, delayMs) };
+    if (input === value) cancelPending();
+    else cancelTimer ??= clock.setTimer(flipValue, delayMs);
   }
 
   return { getValue: () => value, setInput, dispose: cancelPending };

@@ -1,21 +1,36 @@
-import { getTurnAwayDelayMs } from '@/domain/perception/cameraAim';
+import { appendCourse, isAimedAway } from '@/domain/perception/cameraAim';
 
-const UPRIGHT = { pitchDeg: 0, rollDeg: 0 };
-const ON_ROUTE = { plan: { steps: [] }, offsetM: 50, travelHeadingDeg: 350 };
+const FREE_WALK = { plan: null, offsetM: null };
 
-it('accepts a camera 45° from the direction of travel, across north, and no more', () => {
-  expect(getTurnAwayDelayMs(UPRIGHT, 35, ON_ROUTE)).toBeNull();
-  expect(getTurnAwayDelayMs(UPRIGHT, 36, ON_ROUTE)).toBe(1500);
+function isYawedAway(compassDeg, coursesDeg) {
+  const aim = {
+    pitchDeg: 0,
+    rollDeg: 0,
+    compassDeg,
+    coursesDeg: coursesDeg.reduce(appendCourse, []),
+  };
+  return isAimedAway(aim, FREE_WALK);
+}
+
+it('accepts a camera 45° from the course, across north, and no more', () => {
+  expect(isYawedAway(35, [350])).toBe(false);
+  expect(isYawedAway(36, [350])).toBe(true);
 });
 
-it('ignores yaw while the direction of travel is unknown', () => {
-  expect(getTurnAwayDelayMs(UPRIGHT, 180, { ...ON_ROUTE, travelHeadingDeg: null })).toBeNull();
+it('ignores yaw once the walker stands', () => {
+  expect(isYawedAway(180, [0, 0, null])).toBe(false);
 });
 
 it('ignores yaw while the compass is unreliable', () => {
-  expect(getTurnAwayDelayMs(UPRIGHT, null, ON_ROUTE)).toBeNull();
+  expect(isYawedAway(null, [0])).toBe(false);
 });
 
-it('allows 5 s more for the course to follow a turn when there is no route', () => {
-  expect(getTurnAwayDelayMs(UPRIGHT, 90, { ...ON_ROUTE, plan: null, offsetM: null })).toBe(6500);
+it('ignores two outlying courses, but not three', () => {
+  expect(isYawedAway(0, [0, 90, 90])).toBe(false);
+  expect(isYawedAway(0, [0, 90, 90, 90])).toBe(true);
+});
+
+it('accepts a camera that the course has begun to turn towards', () => {
+  expect(isYawedAway(90, [0, 0, 25])).toBe(false);
+  expect(isYawedAway(270, [0, 0, 25])).toBe(true);
 });

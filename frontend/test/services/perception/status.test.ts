@@ -1,7 +1,10 @@
 import { createSimulatedDevice } from '@dev/simulation/createSimulatedDevice';
 import { SCRIPTED_OBJECTS } from '@dev/standIns/perception/scriptedScene';
+import { buildWalkRequest, ROUTE_L } from '@test/support/buildPlan';
 import { createTestServices } from '@test/support/createTestServices';
+import { parsePath } from '@test/support/routeFixtures';
 import { startPerceptionWalk } from '@test/support/startPerceptionWalk';
+import { createWalkFixture } from '@test/support/startTestWalk';
 import { walkPath } from '@test/support/walkPath';
 
 describe('acceptance check 10: camera turned away', () => {
@@ -34,6 +37,22 @@ describe('acceptance check 10: camera turned away', () => {
     ]);
 
     expect(getPerception().status).toBe('turnedAway');
+  });
+
+  it.each([
+    ['on a Free walk', (session) => session.startFreeWalk()],
+    ['off the route', (session) => session.startWalk(buildWalkRequest(ROUTE_L))],
+  ])('says so %s when the phone is yawed 90° for 2 s', async (_name, startWalk) => {
+    const { device, session, getWalk, getTexts } = await createWalkFixture();
+    startWalk(session);
+    device.location.emitHeading(270);
+    await walkPath(device, parsePath('0,0 -60,0'));
+    expect(getWalk().offsetM).toBeNull();
+
+    device.location.emitHeading(0);
+    await walkPath(device, parsePath('-61.2,0 -62.3,0'));
+
+    expect(getTexts('detectionStatus')).toEqual(['Camera turned away.']);
   });
 
   it('resumes 1 s after facing forward, and says so', async () => {
