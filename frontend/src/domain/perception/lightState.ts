@@ -1,4 +1,4 @@
-import { getTurnAngleDeg } from '@/domain/geo/geodesy';
+import { getAngleBetweenDeg, getTurnAngleDeg } from '@/domain/geo/geodesy';
 import type { CrossingMode } from '@/domain/guidance/walk';
 import { getMean } from '@/domain/perception/statistics';
 import type { LightColor, LightReading } from '@/domain/perception/types';
@@ -9,14 +9,23 @@ const REQUIRED_FRAME_COUNT = 3;
 export const LIGHT_EXPIRY_MS = 1000;
 /** Green counts as a fresh change only if red was still confirmed this recently. */
 const MAX_CHANGE_GAP_MS = 3000;
+/** Two states that were read in directions farther apart than this may be two lights. */
+const MAX_SAME_LIGHT_ANGLE_DEG = 20;
 /** Beyond this, the crossing is outside the camera's view. */
 const MAX_CROSSING_BEARING_DEG = 30;
+
+export type LightFrame = {
+  readings: LightReading[];
+  /** The compass direction in which the frame was searched; null when it is unknown. */
+  directionDeg: number | null;
+};
 
 export type ConfirmedLight = {
   state: LightColor;
   distanceM: number;
   /** Green followed a confirmed red, so most of the green phase remains. */
   isSeenToChange: boolean;
+  directionDeg: number | null;
   seenAtMs: number;
 };
 
@@ -37,16 +46,31 @@ export function getCurrentLight({ confirmed }: LightTracker, nowMs: number): Con
   return confirmed && nowMs - confirmed.seenAtMs < LIGHT_EXPIRY_MS ? confirmed : null;
 }
 
-/** Returns the surest of one frame's `readings`, or null when there is none or they disagree. */
+/** Returns the most confident of one frame's `readings`, or null when there is none or they disagree. */
 export function selectReading(readings: LightReading[]): LightReading | null {
-  const [surest] = [...readings].sort((first, second) => second.confidence - first.confidence);
-  if (!surest || surest.confidence < MIN_LIGHT_CONFIDENCE) return null;
-  return readings.every(({ color }) => color === surest.color) ? surest : null;
+  const [best] = [...readings].sort((first, second) => second.confidence - first.confidence);
+  if (!best || best.confidence < MIN_LIGHT_CONFIDENCE) return null;
+  return readings.every(({ color }) => color === best.color) ? best : null;
+}
+
+/** A walker who turns from one crossing's red to another's green has seen no change. */
+function wasJustRed(
+  previous: ConfirmedLight | null,
+  directionDeg: number | null,
+  nowMs: number,
+): boolean {
+  if (previous?.state !== 'red' || previous.directionDeg === null || directionDeg === null) {
+    return false;
+  }
+  return (
+    nowMs - previous.seenAtMs <= MAX_CHANGE_GAP_MS &&
+    getAngleBetweenDeg(previous.directionDeg, directionDeg) <= MAX_SAME_LIGHT_ANGLE_DEG
+  );
 }
 
 export function updateLightTracker(
   tracker: LightTracker,
-  readings: LightReading[],
+  { readings, directionDeg }: LightFrame,
   nowMs: number,
 ): LightTracker {
   const reading = selectReading(readings);
@@ -56,20 +80,20 @@ export function updateLightTracker(
     ? [...(isConsecutive ? tracker.streak : []), reading].slice(-REQUIRED_FRAME_COUNT)
     : [];
   const hasRedFigure = readings.some(({ color }) => color === 'red');
-  // One red figure ends green at once, however unsure the reading.
+  // One red figure ends green at once, at any confidence.
   const previous = tracker.confirmed?.state === 'green' && hasRedFigure ? null : tracker.confirmed;
   const isContinued =
     getCurrentLight({ ...tracker, confirmed: previous }, nowMs)?.state === reading?.color;
   if (!reading || (!isContinued && streak.length < REQUIRED_FRAME_COUNT)) {
     return { streak, updatedAtMs: nowMs, confirmed: previous };
   }
-  const followsRed = previous?.state === 'red' && nowMs - previous.seenAtMs <= MAX_CHANGE_GAP_MS;
   const confirmed = {
     state: reading.color,
     distanceM: getMean(streak.map(({ distanceM }) => distanceM)),
     isSeenToChange: isContinued
       ? previous!.isSeenToChange
-      : reading.color === 'green' && followsRed,
+      : reading.color === 'green' && wasJustRed(previous, directionDeg, nowMs),
+    directionDeg,
     seenAtMs: nowMs,
   };
   return { streak, updatedAtMs: nowMs, confirmed };

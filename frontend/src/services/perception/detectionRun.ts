@@ -3,6 +3,7 @@ import { analyzeDepth } from '@/domain/perception/depthAnalysis';
 import { getLightBearingDeg } from '@/domain/perception/lightState';
 import { locateNamedObjects } from '@/domain/perception/namedObjects';
 import type { Track } from '@/domain/perception/tracking';
+import type { LightReading } from '@/domain/perception/types';
 import type { DepthFrame, ObjectFrame } from '@/ports/perception';
 import { startAimMonitor } from '@/services/perception/aimMonitor';
 import { createDelayedFlag } from '@/services/perception/delayedFlag';
@@ -24,7 +25,7 @@ type Options = {
   onObstacles: (obstacles: Track[]) => void;
 };
 
-/** The camera's results on their way to the announcer, for as long as the camera runs. */
+/** Passes the frame source's results to the announcers, from its start until `stop`. */
 export interface DetectionRun {
   getPitchDeg(): number;
   stop(): void;
@@ -52,7 +53,7 @@ export function startDetectionRun(
     obstacles.reset();
     onObstacles([]);
     pathAdvisor.reset();
-    lights.loseLight();
+    lights.discardLight();
   }
 
   function publishStatus(): void {
@@ -85,7 +86,17 @@ export function startDetectionRun(
   function getSearchBearingDeg(): number | null {
     const { walk } = navigationSession.store.getState();
     if (!walk || getStatus() !== 'on') return null;
-    return getLightBearingDeg(walk.crossingMode, aim.getCompassDeg() ?? walk.headingDeg);
+    // `walk.headingDeg` falls back to an old course, but a standing walker may have turned since.
+    return getLightBearingDeg(walk.crossingMode, aim.getCompassDeg() ?? walk.travelHeadingDeg);
+  }
+
+  function handleLights(readings: LightReading[]): void {
+    if (getSearchBearingDeg() === null) return;
+    const { walk } = navigationSession.store.getState();
+    lights.addFrame({
+      readings,
+      directionDeg: walk?.crossingMode?.bearingDeg ?? aim.getCompassDeg(),
+    });
   }
 
   onStatus(getStatus());
@@ -97,9 +108,7 @@ export function startDetectionRun(
     onFailure: () => setSourceStatus('unavailable'),
     onObjects: handleObjects,
     onDepth: handleDepth,
-    onLights: (readings) => {
-      if (getSearchBearingDeg() !== null) lights.addReadings(readings);
-    },
+    onLights: handleLights,
   });
 
   return {

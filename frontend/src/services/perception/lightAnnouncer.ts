@@ -4,9 +4,9 @@ import {
   INITIAL_LIGHT_TRACKER,
   isLightRelevant,
   LIGHT_EXPIRY_MS,
+  type LightFrame,
   updateLightTracker,
 } from '@/domain/perception/lightState';
-import type { LightReading } from '@/domain/perception/types';
 import { formatLight } from '@/i18n/perception/formatPerception';
 import type { Unsubscribe } from '@/ports/core';
 import type {
@@ -21,9 +21,9 @@ const SEARCH_TIMEOUT_MS = 4000;
 /** Speaks each change of the pedestrian light. Outlasts the camera, so that a loss is spoken. */
 export interface LightAnnouncer {
   setCrossingMode(mode: CrossingMode | null): void;
-  addReadings(readings: LightReading[]): void;
-  /** Forgets the light at once, because the camera no longer sees it. */
-  loseLight(): void;
+  addFrame(frame: LightFrame): void;
+  /** Ends the confirmed state at once, because the camera has stopped. */
+  discardLight(): void;
 }
 
 export function createLightAnnouncer(
@@ -73,21 +73,21 @@ export function createLightAnnouncer(
     if (hasSignals) schedulePublish(SEARCH_TIMEOUT_MS);
   }
 
-  function addReadings(readings: LightReading[]): void {
+  function addFrame(frame: LightFrame): void {
     if (crossingKey === null) return;
     const nowMs = clock.getNowMs();
     const previous = tracker.confirmed;
-    tracker = updateLightTracker(tracker, readings, nowMs);
+    tracker = updateLightTracker(tracker, frame, nowMs);
     if (tracker.confirmed === previous) return;
     publishLight();
     schedulePublish(LIGHT_EXPIRY_MS);
   }
 
-  function loseLight(): void {
+  function discardLight(): void {
     const hadLight = tracker.confirmed !== null;
     tracker = INITIAL_LIGHT_TRACKER;
     if (hadLight) publishLight();
   }
 
-  return { setCrossingMode, addReadings, loseLight };
+  return { setCrossingMode, addFrame, discardLight };
 }

@@ -13,7 +13,8 @@ const red = { ...green, color: 'red' };
 
 function readFrames(frames, frameMs = FRAME_MS) {
   const tracker = frames.reduce(
-    (previous, readings, index) => updateLightTracker(previous, readings, index * frameMs),
+    (previous, readings, index) =>
+      updateLightTracker(previous, { readings, directionDeg: 0 }, index * frameMs),
     INITIAL_LIGHT_TRACKER,
   );
   return getCurrentLight(tracker, (frames.length - 1) * frameMs);
@@ -48,7 +49,7 @@ it('keeps green through a short occlusion, and loses it after a second', () => {
   expect(readFrames([...repeat([green], 3), ...repeat([], 4)])).toBeNull();
 });
 
-it('ends green on the first red figure, however unsure', () => {
+it('ends green on the first red figure, at any confidence', () => {
   expect(readFrames([...repeat([green], 3), [{ ...red, confidence: 0.2 }]])).toBeNull();
 });
 

@@ -1,5 +1,7 @@
-import { buildWalkRequest, ROUTE_L } from '@test/support/buildPlan';
+import { buildWalkRequest, ROUTE_L, toCoordinate } from '@test/support/buildPlan';
+import { parsePath } from '@test/support/routeFixtures';
 import { startPerceptionWalk } from '@test/support/startPerceptionWalk';
+import { createWalkFixture } from '@test/support/startTestWalk';
 import { standAt, walkPath } from '@test/support/walkPath';
 
 const RED = 'Pedestrian light appears red, about 10 metres away.';
@@ -81,6 +83,40 @@ it('reads no light while the camera faces another crossing', async () => {
 
   expect(walk.getTexts('light')).toEqual([UNCLEAR]);
 });
+
+it('reads no light for a walker who stands without a compass, and so may have turned', async () => {
+  const walk = await standAtCrossing();
+
+  walk.device.location.emitHeading(null);
+  await walk.showLight('green');
+
+  expect(walk.getTexts('light')).toEqual([UNCLEAR]);
+});
+
+it.each([
+  [10, CHANGED_TO_GREEN],
+  [90, ALREADY_GREEN],
+  [null, ALREADY_GREEN],
+])(
+  'on a Free walk, green at heading %s after red at heading 0 is "%s"',
+  async (headingDeg, expectedText) => {
+    const crossings = [{ ...toCoordinate([0, 40]), controlType: 'signals' }];
+    const { device, session, getTexts } = await createWalkFixture({
+      respond: () => ({ places: [], streetName: null, crossings }),
+    });
+    session.startFreeWalk();
+    await walkPath(device, parsePath('0,0 0,37'));
+    device.location.emitHeading(0);
+    device.frameSource.scene.setState({ light: 'red' });
+    await standAt(device, [0, 37], 10);
+
+    device.location.emitHeading(headingDeg);
+    device.frameSource.scene.setState({ light: 'green' });
+    await standAt(device, [0, 37], 10);
+
+    expect(getTexts('light').slice(-2)).toEqual([RED, expectedText]);
+  },
+);
 
 it('reads no light at a crossing with an island', async () => {
   const walk = await standAtCrossing({ hasIsland: true });
