@@ -1,9 +1,4 @@
-import {
-  findPartialMatches,
-  findWholeMatches,
-  type Grammar,
-  isSamePhrase,
-} from '@/domain/voice/matchLabels';
+import { createPhraseMatcher, findPartialMatches, type Grammar } from '@/domain/voice/matchLabels';
 import { hasWordsAt, splitWords, tokenizeText } from '@/domain/voice/tokens';
 
 /** The commands that work on every screen, in the order in which help lists them. */
@@ -62,14 +57,9 @@ function findPlace(speech: string, { placeTemplates }: Vocabulary): string | und
     .sort((first, second) => first.length - second.length)[0];
 }
 
-function includesPhrase(phrases: string[], speech: string, grammar: Grammar): boolean {
-  return phrases.some((phrase) => isSamePhrase(speech, phrase, grammar));
-}
-
 function findCommand(speech: string, vocabulary: Vocabulary): GlobalCommand | undefined {
-  return GLOBAL_COMMANDS.find((command) =>
-    includesPhrase(vocabulary.commandPhrases[command], speech, vocabulary),
-  );
+  const matchesSpeech = createPhraseMatcher(speech, vocabulary);
+  return GLOBAL_COMMANDS.find((command) => vocabulary.commandPhrases[command].some(matchesSpeech));
 }
 
 function selectControl<Control>(controls: Control[]): Intent<Control> {
@@ -84,7 +74,8 @@ export function interpretSpeech<Control extends { label: string }>(
   controls: Control[],
   vocabulary: Vocabulary,
 ): Intent<Control> {
-  const wholeMatches = findWholeMatches(speech, controls, vocabulary);
+  const matchesSpeech = createPhraseMatcher(speech, vocabulary);
+  const wholeMatches = controls.filter(({ label }) => matchesSpeech(label));
   if (wholeMatches.length === 1) return selectControl(wholeMatches);
 
   const command = findCommand(speech, vocabulary);
@@ -106,9 +97,8 @@ export function interpretChoice<Control extends { label: string }>(
   options: Control[],
   vocabulary: Vocabulary,
 ): Intent<Control> {
-  const index = vocabulary.ordinalPhrases.findIndex((phrases) =>
-    includesPhrase(phrases, speech, vocabulary),
-  );
+  const matchesSpeech = createPhraseMatcher(speech, vocabulary);
+  const index = vocabulary.ordinalPhrases.findIndex((phrases) => phrases.some(matchesSpeech));
   const control = options[index];
   return control ? { type: 'press', control } : interpretSpeech(speech, options, vocabulary);
 }

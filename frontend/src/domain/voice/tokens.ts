@@ -37,15 +37,15 @@ export function containsWords(words: string[], part: string[]): boolean {
   return words.some((_, index) => hasWordsAt(words, part, index));
 }
 
-/** Returns the words of `text` without any occurrence of `phrases`. */
-export function removePhrases(text: string, phrases: string[]): string[] {
-  const words = splitWords(text);
-  const removedIndexes = new Set<number>();
-  for (const part of phrases.map(splitWords)) {
-    words.forEach((_, index) => {
-      if (hasWordsAt(words, part, index))
-        part.forEach((_, offset) => removedIndexes.add(index + offset));
-    });
-  }
-  return words.filter((_, index) => !removedIndexes.has(index));
+/** Returns `words` without any occurrence of `phrases`. */
+export function removePhrases(words: string[], phrases: string[][]): string[] {
+  let phraseEnd = 0;
+  return words.filter((word, index) => {
+    for (const phrase of phrases) {
+      if (phrase[0] === word && hasWordsAt(words, phrase, index)) {
+        phraseEnd = Math.max(phraseEnd, index + phrase.length);
+      }
+    }
+    return index >= phraseEnd;
+  });
 }

@@ -1,12 +1,13 @@
 import type { TFunction } from 'i18next';
 
 import { GLOBAL_COMMANDS, PLACE_SLOT, type Vocabulary } from '@/domain/voice/interpretSpeech';
+import { splitWords } from '@/domain/voice/tokens';
 
 const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth'] as const;
 
 export const MAX_OPTION_COUNT = ORDINALS.length;
 
-/** In voice.json, "|" separates the ways to say one thing. */
+/** Under `voice.phrases` in a locale file, "|" separates alternative phrases. */
 function splitPhrases(text: string): string[] {
   return text.split('|').map((phrase) => phrase.trim());
 }
@@ -20,7 +21,7 @@ export function readVocabulary(t: TFunction): Vocabulary {
     commandPhrases: Object.fromEntries(commandPhrases),
     placeTemplates: splitPhrases(t('voice.phrases.goToPlace', { place: PLACE_SLOT })),
     ordinalPhrases: ORDINALS.map((ordinal) => splitPhrases(t(`voice.phrases.ordinals.${ordinal}`))),
-    fillers: splitPhrases(t('voice.phrases.fillers')),
-    negations: splitPhrases(t('voice.phrases.negations')),
+    fillers: splitPhrases(t('voice.phrases.fillers')).map(splitWords),
+    negations: splitPhrases(t('voice.phrases.negations')).map(splitWords),
   };
 }

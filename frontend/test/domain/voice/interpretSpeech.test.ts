@@ -10,11 +10,11 @@ beforeAll(async () => {
   english = readVocabulary((await createI18n('en')).t);
 });
 
-const toControls = (labels) => labels.map((label) => ({ label }));
+const buildControls = (labels) => labels.map((label) => ({ label }));
 const createPress = (label) => ({ type: 'press', control: { label } });
 
-function interpret(speech, labels = [], vocabulary = {}) {
-  return interpretSpeech(speech, toControls(labels), { ...english, ...vocabulary });
+function interpretText(speech, labels = [], vocabulary = {}) {
+  return interpretSpeech(speech, buildControls(labels), { ...english, ...vocabulary });
 }
 
 test.each([
@@ -31,7 +31,7 @@ test.each([
   ['الاعدادات', 'الإعْدادات'],
   ['ルート を 保存。', 'ルートを保存'],
 ])('"%s" presses "%s"', (speech, label) => {
-  expect(interpret(speech, ['Other', label])).toEqual(createPress(label));
+  expect(interpretText(speech, ['Other', label])).toEqual(createPress(label));
 });
 
 test.each([
@@ -39,7 +39,7 @@ test.each([
   ['central library', 'Central Library, 340 metres'],
   ['危险', '标记危险'],
 ])('the distinctive part "%s" presses "%s"', (speech, label) => {
-  expect(interpret(speech, ['End', label])).toEqual(createPress(label));
+  expect(interpretText(speech, ['End', label])).toEqual(createPress(label));
 });
 
 test.each([
@@ -51,31 +51,32 @@ test.each([
   ['a Hindi word with another vowel', 'कम', 'काम'],
   ['punctuation', '…', '+'],
 ])('%s presses nothing', (_, speech, label) => {
-  expect(interpret(speech, [label])).toEqual({ type: 'unknown' });
+  expect(interpretText(speech, [label])).toEqual({ type: 'unknown' });
 });
 
 test('a whole label wins over a part of another', () => {
-  expect(interpret('delete', ['Delete account', 'Delete'])).toEqual(createPress('Delete'));
+  expect(interpretText('delete', ['Delete account', 'Delete'])).toEqual(createPress('Delete'));
 });
 
 test('a part of several labels is ambiguous', () => {
-  expect(interpret('library', ['Central Library', 'Start', 'Music Library'])).toEqual({
+  expect(interpretText('library', ['Central Library', 'Start', 'Music Library'])).toEqual({
     type: 'ambiguous',
-    controls: toControls(['Central Library', 'Music Library']),
+    controls: buildControls(['Central Library', 'Music Library']),
   });
 });
 
 test('two controls of one label are ambiguous', () => {
-  expect(interpret('edit', ['Edit', 'Edit']).type).toBe('ambiguous');
+  expect(interpretText('edit', ['Edit', 'Edit']).type).toBe('ambiguous');
 });
 
 test('a control wins over the global command of the same name', () => {
-  expect(interpret('cancel', ['Cancel'])).toEqual(createPress('Cancel'));
+  expect(interpretText('cancel', ['Cancel'])).toEqual(createPress('Cancel'));
 });
 
 test('every phrase of every global command selects that command', () => {
   for (const [command, phrases] of Object.entries(english.commandPhrases)) {
-    for (const phrase of phrases) expect(interpret(phrase)).toEqual({ type: 'command', command });
+    for (const phrase of phrases)
+      expect(interpretText(phrase)).toEqual({ type: 'command', command });
   }
 });
 
@@ -85,32 +86,32 @@ test.each([
   ['Zum Bahnhof gehen', ['zum * gehen'], 'Bahnhof'],
   ['東京駅へ行く', ['*へ行く'], '東京駅'],
 ])('"%s" searches for the place as it was said', (speech, placeTemplates, query) => {
-  expect(interpret(speech, [], { placeTemplates })).toEqual({ type: 'search', query });
+  expect(interpretText(speech, [], { placeTemplates })).toEqual({ type: 'search', query });
 });
 
 test('"go to settings" opens the screen', () => {
-  expect(interpret('go to settings')).toEqual({ type: 'command', command: 'settings' });
+  expect(interpretText('go to settings')).toEqual({ type: 'command', command: 'settings' });
 });
 
 test('"go to" without a place is not a search', () => {
-  expect(interpret('go to')).toEqual({ type: 'unknown' });
+  expect(interpretText('go to')).toEqual({ type: 'unknown' });
 });
 
 test.each(['two', '2', 'the second one', 'music'])('"%s" picks the second option', (speech) => {
-  const options = toControls(['Central Library', 'Music Library']);
+  const options = buildControls(['Central Library', 'Music Library']);
 
   expect(interpretChoice(speech, options, english)).toEqual(createPress('Music Library'));
 });
 
 test('a number beyond the options picks none', () => {
-  expect(interpretChoice('three', toControls(['A', 'B']), english)).toEqual({ type: 'unknown' });
+  expect(interpretChoice('three', buildControls(['A', 'B']), english)).toEqual({ type: 'unknown' });
 });
 
 test('any label with a word in it is pressed by its own text', () => {
   const labels = fc.string({ unit: 'grapheme' }).map((text) => `Walk ${text}`);
   fc.assert(
     fc.property(labels, (label) => {
-      expect(interpret(label, ['End', label])).toEqual(createPress(label));
+      expect(interpretText(label, ['End', label])).toEqual(createPress(label));
     }),
     { seed: 8 },
   );
