@@ -68,7 +68,7 @@ function runRecognition(request: RecognitionRequest, engine: Engine): Promise<Re
     let isComplete = false;
     let endTimer: ReturnType<typeof setTimeout> | undefined;
 
-    function finish(): void {
+    function resolveResult(): void {
       clearTimeout(endTimer);
       signal.removeEventListener('abort', closeMicrophone);
       subscriptions.forEach((subscription) => subscription.remove());
@@ -78,7 +78,7 @@ function runRecognition(request: RecognitionRequest, engine: Engine): Promise<Re
 
     function awaitEndEvent(): void {
       isComplete = true;
-      endTimer ??= setTimeout(finish, END_EVENT_TIMEOUT_MS);
+      endTimer ??= setTimeout(resolveResult, END_EVENT_TIMEOUT_MS);
     }
 
     function closeMicrophone(): void {
@@ -98,16 +98,21 @@ function runRecognition(request: RecognitionRequest, engine: Engine): Promise<Re
         if (!isComplete) failure = FAILURES[error] ?? 'unavailable';
         awaitEndEvent();
       }),
-      recognition.addListener('end', finish),
+      recognition.addListener('end', resolveResult),
     ];
     signal.addEventListener('abort', closeMicrophone);
-    recognition.start({
-      ...engine,
-      interimResults: true,
-      maxAlternatives: 1,
-      contextualStrings: hints,
-      iosCategory: LISTENING_CATEGORY,
-    });
+    try {
+      recognition.start({
+        ...engine,
+        interimResults: true,
+        maxAlternatives: 1,
+        contextualStrings: hints,
+        iosCategory: LISTENING_CATEGORY,
+      });
+    } catch {
+      failure = 'unavailable';
+      resolveResult();
+    }
   });
 }
 

@@ -31,18 +31,16 @@ export function createHeadGestures({ adapters, permissions }: CoreServices): Hea
 
   const availability = createStore(getIdleAvailability);
 
-  function onSample(sample: HeadSample): void {
+  function handleSample(sample: HeadSample): void {
     availability.setState('connected');
     const { state, gesture } = recognizeGesture(recognizer, sample);
     recognizer = state;
-    if (gesture)
-      [...watchers]
-        .filter(({ listener }) => listener)
-        .at(-1)
-        ?.listener?.(gesture);
+    if (!gesture) return;
+    const listeners = [...watchers].flatMap(({ listener }) => listener ?? []);
+    listeners.at(-1)?.(gesture);
   }
 
-  function onDisconnect(): void {
+  function resetRecognizer(): void {
     recognizer = IDLE_RECOGNIZER;
     availability.setState(getIdleAvailability());
   }
@@ -50,13 +48,16 @@ export function createHeadGestures({ adapters, permissions }: CoreServices): Hea
   function updateSensors(): void {
     if (watchers.size > 0 && getIdleAvailability() === 'disconnected') {
       if (stopSensors) return;
-      onDisconnect();
-      stopSensors = headMotion.watchMotion({ onSample, onDisconnect });
+      resetRecognizer();
+      stopSensors = headMotion.watchMotion({
+        onSample: handleSample,
+        onDisconnect: resetRecognizer,
+      });
       return;
     }
     stopSensors?.();
     stopSensors = null;
-    onDisconnect();
+    resetRecognizer();
   }
 
   permissions.store.subscribe(updateSensors);

@@ -2,12 +2,12 @@ import { formatModelStatus } from '@/i18n/scene/formatModelStatus';
 import type { BaseServices } from '@/services/createBaseServices';
 import type { LocalModel } from '@/services/scene/localModel';
 
-/** Says each change of a download's status, on whatever screen the user is by then. */
+/** Speaks each change of the download's status, on any screen. */
 export function announceDownloadStatus(
   { messages, getFormatter }: BaseServices,
   localModel: LocalModel,
 ): void {
-  // The check of a stored model at every start is not news.
+  // The verification of a stored model at startup is not announced.
   let isStartupCheck = localModel.store.getState().status === 'verifying';
 
   localModel.store.subscribe((state, previousState) => {

@@ -3,7 +3,7 @@ import type { Clock } from '@/ports/core';
 import type { FrameDescription, SceneDescriber } from '@/ports/scene';
 import { runWithTimeout } from '@/services/scene/abortable';
 
-export const DESCRIBE_TIMEOUT_MS = 8000;
+const DESCRIBE_TIMEOUT_MS = 8000;
 
 export type FrameFailure = 'offline' | 'modelMissing' | 'noCamera' | 'modelFailed';
 export type FrameResult = FrameDescription | { failure: FrameFailure };

@@ -3,8 +3,8 @@ import type { ModelFileStore } from '@/ports/modelFiles';
 import { raceAbort, waitForDelay } from '@/services/scene/abortable';
 
 /**
- * iOS discards the body of a failed request, so the file is fetched in ranges and an interruption
- * loses one range at most.
+ * expo-file-system resumes only after an explicit pause: on iOS it discards the resume data of a
+ * failed request. So its download task fetches one range at a time, and an interruption loses one.
  */
 export const RANGE_BYTES = 512 * 1024;
 const RETRY_DELAYS_MS = [1000, 2000, 4000, 8000];

@@ -10,15 +10,15 @@ import {
   sampleHeadMotion,
 } from '@dev/simulation/headMotion';
 
-const RUNS = { seed: 8, numRuns: 300 };
+const PROPERTY_OPTIONS = { seed: 8, numRuns: 300 };
 const TWO_CYCLES = { amplitudeDeg: 20, frequencyHz: 2, cycleCount: 2, startMs: 500 };
 
-const createRange = (min, max) =>
+const createDecimalArbitrary = (min, max) =>
   fc
     .integer({ min: Math.round(min * 100), max: Math.round(max * 100) })
     .map((value) => value / 100);
 
-function recognizeAll(samples) {
+function recognizeGestures(samples) {
   let state = IDLE_RECOGNIZER;
   return samples.flatMap((sample) => {
     const result = recognizeGesture(state, sample);
@@ -29,16 +29,19 @@ function recognizeAll(samples) {
 
 function createGestureArbitrary(minAmplitudeDeg, maxAmplitudeDeg) {
   return fc.record({
-    amplitudeDeg: createRange(minAmplitudeDeg, maxAmplitudeDeg),
-    frequencyHz: createRange(1.5, 3),
+    amplitudeDeg: createDecimalArbitrary(minAmplitudeDeg, maxAmplitudeDeg),
+    frequencyHz: createDecimalArbitrary(1.5, 3),
     cycleCount: fc.integer({ min: 2, max: 4 }),
-    startMs: createRange(500, 1500),
+    startMs: createDecimalArbitrary(500, 1500),
   });
 }
 
 function createGaitArbitrary(maxAmplitudeDeg) {
   return fc
-    .record({ amplitudeDeg: createRange(0, maxAmplitudeDeg), frequencyHz: createRange(1.25, 2.5) })
+    .record({
+      amplitudeDeg: createDecimalArbitrary(0, maxAmplitudeDeg),
+      frequencyHz: createDecimalArbitrary(1.25, 2.5),
+    })
     .map(createGaitCurve);
 }
 
@@ -46,9 +49,9 @@ test('nods of 18 to 35 degrees are recognised once, also while walking', () => {
   fc.assert(
     fc.property(createGestureArbitrary(18, 35), createGaitArbitrary(2.5), (nod, gait) => {
       const samples = sampleHeadMotion({ pitch: [createNodCurve(nod), gait] }, 6000);
-      expect(recognizeAll(samples)).toEqual(['nod']);
+      expect(recognizeGestures(samples)).toEqual(['nod']);
     }),
-    RUNS,
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -56,71 +59,77 @@ test('shakes of 12 to 30 degrees to each side are recognised once, also while wa
   fc.assert(
     fc.property(createGestureArbitrary(12, 30), createGaitArbitrary(2.5), (shake, gait) => {
       const samples = sampleHeadMotion({ yaw: [createShakeCurve(shake)], pitch: [gait] }, 6000);
-      expect(recognizeAll(samples)).toEqual(['shake']);
+      expect(recognizeGestures(samples)).toEqual(['shake']);
     }),
-    RUNS,
+    PROPERTY_OPTIONS,
   );
 });
 
 test('walking bounce of up to 9 degrees from peak to peak is ignored', () => {
   fc.assert(
     fc.property(createGaitArbitrary(4.5), createGaitArbitrary(4.5), (bounce, sway) => {
-      expect(recognizeAll(sampleHeadMotion({ pitch: [bounce], yaw: [sway] }, 10_000))).toEqual([]);
+      expect(recognizeGestures(sampleHeadMotion({ pitch: [bounce], yaw: [sway] }, 10_000))).toEqual(
+        [],
+      );
     }),
-    RUNS,
+    PROPERTY_OPTIONS,
   );
 });
 
 test('a heavy gait that swells and fades around the stroke threshold is ignored', () => {
   fc.assert(
     fc.property(
-      createRange(4, 8),
-      createRange(1.5, 2.2),
-      createRange(0.1, 0.3),
+      createDecimalArbitrary(4, 8),
+      createDecimalArbitrary(1.5, 2.2),
+      createDecimalArbitrary(0.1, 0.3),
       (amplitudeDeg, frequencyHz, swellHz) => {
         const gait = createGaitCurve({ amplitudeDeg, frequencyHz });
         const swell = createGaitCurve({ amplitudeDeg: 0.25, frequencyHz: swellHz });
         const curve = (timeMs) => gait(timeMs) * (1 + swell(timeMs)) * Math.min(timeMs / 2000, 1);
-        expect(recognizeAll(sampleHeadMotion({ pitch: [curve] }, 20_000))).toEqual([]);
+        expect(recognizeGestures(sampleHeadMotion({ pitch: [curve] }, 20_000))).toEqual([]);
       },
     ),
-    RUNS,
+    PROPERTY_OPTIONS,
   );
 });
 
 test('looking both ways for traffic is ignored, however hurried', () => {
-  const looks = [createRange(40, 90), createRange(250, 900), createRange(0, 1000)];
+  const looks = [
+    createDecimalArbitrary(40, 90),
+    createDecimalArbitrary(250, 900),
+    createDecimalArbitrary(0, 1000),
+  ];
   fc.assert(
     fc.property(...looks, (angleDeg, turnMs, dwellMs) => {
       const curve = createLookCurve([-angleDeg, angleDeg, -angleDeg, angleDeg, 0], turnMs, dwellMs);
-      expect(recognizeAll(sampleHeadMotion({ yaw: [curve] }, 11_000))).toEqual([]);
+      expect(recognizeGestures(sampleHeadMotion({ yaw: [curve] }, 11_000))).toEqual([]);
     }),
-    RUNS,
+    PROPERTY_OPTIONS,
   );
 });
 
 test('small glances to each side are ignored because they dwell', () => {
   const curve = createLookCurve([-25, 25, -25, 25, 0], 300, 300);
 
-  expect(recognizeAll(sampleHeadMotion({ yaw: [curve] }, 5000))).toEqual([]);
+  expect(recognizeGestures(sampleHeadMotion({ yaw: [curve] }, 5000))).toEqual([]);
 });
 
 test('one dip of the head, as off a kerb, is not a nod', () => {
   const curve = createNodCurve({ ...TWO_CYCLES, cycleCount: 1 });
 
-  expect(recognizeAll(sampleHeadMotion({ pitch: [curve] }, 3000))).toEqual([]);
+  expect(recognizeGestures(sampleHeadMotion({ pitch: [curve] }, 3000))).toEqual([]);
 });
 
 test('the long rhythm of a flight of stairs is not a nod', () => {
   const curve = createNodCurve({ ...TWO_CYCLES, amplitudeDeg: 14, cycleCount: 12 });
 
-  expect(recognizeAll(sampleHeadMotion({ pitch: [curve] }, 9000))).toEqual([]);
+  expect(recognizeGestures(sampleHeadMotion({ pitch: [curve] }, 9000))).toEqual([]);
 });
 
 test('a diagonal motion is neither gesture', () => {
   const curve = createShakeCurve(TWO_CYCLES);
 
-  expect(recognizeAll(sampleHeadMotion({ pitch: [curve], yaw: [curve] }, 3000))).toEqual([]);
+  expect(recognizeGestures(sampleHeadMotion({ pitch: [curve], yaw: [curve] }, 3000))).toEqual([]);
 });
 
 test('a shake is recognised where the yaw wraps at 180 degrees', () => {
@@ -129,7 +138,7 @@ test('a shake is recognised where the yaw wraps at 180 degrees', () => {
     yawDeg: getTurnAngleDeg(0, sample.yawDeg + 180),
   }));
 
-  expect(recognizeAll(samples)).toEqual(['shake']);
+  expect(recognizeGestures(samples)).toEqual(['shake']);
 });
 
 test('motion on both sides of a gap in the samples is not joined', () => {
@@ -137,5 +146,5 @@ test('motion on both sides of a gap in the samples is not joined', () => {
     ({ timestampMs }) => timestampMs < 850 || timestampMs > 1150,
   );
 
-  expect(recognizeAll(samples)).toEqual([]);
+  expect(recognizeGestures(samples)).toEqual([]);
 });

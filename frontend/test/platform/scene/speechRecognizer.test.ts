@@ -91,10 +91,11 @@ test('the iOS audio session is restored, also when an error brings no end event'
   expect(recognition.setCategoryIOS).toHaveBeenCalledWith(PLAYBACK);
 });
 
-test('an exception from the library is a failure, not a rejection', async () => {
+test('an exception from the library is a failure, and leaves no listener behind', async () => {
   recognition.start.mockImplementation(() => {
     throw new Error('No recognition service');
   });
 
   expect(await (await startRecognition()).result).toEqual({ failure: 'unavailable' });
+  expect(events.eventNames()).toEqual([]);
 });
