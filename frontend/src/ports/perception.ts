@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { Tilt } from '@/domain/perception/cameraAim';
+import type { SurfaceFrame } from '@/domain/perception/surfaces';
 import type { CameraView, LabeledBox, LightReading, SquareMap } from '@/domain/perception/types';
 import type { Unsubscribe } from '@/ports/core';
 
@@ -37,8 +38,8 @@ export type FrameListener = {
 /** The camera and the models behind it. A model takes a new frame only when it is idle. */
 export interface FrameSource {
   start(listener: FrameListener): Unsubscribe;
-  /** Returns the surface class of each pixel in the next frame. Rejects unless started. */
-  readSurfaces(): Promise<SquareMap<Int32Array>>;
+  /** Runs the surface model on the next frame. Rejects unless started. */
+  readSurfaces(): Promise<SurfaceFrame>;
   /** A null `detectorPath` selects the bundled detector. Rejects unless started. */
   captureScene(detectorPath: string | null): Promise<SceneFrame>;
 }

@@ -107,7 +107,7 @@ export function createScriptedFrameSource(clock: Clock): ScriptedFrameSource {
     captureScene: async () => ({
       aspectRatio: PORTRAIT_VIEW.aspectRatio,
       boxes: renderBoxes(PORTRAIT_VIEW, scene.getState().objects),
-      surfaceClasses: renderSurfaces(scene.getState().roadSides),
+      surfaceClasses: renderSurfaces(scene.getState().roadSides).classes,
       jpeg: BLANK_JPEG,
     }),
   };

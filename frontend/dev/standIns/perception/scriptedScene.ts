@@ -7,7 +7,7 @@ import {
 } from '@/domain/perception/cameraGeometry';
 import { GRID_SIZE } from '@/domain/perception/depthGrid';
 import type { ClassLabel } from '@/domain/perception/objectClasses';
-import { SIDES } from '@/domain/perception/surfaces';
+import { SIDES, type SurfaceFrame } from '@/domain/perception/surfaces';
 import type { Box, CameraView, LabeledBox, Side, SquareMap } from '@/domain/perception/types';
 
 const BACKGROUND_DISTANCE_M = 40;
@@ -18,6 +18,7 @@ const DEPTH_OFFSET = 100;
 const HANGING_DISTANCE_FACTOR = 4;
 const ROAD_CLASS_INDEX = 7;
 const SIDEWALK_CLASS_INDEX = 12;
+const GROUND_LUMINANCE = 128;
 
 /** An upright rectangle that faces the camera. The detector does not see one without a `label`. */
 export type ScriptedObject = {
@@ -90,9 +91,12 @@ export function renderDepth(view: CameraView, objects: ScriptedObject[]): Square
 }
 
 /** Returns one column for each side: road on `roadSides` and sidewalk elsewhere. */
-export function renderSurfaces(roadSides: Side[]): SquareMap<Int32Array> {
+export function renderSurfaces(roadSides: Side[]): SurfaceFrame {
   const row = SIDES.map((side) =>
     roadSides.includes(side) ? ROAD_CLASS_INDEX : SIDEWALK_CLASS_INDEX,
   );
-  return { size: SIDES.length, values: Int32Array.from(SIDES.flatMap(() => row)) };
+  return {
+    image: { width: 1, height: 1, pixels: new Uint8Array(3).fill(GROUND_LUMINANCE) },
+    classes: { size: SIDES.length, values: Int32Array.from(SIDES.flatMap(() => row)) },
+  };
 }

@@ -2,7 +2,7 @@
 export type Region = { cells: number[]; left: number; top: number; right: number; bottom: number };
 
 /**
- * Returns the 4-connected regions of the non-zero cells in `mask`, a grid `width` cells wide.
+ * Returns the 4-connected regions of the cells that are 1 in `mask`, a grid `width` cells wide.
  * `areJoined` can keep two neighbouring cells apart.
  */
 export function findRegions(
@@ -19,8 +19,7 @@ export function findRegions(
     cells.push(neighbor);
   }
 
-  for (let seed = 0; seed < mask.length; seed++) {
-    if (!unvisited[seed]) continue;
+  for (let seed = unvisited.indexOf(1); seed !== -1; seed = unvisited.indexOf(1, seed)) {
     unvisited[seed] = 0;
     const cells = [seed];
     const region = { cells, left: width, top: Math.floor(seed / width), right: 0, bottom: 0 };

@@ -66,7 +66,7 @@ function describeGroundObstacle(view: CameraView, obstacle: GroundObstacle): Sig
 }
 
 /** Where the nearest ground should show and does not, something stands in front of it. */
-function explainHiddenGround(view: CameraView): GroundObstacle[] {
+function inferObstacleFromHiddenGround(view: CameraView): GroundObstacle[] {
   const forwardDistanceM = getGroundDistanceM(view, 1);
   if (forwardDistanceM > MAX_HIDDEN_GROUND_DISTANCE_M) return [];
   return [{ ...getSideBand('center', 0.5), forwardDistanceM, lowestEdgeM: 0 }];
@@ -80,7 +80,7 @@ export function analyzeDepth(
 ): DepthAnalysis {
   const grid = createDepthGrid(view, inverseDepth);
   const cloud = grid.groundFit && createPointCloud(grid, grid.groundFit);
-  const groundObstacles = cloud ? findGroundObstacles(cloud) : explainHiddenGround(view);
+  const groundObstacles = cloud ? findGroundObstacles(cloud) : inferObstacleFromHiddenGround(view);
   const namedBoxes = selectConfidentBoxes(boxes).filter(isStanding);
   const tallBoxes = namedBoxes.filter(
     ({ label }) => OBJECT_CLASSES[label].heightM >= MIN_TALL_OBJECT_HEIGHT_M,

@@ -15,7 +15,7 @@ import type { Box, CameraView } from '@/domain/perception/types';
 /** The least depth steps at the sides and at the top, as fractions of the frame's depth range. */
 const MIN_SIDE_STEP = 0.014;
 const MIN_TOP_STEP = 0.045;
-/** The share of columns in which the region must end against a farther background. */
+/** The fraction of columns in which the region must end against a farther background. */
 const MIN_TOP_EDGE_FRACTION = 0.7;
 /** An edge is a step across this many cells to each side; the slope around it is discounted. */
 const EDGE_RADIUS = 1;

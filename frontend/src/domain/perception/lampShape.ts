@@ -126,7 +126,7 @@ function scoreStandingFigure(lamp: Lamp): number {
   );
 }
 
-/** Returns the likeliest pedestrian figure among one housing's `lamps`, or null without one. */
+/** Returns the highest-scoring pedestrian figure among one housing's `lamps`, or null without one. */
 export function classifyLamps(lamps: Lamp[]): Figure | null {
   const redLamps = lamps.filter(({ color }) => color === 'red');
   const redArea = Math.max(0, ...redLamps.map(({ litPixelCount }) => litPixelCount));

@@ -25,24 +25,26 @@ export type Lamp = {
 
 function markColor({ pixels }: RgbImage, color: LightColor): Uint8Array {
   const mask = new Uint8Array(pixels.length / 3);
-  for (let index = 0; index < mask.length; index++) {
-    const red = pixels[index * 3]!;
-    const green = pixels[index * 3 + 1]!;
-    const blue = pixels[index * 3 + 2]!;
-    const hasColor =
-      color === 'red'
-        ? red - green > MIN_CHROMA && red - blue > MIN_CHROMA
-        : green - red > MIN_CHROMA && blue - green < MAX_BLUE_EXCESS;
-    if (hasColor) mask[index] = 1;
+  const isRed = color === 'red';
+  for (let offset = 0, length = pixels.length; offset < length; offset += 3) {
+    const red = pixels[offset]!;
+    const green = pixels[offset + 1]!;
+    const hasColor = isRed
+      ? red - green > MIN_CHROMA && red - pixels[offset + 2]! > MIN_CHROMA
+      : green - red > MIN_CHROMA && pixels[offset + 2]! - green < MAX_BLUE_EXCESS;
+    if (hasColor) mask[offset / 3] = 1;
   }
   return mask;
 }
 
 /** Returns the shapes in `mask`, largest first. A gap of two rows, as below a head, is bridged. */
 function findShapes(mask: Uint8Array, width: number): Region[] {
-  const joined = mask.map(
-    (isSet, cell) => isSet | (mask[cell - width] ?? 0) | (mask[cell + width] ?? 0),
-  );
+  const joined = mask.slice();
+  for (let cell = mask.indexOf(1); cell !== -1; cell = mask.indexOf(1, cell + 1)) {
+    // A typed array ignores a write above the first row or below the last.
+    joined[cell - width] = 1;
+    joined[cell + width] = 1;
+  }
   return findRegions(joined, width).sort(
     (first, second) => second.cells.length - first.cells.length,
   );
@@ -86,15 +88,9 @@ function traceLamps(housing: RgbImage, color: LightColor, region: Region): Lamp[
     const threshold = floor + level * (peak - floor);
     const isLit = brightness.map((value) => Number(value > threshold));
     const [shape] = findShapes(isLit, housing.width);
-    return shape
-      ? [
-          createLamp(
-            color,
-            shape.cells.filter((cell) => isLit[cell]),
-            housing.width,
-          ),
-        ]
-      : [];
+    if (!shape) return [];
+    const litCells = shape.cells.filter((cell) => isLit[cell]);
+    return createLamp(color, litCells, housing.width);
   });
 }
 

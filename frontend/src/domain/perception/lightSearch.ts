@@ -25,15 +25,26 @@ const TILE_OFFSETS_DEG = [-9, 9];
 const TILE_ELEVATION_DEG = 10;
 const MAX_CANDIDATE_COUNT = 3;
 const SAME_HOUSING_OVERLAP = 0.5;
-/** The detector is surest of a housing that fills this fraction of its input's height. */
+/** The detector scores a housing highest when it fills this fraction of its input's height. */
 const HOUSING_CROP_FRACTION = 1 / 3;
+/** A crop may be larger or smaller than its target by this factor. */
+const MAX_SCALE_ERROR = 1.5;
 const MIN_HOUSING_SCORE = 0.25;
 /** Housings are read at their own resolution, up to this height in pixels. */
 const MAX_HOUSING_PIXEL_HEIGHT = 96;
 /** The figure on a 200 mm lens is about 17 cm high, and on a 300 mm lens about 25 cm. */
 const FIGURE_HEIGHT_M = 0.2;
 
-/** Returns a region that is square in the image, around (`x`, `y`) and inside the frame. */
+/** One frame at two sizes. `detail` is for reading lamps; `overview` has the scale of the tiles. */
+export type LightImages = { detail: RgbImage; overview: RgbImage };
+
+/** Returns a region around (`x`, `y`), moved to lie inside the frame. */
+function createRegion(x: number, y: number, width: number, height: number): Box {
+  const left = clamp(x - width / 2, 0, 1 - width);
+  const top = clamp(y - height / 2, 0, 1 - height);
+  return { left, top, right: left + width, bottom: top + height };
+}
+
 function createSquareRegion(
   { aspectRatio }: CameraView,
   x: number,
@@ -41,10 +52,29 @@ function createSquareRegion(
   height: number,
 ): Box {
   const fittedHeight = Math.min(height, 1, aspectRatio);
-  const width = fittedHeight / aspectRatio;
-  const left = clamp(x - width / 2, 0, 1 - width);
-  const top = clamp(y - fittedHeight / 2, 0, 1 - fittedHeight);
-  return { left, top, right: left + width, bottom: top + fittedHeight };
+  return createRegion(x, y, fittedHeight / aspectRatio, fittedHeight);
+}
+
+/**
+ * Returns `size` by `size` pixels that show about `target`, and the region that they do show.
+ * Resampling is slow, so the pixels are taken unscaled when one of `images` has nearly that scale.
+ */
+export function cropDetectorInput(
+  { detail, overview }: LightImages,
+  target: Box,
+  size: number,
+): { input: RgbImage; region: Box } {
+  const getScaleError = ({ height }: RgbImage): number => {
+    const scale = size / height / (target.bottom - target.top);
+    return Math.max(scale, 1 / scale);
+  };
+  const image = getScaleError(overview) < getScaleError(detail) ? overview : detail;
+  if (getScaleError(image) > MAX_SCALE_ERROR) {
+    return { input: cropImage(detail, target, size, size), region: target };
+  }
+  const [x, y] = [(target.left + target.right) / 2, (target.top + target.bottom) / 2];
+  const region = createRegion(x, y, size / image.width, size / image.height);
+  return { input: cropImage(image, region, size, size), region };
 }
 
 export function getSearchTiles(view: CameraView, bearingDeg: number): Box[] {
@@ -85,7 +115,7 @@ function selectHousings(boxes: LabeledBox[]): LabeledBox[] {
     .sort((first, second) => second.score - first.score);
 }
 
-/** Returns the likeliest lit housings along `bearingDeg` among the `boxes` found on the tiles. */
+/** Returns the highest-scoring lit housings along `bearingDeg` among the `boxes` found on the tiles. */
 export function selectCandidates(
   image: RgbImage,
   view: CameraView,

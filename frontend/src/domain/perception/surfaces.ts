@@ -1,10 +1,11 @@
-import type { Box, Side, SquareMap, Surface } from '@/domain/perception/types';
+import { sampleIndexes, sampleLuminances } from '@/domain/perception/image';
+import { getQuantile } from '@/domain/perception/statistics';
+import type { Box, RgbImage, Side, SquareMap, Surface } from '@/domain/perception/types';
 
-/** MOSAIC's ADE20K class indexes. It takes some sidewalks for indoor floor. */
+/** MOSAIC's ADE20K class indexes. "Floor" is left out, because the model gives it to some roads. */
 const SURFACES_BY_CLASS_INDEX: Record<number, Surface> = {
   1: 'wall',
   2: 'building',
-  4: 'sidewalk',
   5: 'tree',
   7: 'road',
   10: 'grass',
@@ -12,10 +13,17 @@ const SURFACES_BY_CLASS_INDEX: Record<number, Surface> = {
 };
 const SAMPLES_PER_AXIS = 16;
 const MIN_DOMINANT_FRACTION = 0.35;
-/** The lower part of the frame: the ground within about 6 m. */
-const NEAR_BAND_TOP = 0.65;
+/** The lower part of a level frame: the ground within about 7 m. */
+export const NEAR_BAND_TOP = 0.65;
+const MIN_SIDEWALK_FRACTION = 0.5;
+const MAX_ROAD_FRACTION = 0.1;
+/** Of 255. The model labels darker asphalt as sidewalk. */
+const MIN_SIDEWALK_LUMINANCE = 64;
 
 export const SIDES: Side[] = ['left', 'center', 'right'];
+
+/** The surface model's input, and the class that it gave each pixel. */
+export type SurfaceFrame = { image: RgbImage; classes: SquareMap<Int32Array> };
 
 /** Returns the third of the frame on `side`, from row `top` down. */
 export function getSideBand(side: Side, top: number): Box {
@@ -27,17 +35,12 @@ export function mapSides<Value>(getValue: (side: Side) => Value): Record<Side, V
   return { left: getValue('left'), center: getValue('center'), right: getValue('right') };
 }
 
-/** Returns the share of the near ground on `side` that each surface covers. */
-export function measureSurfaces(
-  { size, values }: SquareMap<Int32Array>,
-  side: Side,
-): Map<Surface, number> {
-  const { left, top, right, bottom } = getSideBand(side, NEAR_BAND_TOP);
+/** Returns the fraction of `band` that each surface covers. */
+function measureSurfaces({ size, values }: SquareMap<Int32Array>, band: Box): Map<Surface, number> {
+  const columns = sampleIndexes(band.left, band.right, size, SAMPLES_PER_AXIS);
   const fractions = new Map<Surface, number>();
-  for (let rowIndex = 0.5; rowIndex < SAMPLES_PER_AXIS; rowIndex++) {
-    const row = Math.floor((top + ((bottom - top) * rowIndex) / SAMPLES_PER_AXIS) * size);
-    for (let columnIndex = 0.5; columnIndex < SAMPLES_PER_AXIS; columnIndex++) {
-      const column = Math.floor((left + ((right - left) * columnIndex) / SAMPLES_PER_AXIS) * size);
+  for (const row of sampleIndexes(band.top, band.bottom, size, SAMPLES_PER_AXIS)) {
+    for (const column of columns) {
       const surface = SURFACES_BY_CLASS_INDEX[values[row * size + column]!];
       if (surface) fractions.set(surface, (fractions.get(surface) ?? 0) + SAMPLES_PER_AXIS ** -2);
     }
@@ -45,9 +48,20 @@ export function measureSurfaces(
   return fractions;
 }
 
+/** Requires evidence of sidewalk, because the model often labels a road as something else. */
+export function isSidewalk({ image, classes }: SurfaceFrame, band: Box): boolean {
+  const fractions = measureSurfaces(classes, band);
+  const luminances = sampleLuminances(image, band, SAMPLES_PER_AXIS);
+  return (
+    (fractions.get('sidewalk') ?? 0) >= MIN_SIDEWALK_FRACTION &&
+    (fractions.get('road') ?? 0) <= MAX_ROAD_FRACTION &&
+    getQuantile(luminances, 0.5) >= MIN_SIDEWALK_LUMINANCE
+  );
+}
+
 export function findDominantSurfaces(classes: SquareMap<Int32Array>): Record<Side, Surface | null> {
   return mapSides((side) => {
-    const [dominant] = [...measureSurfaces(classes, side)].sort(
+    const [dominant] = [...measureSurfaces(classes, getSideBand(side, NEAR_BAND_TOP))].sort(
       (first, second) => second[1] - first[1],
     );
     return dominant && dominant[1] >= MIN_DOMINANT_FRACTION ? dominant[0] : null;

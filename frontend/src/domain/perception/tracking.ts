@@ -11,13 +11,12 @@ const HISTORY_MS = 3000;
 /** A companion's distance changes by less than this while the walker covers the baseline. */
 const COMPANION_TOLERANCE_M = 0.5;
 const COMPANION_BASELINE_M = 1.5;
-const MIN_WALKING_SPEED_MPS = 0.3;
 /** A shorter baseline changes an object's width by less than the width's own error. */
 const MIN_GROWTH_BASELINE_M = 0.3;
 /** Just below the median, so that the nearer of two estimates counts. */
 const GROWTH_QUANTILE = 0.4;
 
-/** `odometerM` is the distance that the walker had covered at `timeMs`. */
+/** `odometerM` is the distance walked by `timeMs`. `speedMps` is 0 while the walker stands. */
 export type Motion = { timeMs: number; odometerM: number; speedMps: number };
 type Sample = Motion & Sighting;
 
@@ -123,6 +122,6 @@ export function isTrackConfirmed(track: Track): boolean {
   if (track.label !== 'obstacle') return true;
   // Depth alone has no score to go by, so it needs a second frame. A walker's next step gives a
   // missing distance; a standing one is warned without it.
-  const isWalking = track.history.at(-1)!.speedMps >= MIN_WALKING_SPEED_MPS;
+  const isWalking = track.history.at(-1)!.speedMps > 0;
   return track.history.length >= 2 && (track.distanceM !== null || !isWalking);
 }

@@ -56,7 +56,7 @@ function listAreas({ left, center, right }: SceneObservation['surfaces']): Surfa
           ['bothSides', left],
         ];
   }
-  // The segmenter takes a foggy or shaded road for a sidewalk, so a sidewalk is never announced.
+  // The segmenter takes a shaded road for a sidewalk, so a sidewalk is never announced.
   return listSides().flatMap(([side, surface]) =>
     surface && surface !== 'sidewalk' ? [{ surface, side }] : [],
   );

@@ -22,12 +22,12 @@ import type { FrameListener, FrameSource } from '@/ports/perception';
 const OBJECT_INTERVAL_MS = 140;
 const DEPTH_INTERVAL_MS = 250;
 const LIGHT_INTERVAL_MS = 200;
-/** A result that takes longer describes a place that the walker has already left. */
+/** A result that takes longer describes a position that the walker has already left. */
 const STEP_TIMEOUT_MS = 3000;
 const START_TIMEOUT_MS = 15_000;
 const RETRY_DELAY_MS = 3000;
 
-function wait(durationMs: number): Promise<void> {
+function waitForDelay(durationMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
@@ -37,7 +37,7 @@ async function repeatStep(
   isActive: () => boolean,
 ): Promise<void> {
   while (isActive()) {
-    await Promise.all([withTimeout(step(), STEP_TIMEOUT_MS, step.name), wait(intervalMs)]);
+    await Promise.all([withTimeout(step(), STEP_TIMEOUT_MS, step.name), waitForDelay(intervalMs)]);
   }
 }
 
@@ -65,24 +65,24 @@ export function createFrameSource(camera: Camera, loadModel: ModelLoader): Frame
     );
     let latestBoxes: LabeledBox[] = [];
 
-    async function captureImage(
-      name: FormatName,
-    ): Promise<{ input: ArrayBuffer; view: CameraView }> {
-      const { buffers, aspectRatio } = await camera.captureFrame([name]);
-      return { input: buffers[name], view: { aspectRatio, pitchDeg: listener.getPitchDeg() } };
+    async function captureView<Name extends FormatName>(
+      ...formatNames: Name[]
+    ): Promise<{ buffers: Record<Name, ArrayBuffer>; view: CameraView }> {
+      const { buffers, aspectRatio } = await camera.captureFrame(formatNames);
+      return { buffers, view: { aspectRatio, pitchDeg: listener.getPitchDeg() } };
     }
 
     async function processObjects(): Promise<void> {
-      const { input, view } = await captureImage('detector');
-      latestBoxes = await detectObjects(detector, input);
-      const isObscured = isImageObscured(wrapImage('detector', input));
+      const { buffers, view } = await captureView('detector');
+      latestBoxes = await detectObjects(detector, buffers.detector);
+      const isObscured = isImageObscured(wrapImage('detector', buffers.detector));
       if (isActive()) listener.onObjects({ view, boxes: latestBoxes, isObscured });
     }
 
     async function processDepth(): Promise<void> {
-      const { input, view } = await captureImage('depth');
+      const { buffers, view } = await captureView('depth');
       const boxes = latestBoxes;
-      const inverseDepth = await estimateDepth(depthModel, input);
+      const inverseDepth = await estimateDepth(depthModel, buffers.depth);
       if (isActive()) listener.onDepth({ view, boxes, inverseDepth });
     }
 
@@ -90,13 +90,12 @@ export function createFrameSource(camera: Camera, loadModel: ModelLoader): Frame
       const bearingDeg = listener.getLightBearingDeg();
       if (bearingDeg === null) return;
       const lightDetector = await getModel('lights', manifest.detector);
-      const { input, view } = await captureImage('detail');
-      const readings = await readLights(
-        lightDetector,
-        wrapImage('detail', input),
-        view,
-        bearingDeg,
-      );
+      const { buffers, view } = await captureView('detail', 'overview');
+      const images = {
+        detail: wrapImage('detail', buffers.detail),
+        overview: wrapImage('overview', buffers.overview),
+      };
+      const readings = await readLights(lightDetector, images, view, bearingDeg);
       if (isActive()) listener.onLights(readings);
     }
 
@@ -118,7 +117,7 @@ export function createFrameSource(camera: Camera, loadModel: ModelLoader): Frame
         if (isStopped()) return;
         console.warn('Obstacle detection failed', error);
         listener.onFailure();
-        await wait(RETRY_DELAY_MS);
+        await waitForDelay(RETRY_DELAY_MS);
       });
     }
   }
@@ -135,7 +134,8 @@ export function createFrameSource(camera: Camera, loadModel: ModelLoader): Frame
     readSurfaces: async () => {
       const segmenter = await getModel('surfaces', manifest.segmenter);
       const { buffers } = await camera.captureFrame(['segmenter']);
-      return segmentSurfaces(segmenter, buffers.segmenter);
+      const classes = await segmentSurfaces(segmenter, buffers.segmenter);
+      return { image: wrapImage('segmenter', buffers.segmenter), classes };
     },
     captureScene: async (detectorPath) => {
       const detectorName = detectorPath ? 'sceneDetector' : 'detector';

@@ -1,8 +1,9 @@
 import { decodeDetectorOutput } from '@/domain/perception/detectorOutput';
-import { cropImage } from '@/domain/perception/image';
 import {
+  cropDetectorInput,
   getHousingCrop,
   getSearchTiles,
+  type LightImages,
   readHousing,
   selectCandidates,
 } from '@/domain/perception/lightSearch';
@@ -11,7 +12,6 @@ import type {
   CameraView,
   LabeledBox,
   LightReading,
-  RgbImage,
   SquareMap,
 } from '@/domain/perception/types';
 import type { Model } from '@/platform/perception/vision';
@@ -53,36 +53,26 @@ export async function segmentSurfaces(
   return { size: model.spec.input.size, values: new Int32Array(await runPixelModel(model, input)) };
 }
 
-function detectInRegion(detector: Model, image: RgbImage, region: Box): Promise<LabeledBox[]> {
-  const { size } = detector.spec.input;
-  return detectObjects(detector, cropImage(image, region, size, size).pixels.buffer, region);
+function detectInRegion(detector: Model, images: LightImages, target: Box): Promise<LabeledBox[]> {
+  const { input, region } = cropDetectorInput(images, target, detector.spec.input.size);
+  return detectObjects(detector, input.pixels.buffer, region);
 }
 
-/** Confirms the housing at `candidate` on a tight crop, and reads its lamp. */
-export async function confirmLight(
-  detector: Model,
-  image: RgbImage,
-  view: CameraView,
-  candidate: Box,
-): Promise<LightReading | null> {
-  const boxes = await detectInRegion(detector, image, getHousingCrop(view, candidate));
-  return readHousing(image, view, candidate, boxes);
-}
-
-/** Returns the pedestrian lights in `image` along `bearingDeg`, relative to the camera. */
+/** Returns the pedestrian lights in `images` along `bearingDeg`, relative to the camera. */
 export async function readLights(
   detector: Model,
-  image: RgbImage,
+  images: LightImages,
   view: CameraView,
   bearingDeg: number,
 ): Promise<LightReading[]> {
-  const boxes: LabeledBox[] = [];
+  const tileBoxes: LabeledBox[] = [];
   for (const tile of getSearchTiles(view, bearingDeg)) {
-    boxes.push(...(await detectInRegion(detector, image, tile)));
+    tileBoxes.push(...(await detectInRegion(detector, images, tile)));
   }
   const readings: LightReading[] = [];
-  for (const candidate of selectCandidates(image, view, boxes, bearingDeg)) {
-    const reading = await confirmLight(detector, image, view, candidate);
+  for (const candidate of selectCandidates(images.detail, view, tileBoxes, bearingDeg)) {
+    const cropBoxes = await detectInRegion(detector, images, getHousingCrop(view, candidate));
+    const reading = readHousing(images.detail, view, candidate, cropBoxes);
     if (reading) readings.push(reading);
   }
   return readings;

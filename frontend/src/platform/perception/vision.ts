@@ -27,6 +27,8 @@ export const IMAGE_FORMATS = {
   sceneDetector: getInputFormat(manifest.sceneDetector),
   /** For reading lights and signs. A 20 cm figure at 20 m is 14 pixels high. */
   detail: { width: 1440, height: 1920, dataType: 'uint8' } as ImageFormat,
+  /** For finding lights. A search tile is 320 pixels here, so it needs no resampling. */
+  overview: { width: 648, height: 864, dataType: 'uint8' } as ImageFormat,
 };
 
 export type FormatName = keyof typeof IMAGE_FORMATS;

@@ -58,7 +58,7 @@ async function encodeJpeg({ width, height, pixels }: RgbImage): Promise<Uint8Arr
 
 /** The back camera. Its session belongs to no component, so it also runs behind other screens. */
 export function createVisionCamera(previewOutput: CameraPreviewOutput): Camera {
-  /** A stop must not overtake the start before it. */
+  /** Runs starts and stops in the order of their calls. */
   const mutex = new Mutex();
   let connection: Connection | null = null;
 

@@ -80,7 +80,9 @@ export function startDetectionRun(
     if (getStatus() !== 'on' || isFrameObscured) return;
     const { sightings, occupancy } = analyzeDepth(view, inverseDepth, boxes);
     obstacles.addSightings(sightings, false);
-    pathAdvisor.update(occupancy, obstacles.hasPathObstacle() && !aim.isAimedAway());
+    if (obstacles.hasPathObstacle() && !aim.isAimedAway())
+      pathAdvisor.addOccupancy(view, occupancy);
+    else pathAdvisor.reset();
   }
 
   function getSearchBearingDeg(): number | null {

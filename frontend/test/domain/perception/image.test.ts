@@ -30,6 +30,6 @@ it.each([
   ['darkness with sensor noise', (index) => index % 13, true],
   ['a finger over the lens', (index) => 120 + (index % 7), true],
   ['a dim street', (index) => 10 + (index % 61), false],
-])('judges %s', (_name, getLevel, expected) => {
+])('classifies %s as obscured or not', (_name, getLevel, expected) => {
   expect(isImageObscured(createGrayImage(320, 320, getLevel))).toBe(expected);
 });

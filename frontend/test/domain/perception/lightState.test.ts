@@ -20,11 +20,11 @@ function readFrames(frames, frameMs = FRAME_MS) {
   return getCurrentLight(tracker, (frames.length - 1) * frameMs);
 }
 
-const repeat = (readings, count) => Array(count).fill(readings);
+const repeatFrame = (readings, count) => Array(count).fill(readings);
 
 it('confirms green on the third consecutive frame', () => {
-  expect(readFrames(repeat([green], 2))).toBeNull();
-  expect(readFrames(repeat([green], 3))).toMatchObject({ state: 'green', distanceM: 12 });
+  expect(readFrames(repeatFrame([green], 2))).toBeNull();
+  expect(readFrames(repeatFrame([green], 3))).toMatchObject({ state: 'green', distanceM: 12 });
 });
 
 it('starts the count again after a frame without the light', () => {
@@ -32,29 +32,29 @@ it('starts the count again after a frame without the light', () => {
 });
 
 it('does not join frames that are a second apart', () => {
-  expect(readFrames(repeat([green], 5), 1000)).toBeNull();
+  expect(readFrames(repeatFrame([green], 5), 1000)).toBeNull();
 });
 
 it('needs a confidence of 0.7', () => {
-  expect(readFrames(repeat([{ ...green, confidence: 0.69 }], 9))).toBeNull();
-  expect(readFrames(repeat([{ ...green, confidence: 0.7 }], 3))?.state).toBe('green');
+  expect(readFrames(repeatFrame([{ ...green, confidence: 0.69 }], 9))).toBeNull();
+  expect(readFrames(repeatFrame([{ ...green, confidence: 0.7 }], 3))?.state).toBe('green');
 });
 
 it('confirms nothing while two housings disagree', () => {
-  expect(readFrames(repeat([green, red], 9))).toBeNull();
+  expect(readFrames(repeatFrame([green, red], 9))).toBeNull();
 });
 
 it('keeps green through a short occlusion, and loses it after a second', () => {
-  expect(readFrames([...repeat([green], 3), ...repeat([], 3)])?.state).toBe('green');
-  expect(readFrames([...repeat([green], 3), ...repeat([], 4)])).toBeNull();
+  expect(readFrames([...repeatFrame([green], 3), ...repeatFrame([], 3)])?.state).toBe('green');
+  expect(readFrames([...repeatFrame([green], 3), ...repeatFrame([], 4)])).toBeNull();
 });
 
 it('ends green on the first red figure, at any confidence', () => {
-  expect(readFrames([...repeat([green], 3), [{ ...red, confidence: 0.2 }]])).toBeNull();
+  expect(readFrames([...repeatFrame([green], 3), [{ ...red, confidence: 0.2 }]])).toBeNull();
 });
 
 it('does not call green fresh when red was last seen long before', () => {
-  const frames = [...repeat([red], 3), ...repeat([], 12), ...repeat([green], 3)];
+  const frames = [...repeatFrame([red], 3), ...repeatFrame([], 12), ...repeatFrame([green], 3)];
 
   expect(readFrames(frames)).toMatchObject({ state: 'green', isSeenToChange: false });
 });

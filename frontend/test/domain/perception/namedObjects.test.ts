@@ -8,7 +8,7 @@ function locateObject(object, view = LEVEL_VIEW) {
   return locateNamedObjects(view, renderBoxes(view, [object]))[0];
 }
 
-it('places a foot on the lower edge of a level frame at 1.4 m / tan(33.5°)', () => {
+it('gives a foot on the lower edge of a level frame the distance 1.4 m / tan(33.5°)', () => {
   const box = { label: 'bicycle', score: 0.9, left: 0.4, right: 0.6, top: 0.7, bottom: 1 };
 
   expect(locateNamedObjects(LEVEL_VIEW, [box])[0].distanceM).toBeCloseTo(2.115, 2);
@@ -28,7 +28,7 @@ it('takes an object that the frame cuts off as near', () => {
   expect(locateObject({ ...person, forwardM: 1 }).distanceM).toBeLessThan(2);
 });
 
-it('places a child by the feet, not by the height of an adult', () => {
+it("measures a child's distance by the feet, not by the height of an adult", () => {
   expect(locateObject({ ...person, forwardM: 3, topM: 1.1 }).distanceM).toBeCloseTo(3, 1);
 });
 

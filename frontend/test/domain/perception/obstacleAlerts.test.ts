@@ -5,7 +5,7 @@ import { PERSON } from '@test/fixtures/perception/sightings';
 const OPTIONS = { sensitivity: 'normal', hangingAlerts: true, isRoadsideMode: false };
 const SIGN = { ...PERSON, label: 'stopSign', heightBand: 'head' };
 
-function selectAt(timeMs, sightings, recentAlerts = [], nextId = 1) {
+function selectAlertsAt(timeMs, sightings, recentAlerts = [], nextId = 1) {
   const { tracks } = updateTracker({ ...INITIAL_TRACKER, nextId }, sightings, {
     timeMs,
     odometerM: 0,
@@ -23,7 +23,11 @@ it.each([
 });
 
 it('orders a hanging obstacle, then one in the path, then one beside it', () => {
-  const alerts = selectAt(0, [{ ...PERSON, bearingDeg: 25 }, PERSON, { ...SIGN, distanceM: 2.5 }]);
+  const alerts = selectAlertsAt(0, [
+    { ...PERSON, bearingDeg: 25 },
+    PERSON,
+    { ...SIGN, distanceM: 2.5 },
+  ]);
 
   expect(alerts.map(({ priority }) => priority)).toEqual([
     'hangingObstacle',
@@ -33,24 +37,26 @@ it('orders a hanging obstacle, then one in the path, then one beside it', () => 
 });
 
 it('does not repeat a label and bearing within 3 s, even for a new track', () => {
-  const recentAlerts = selectAt(0, [PERSON]);
+  const recentAlerts = selectAlertsAt(0, [PERSON]);
 
-  expect(selectAt(2999, [PERSON], recentAlerts, 2)).toEqual([]);
-  expect(selectAt(3000, [PERSON], recentAlerts, 2)).toHaveLength(1);
+  expect(selectAlertsAt(2999, [PERSON], recentAlerts, 2)).toEqual([]);
+  expect(selectAlertsAt(3000, [PERSON], recentAlerts, 2)).toHaveLength(1);
 });
 
 it('announces the same label at another bearing at once', () => {
-  expect(selectAt(200, [{ ...PERSON, bearingDeg: 20 }], selectAt(0, [PERSON]), 2)).toHaveLength(1);
+  expect(
+    selectAlertsAt(200, [{ ...PERSON, bearingDeg: 20 }], selectAlertsAt(0, [PERSON]), 2),
+  ).toHaveLength(1);
 });
 
 it('warns again at once when a hanging obstacle comes within 2.5 m', () => {
-  const recentAlerts = selectAt(0, [SIGN]);
+  const recentAlerts = selectAlertsAt(0, [SIGN]);
 
-  expect(selectAt(500, [{ ...SIGN, distanceM: 2.4 }], recentAlerts)).toMatchObject([
+  expect(selectAlertsAt(500, [{ ...SIGN, distanceM: 2.4 }], recentAlerts)).toMatchObject([
     { priority: 'hangingObstacle' },
   ]);
 });
 
 it('waits for a second frame of an obstacle that only depth sees', () => {
-  expect(selectAt(0, [{ ...PERSON, label: 'obstacle' }])).toEqual([]);
+  expect(selectAlertsAt(0, [{ ...PERSON, label: 'obstacle' }])).toEqual([]);
 });

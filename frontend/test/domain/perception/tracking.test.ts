@@ -48,7 +48,7 @@ it('takes a region that does not grow as far away', () => {
   expect(trackFrames([[BOARD], [BOARD]])[0].distanceM).toBe(Infinity);
 });
 
-it('makes no companion of an object before a walker who stands', () => {
+it('does not take an object for a companion while the walker stands', () => {
   expect(trackFrames(Array(10).fill([PERSON]), 0)[0].isCompanion).toBe(false);
 });
 

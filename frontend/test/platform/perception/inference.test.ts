@@ -1,3 +1,5 @@
+import { FULL_FRAME } from '@/domain/perception/cameraGeometry';
+import { cropImage } from '@/domain/perception/image';
 import manifest from '@/domain/perception/modelManifest.json';
 import { estimateDepth, readLights } from '@/platform/perception/inference';
 import { drawLamp, WALKING_FIGURE } from '@test/support/drawLamp';
@@ -20,7 +22,7 @@ function drawFrame(left) {
       ((760 + row) * 1440 + left) * 3,
     );
   }
-  return frame;
+  return { detail: frame, overview: cropImage(frame, FULL_FRAME, 648, 864) };
 }
 
 /** A detector that boxes whatever is not sky, as `classIndex`. */

@@ -66,7 +66,7 @@ beforeEach(() => {
 it.each([
   ['ios', 'yuv'],
   ['android', 'native'],
-])('asks %s for the %s pixel format', async (os, pixelFormat) => {
+])('on %s requests the %s pixel format', async (os, pixelFormat) => {
   Platform.OS = os;
 
   await startCamera();
@@ -76,7 +76,7 @@ it.each([
   );
 });
 
-it('returns a frame that nobody asked for without resizing it', async () => {
+it('disposes an unrequested frame without resizing it', async () => {
   const { deliverFrame } = await startCamera();
 
   const frame = await deliverFrame();
@@ -122,7 +122,7 @@ it('serves two callers from consecutive frames', async () => {
   ]);
 });
 
-it('rejects when resizing fails, and still returns the frame', async () => {
+it('rejects when resizing fails, and still disposes the frame', async () => {
   const { camera, deliverFrame } = await startCamera();
   mockResize.mockImplementation(() => {
     throw new Error('Device lost');
@@ -144,7 +144,7 @@ it('rejects when no frame arrives in 4 s', async () => {
   await assertion;
 });
 
-it('does not let a stop overtake the start before it', async () => {
+it('completes a pending start before a stop', async () => {
   const { camera, session } = await startCamera();
 
   await Promise.all([camera.start(), camera.stop()]);

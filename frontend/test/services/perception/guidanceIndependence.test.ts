@@ -37,7 +37,7 @@ async function walkRoute(prepareDevice = (_device) => {}) {
   };
 }
 
-/** Puts another object in the path on every frame, so that no repeat rule quietens them. */
+/** Puts another object in the path on every frame, so that no repeat rule suppresses them. */
 function detectOnEveryFrame(device) {
   let frameIndex = 0;
   const emitFrame = () => {
@@ -81,7 +81,7 @@ it('starts every turn prompt before its corner, at most 3 s later than on a quie
   expect(Math.min(...distancesToCornerM)).toBeGreaterThan(3);
 });
 
-it('guides exactly as without a camera while the models never answer', async () => {
+it('guides exactly as without a camera while the models never resolve', async () => {
   jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
   const runModel = jest.fn(() => new Promise<ArrayBuffer[]>(() => {}));
   const loadModel: ModelLoader = async (spec) => ({ spec, run: runModel });

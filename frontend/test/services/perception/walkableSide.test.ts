@@ -50,6 +50,17 @@ it('drops advice whose side is taken while it waits to be spoken', async () => {
   expect(walk.getTexts('pathAdvice')).toEqual(['Path blocked.']);
 });
 
+it('drops advice whose side turns out to be road while it waits to be spoken', async () => {
+  const walk = await startPerceptionWalk();
+  walk.showObjects(barrier);
+  await walk.stand(1);
+
+  walk.scene.setState({ roadSides: ['left'] });
+  await walk.stand(10);
+
+  expect(walk.getTexts('pathAdvice')).toEqual(['Path blocked.']);
+});
+
 it('announces an obstacle on a crossing, but never a side to step to', async () => {
   const walk = await startPerceptionWalk(
     buildWalkRequest(ROUTE_L, { crossings: [{ offsetM: 40 }] }),
