@@ -158,12 +158,40 @@ export function projectOntoRange(
   return selectNearest(projectOntoSegments(line, coordinate, fromM, toM));
 }
 
-/** Returns the nearest point to `coordinate` on the whole line, in logarithmic time. */
-export function projectOntoLine(line: RouteLine, coordinate: Coordinate): LineProjection {
-  const projectSegment = (index: number): LineProjection =>
-    projectOntoSegment(line, line.segments[index]!, coordinate);
+/** Returns the nearest point from `fromM` on that is within `radiusM` of `coordinate`, or null. */
+export function projectWithinRadius(
+  line: RouteLine,
+  coordinate: Coordinate,
+  radiusM: number,
+  fromM: number,
+): LineProjection | null {
+  const firstIndex = findSegmentIndex(line, fromM);
+  const projections = line.segmentIndex
+    .search(...line.ruler.bufferPoint(toPosition(coordinate), radiusM))
+    .filter((index) => index >= firstIndex)
+    // Of two equally near points, as on an out-and-back route, the earlier one is chosen.
+    .sort((first, second) => first - second)
+    .map((index) => projectOntoSegment(line, line.segments[index]!, coordinate, fromM))
+    .filter(({ distanceM }) => distanceM <= radiusM);
+  return projections.length > 0 ? selectNearest(projections) : null;
+}
+
+/** Returns the nearest point to `coordinate` on the line from `fromM` on, by the spatial index. */
+export function projectOntoLine(
+  line: RouteLine,
+  coordinate: Coordinate,
+  fromM = 0,
+): LineProjection {
+  const firstIndex = findSegmentIndex(line, fromM);
+  const isInRange = (index: number): boolean => index >= firstIndex;
   // The segment with the nearest bounding box gives an upper bound for the search radius.
-  const bound = projectSegment(line.segmentIndex.neighbors(coordinate.lon, coordinate.lat, 1)[0]!);
-  const searchBox = line.ruler.bufferPoint(toPosition(coordinate), bound.distanceM);
-  return selectNearest([bound, ...line.segmentIndex.search(...searchBox).map(projectSegment)]);
+  const [index] = line.segmentIndex.neighbors(
+    coordinate.lon,
+    coordinate.lat,
+    1,
+    Infinity,
+    isInRange,
+  );
+  const bound = projectOntoSegment(line, line.segments[index!]!, coordinate, fromM);
+  return projectWithinRadius(line, coordinate, bound.distanceM, fromM) ?? bound;
 }

@@ -3,7 +3,8 @@ import {
   createRouteLine,
   getChordBearingDeg,
   getPointAtOffset,
-  projectOntoRange,
+  projectOntoLine,
+  projectWithinRadius,
   type RouteLine,
   sliceLine,
 } from '@/domain/geo/routeLine';
@@ -26,7 +27,7 @@ export function findRejoinTarget(
   minOffsetM: number,
   position: Coordinate,
 ): Coordinate {
-  const { offsetM } = projectOntoRange(line, position, minOffsetM, line.lengthM);
+  const { offsetM } = projectOntoLine(line, position, minOffsetM);
   const crossing = steps.find((step) => step.offsetM < offsetM && offsetM < step.endOffsetM);
   return getPointAtOffset(line, crossing?.endOffsetM ?? offsetM);
 }
@@ -39,14 +40,15 @@ function findJunction(
 ): Junction | null {
   const { points, offsetsM } = approach.line;
   for (const [index, point] of points.entries()) {
+    const isLast = index === points.length - 1;
+    const radiusM = isLast ? OFF_ROUTE_DISTANCE_M : CONTACT_DISTANCE_M;
+    const contact = projectWithinRadius(saved, point, radiusM, minOffsetM);
+    if (!contact) continue;
     const approachOffsetM = offsetsM[index]!;
-    const { offsetM, distanceM } = projectOntoRange(saved, point, minOffsetM, saved.lengthM);
     const isInRoad = approach.steps.some(
       (step) => step.offsetM < approachOffsetM - 1 && approachOffsetM + 1 < step.endOffsetM,
     );
-    const isLast = index === points.length - 1;
-    const isContact = distanceM <= (isLast ? OFF_ROUTE_DISTANCE_M : CONTACT_DISTANCE_M);
-    if (isContact && (isLast || !isInRoad)) return { approachOffsetM, savedOffsetM: offsetM };
+    if (isLast || !isInRoad) return { approachOffsetM, savedOffsetM: contact.offsetM };
   }
   return null;
 }
@@ -70,8 +72,10 @@ export function spliceRoutes(
   const { approachOffsetM, savedOffsetM } = junction;
 
   const head = sliceLine(approach.line, 0, approachOffsetM);
-  const points = [...head, ...sliceLine(saved.line, savedOffsetM, saved.line.lengthM)];
-  const line = createRouteLine(points);
+  const sliceTail = (lengthM: number): Coordinate[] =>
+    sliceLine(saved.line, savedOffsetM, savedOffsetM + lengthM);
+  // The junction's geometry needs only the first metres of the tail.
+  const line = createRouteLine([...head, ...sliceTail(BEARING_CHORD_M)]);
   const junctionM = line.offsetsM[head.length]!;
   const shiftM = junctionM - savedOffsetM;
   const isBefore = ({ offsetM }: { offsetM: number }): boolean => offsetM < approachOffsetM - 1;
@@ -96,8 +100,8 @@ export function spliceRoutes(
   }));
 
   const plan: RoutePlan = {
-    points,
-    distanceM: line.lengthM,
+    points: [...head, ...sliceTail(saved.line.lengthM - savedOffsetM)],
+    distanceM: saved.line.lengthM + shiftM,
     steps: [...headSteps, junctionStep, ...tailSteps].map((step, index, steps) => ({
       ...step,
       index,

@@ -7,6 +7,7 @@ import {
   getPointAtOffset,
   projectOntoLine,
   projectOntoRange,
+  projectWithinRadius,
   sliceLine,
 } from '@/domain/geo/routeLine';
 import { ORIGIN, ROUTE_L, toCoordinate } from '@test/support/buildPlan';
@@ -25,6 +26,18 @@ test('projects a point beside the second leg', () => {
 test('a projection onto a range stays inside the range', () => {
   expect(projectOntoRange(lineL, toCoordinate([30, 100]), 20, 60).offsetM).toBe(60);
 });
+
+test.each([
+  [10, 0, 50],
+  [7, 0, undefined],
+  [10, 60, undefined],
+])(
+  'within %i m of (8,50) and from %i m on, the nearest offset is %s',
+  (radiusM, fromM, expected) => {
+    const projection = projectWithinRadius(lineL, toCoordinate([8, 50]), radiusM, fromM);
+    expect(projection ? Math.round(projection.offsetM) : undefined).toBe(expected);
+  },
+);
 
 test('an offset beyond either end gives that end', () => {
   expect(getPointAtOffset(lineL, -5)).toEqual(toCoordinate([0, 0]));
@@ -49,9 +62,9 @@ test('rejects an empty line', () => {
 });
 
 test('the indexed projection equals the exhaustive one', () => {
-  const property = fc.property(anyLine, coordinate, (line, point) => {
-    const expected = projectOntoRange(line, point, 0, line.lengthM);
-    expect(projectOntoLine(line, point).distanceM).toBeCloseTo(expected.distanceM, 6);
+  const property = fc.property(anyLine, coordinate, meters, (line, point, fromM) => {
+    const expected = projectOntoRange(line, point, fromM, Infinity);
+    expect(projectOntoLine(line, point, fromM).distanceM).toBeCloseTo(expected.distanceM, 6);
   });
   fc.assert(property, SEED);
 });
