@@ -1,5 +1,6 @@
 import { getDistanceM } from '@/domain/geo/geodesy';
 import { projectOntoLine } from '@/domain/geo/routeLine';
+import { isClearingRoad } from '@/domain/guidance/crossingMode';
 import { getOffRouteDistanceM } from '@/domain/guidance/deviation';
 import { isWeakFix } from '@/domain/guidance/gpsSignal';
 import type {
@@ -38,6 +39,8 @@ export function findArrival(phase: FollowingPhase, context: FixContext): PhaseUp
   if (remainingM > 2 * STOPPED_ARRIVAL_DISTANCE_M || !isNearLine || !isOnLastLeg(phase)) {
     return null;
   }
+  // A walker who hears that they have arrived stops, so they must be out of the road.
+  if (isClearingRoad(phase, nowMs)) return null;
 
   const fixDistanceM = isWeakFix(fix) ? Infinity : getDistanceM(fix, route.destination);
   const distanceM = Math.min(fixDistanceM, getDistanceM(match.point, route.destination));

@@ -7,6 +7,8 @@ import { CROSSING_NOTICE_DISTANCE_M, QUIET_ZONE_DISTANCE_M } from '@/domain/guid
 import type { CrossingMode } from '@/domain/guidance/walk';
 
 const LEAVING_DISTANCE_M = 10;
+/** The time to walk about one standard deviation of GPS error. */
+const ROAD_CLEARANCE_MS = 4000;
 
 /** Returns the first crossing not yet completed whose near kerb is within `distanceM`. */
 function findCrossingAhead(phase: FollowingPhase, distanceM: number): GuidedStep | null {
@@ -34,6 +36,11 @@ export function isInQuietZone(phase: FollowingPhase): boolean {
   return phase.warning === null && findCrossingAhead(phase, QUIET_ZONE_DISTANCE_M) !== null;
 }
 
+/** Returns true just after a crossing counts as completed, when GPS may be ahead of the walker. */
+export function isClearingRoad({ crossedAtMs }: FollowingPhase, nowMs: number): boolean {
+  return crossedAtMs !== null && nowMs - crossedAtMs < ROAD_CLEARANCE_MS;
+}
+
 export function getRouteCrossingMode(phase: FollowingPhase): CrossingMode | null {
   if (phase.warning !== null) return null;
   const ahead = findCrossingAhead(phase, CROSSING_NOTICE_DISTANCE_M);
@@ -53,4 +60,11 @@ export function getCrossingMode({ phase, motion, signal }: GuidanceState): Cross
   if (!fix || !hasPosition(signal)) return null;
   if (phase.name === 'following') return getRouteCrossingMode(phase);
   return phase.name === 'freeWalk' ? getFreeWalkCrossingMode(phase, fix) : null;
+}
+
+/** Returns true while announcements that can wait are held, so that the walker hears traffic. */
+export function shouldHoldAnnouncements(state: GuidanceState): boolean {
+  const { phase, signal, nowMs } = state;
+  const isClearing = phase.name === 'following' && isClearingRoad(phase, nowMs);
+  return (isClearing && hasPosition(signal)) || getCrossingMode(state)?.phase === 'crossing';
 }

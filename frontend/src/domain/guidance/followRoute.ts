@@ -21,6 +21,7 @@ import { matchPosition, SEARCH_WINDOW_M } from '@/domain/guidance/matchPosition'
 import { advancePassedIndex, findPassedIndex } from '@/domain/guidance/passedSteps';
 import { joinRoute, leaveRoute } from '@/domain/guidance/routeTransitions';
 import { createPromptHistory } from '@/domain/guidance/stepPrompts';
+import { isCrossingStep } from '@/domain/guidance/stepTiming';
 
 const REOPEN_DISTANCE_M = 25;
 
@@ -41,6 +42,7 @@ function trackWalker(phase: FollowingPhase, context: FixContext): FollowingPhase
     ? phase.passedIndex
     : advancePassedIndex(route, phase.passedIndex, match.offsetM, motion);
   const isTurnMade = phase.warning === 'missedTurn' && passedIndex > phase.passedIndex;
+  const hasCrossed = route.steps.slice(phase.passedIndex + 1, passedIndex + 1).some(isCrossingStep);
   return {
     ...phase,
     match,
@@ -49,6 +51,7 @@ function trackWalker(phase: FollowingPhase, context: FixContext): FollowingPhase
     reversal: updateReversal({ ...phase, match }, context),
     deviatingSinceMs: isDeviating ? (phase.deviatingSinceMs ?? fix.timestampMs) : null,
     standingSinceMs: motion.isWalking ? null : (phase.standingSinceMs ?? nowMs),
+    crossedAtMs: hasCrossed ? nowMs : phase.crossedAtMs,
   };
 }
 

@@ -46,6 +46,8 @@ export type FollowingPhase = {
   /** The fix timestamp since which the walker has been too far from `match`. */
   deviatingSinceMs: number | null;
   standingSinceMs: number | null;
+  /** When the latest crossing was completed. */
+  crossedAtMs: number | null;
 };
 
 /** Not on the route: not yet, or no longer (`isOffRoute`). */

@@ -41,6 +41,7 @@ export function joinRoute(
     reversal: null,
     deviatingSinceMs: null,
     standingSinceMs: null,
+    crossedAtMs: null,
   };
 }
 

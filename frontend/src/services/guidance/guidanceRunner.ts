@@ -1,5 +1,5 @@
 import { getBeacon } from '@/domain/guidance/beacon';
-import { getCrossingMode } from '@/domain/guidance/crossingMode';
+import { shouldHoldAnnouncements } from '@/domain/guidance/crossingMode';
 import { advanceGuidance, createGuidanceState, type GuidanceEvent } from '@/domain/guidance/engine';
 import { hasPosition } from '@/domain/guidance/gpsSignal';
 import type { GuidanceState, Phase } from '@/domain/guidance/guidanceState';
@@ -54,7 +54,7 @@ export function createGuidanceRunner(
     if (state.phase.name === 'away' && previous.phase.name === 'following') {
       announcer.cancel(KEY_PREFIX);
     }
-    announcer.setCrossing(getCrossingMode(state)?.phase === 'crossing');
+    announcer.setCrossing(shouldHoldAnnouncements(state));
     update.prompts.forEach(announcePrompt);
     announcer.setBeacon(getBeacon(state));
     if (!isStopped) onChange(state);

@@ -1,4 +1,5 @@
-import { readExactFix } from '@dev/simulation/gpsError';
+import { moveCoordinate } from '@/domain/geo/geodesy';
+import { type GpsReceiver, readExactFix } from '@dev/simulation/gpsError';
 import { buildWalkRequest, type MeterPoint, ROUTE_L, toCoordinate } from '@test/support/buildPlan';
 import { startTestWalk } from '@test/support/startTestWalk';
 import { line, standAt, walkPath } from '@test/support/walkPath';
@@ -56,8 +57,7 @@ test('Repeat is answered while crossing', async () => {
 test('fixes that drift across the road do not end the wait at the kerb', async () => {
   const { device, getWalk } = await startTestWalk(straightOver);
   await walkPath(device, line([0, 0], [0, 100]));
-  const receiver: typeof readExactFix = (pose, nowMs) =>
-    readExactFix({ ...pose, speedMps: 0 }, nowMs);
+  const receiver: GpsReceiver = (pose, nowMs) => readExactFix({ ...pose, speedMps: 0 }, nowMs);
   await walkPath(device, line([0, 100], [0, 115]), { receiver });
   expect(getWalk().crossingMode?.phase).toBe('crossing');
 });
@@ -135,7 +135,29 @@ test('arrival waits for the far kerb of the last crossing', async () => {
   const request = buildWalkRequest(line([0, 0], [0, 112]), { crossings: [{ offsetM: 100 }] });
   const { device, getLines, getWalkedM } = await startTestWalk(request);
   await walkPath(device, line([0, 0], [0, 112]));
+  await standAt(device, [0, 112], 5);
   expect(getWalkedM(getLines('arrival')[0]!.startedAtMs)).toBeGreaterThan(109);
+});
+
+describe('with fixes 6 m ahead of the walker', () => {
+  const receiver: GpsReceiver = (pose, nowMs) =>
+    readExactFix({ ...pose, ...moveCoordinate(pose, 6, 0) }, nowMs);
+
+  test('arrival is not declared between the kerbs', async () => {
+    const request = buildWalkRequest(line([0, 0], [0, 118]), { crossings: [{ offsetM: 100 }] });
+    const { device, getLines, getWalkedM } = await startTestWalk(request);
+    await walkPath(device, line([0, 0], [0, 118]), { receiver });
+    expect(getWalkedM(getLines('arrival')[0]!.startedAtMs)).toBeGreaterThan(110);
+  });
+
+  test('the turns beyond a crossing are not repeated between the kerbs', async () => {
+    const route = line([0, 0], [0, 114], [7, 114], [7, 200]);
+    const request = buildWalkRequest(route, { crossings: [{ offsetM: 100 }] });
+    const { device, getLines, getWalkedM } = await startTestWalk(request);
+    await walkPath(device, route, { receiver });
+    const offsetsM = getLines().map(({ startedAtMs }) => getWalkedM(startedAtMs));
+    expect(offsetsM.filter((offsetM) => offsetM > 100 && offsetM < 110)).toEqual([]);
+  });
 });
 
 test('the loss of GPS is announced at a kerb too', async () => {
