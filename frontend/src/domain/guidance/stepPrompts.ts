@@ -1,3 +1,4 @@
+import { isClearingRoad } from '@/domain/guidance/crossingMode';
 import type { FollowingPhase, PromptHistory } from '@/domain/guidance/guidanceState';
 import { getStepPair, type GuidedStep } from '@/domain/guidance/guidedRoute';
 import type { StepPrompt } from '@/domain/guidance/prompt';
@@ -6,6 +7,7 @@ import {
   findClusterEnd,
   findImminentCrossing,
   findNextCrossing,
+  FOLLOW_UP_DISTANCE_M,
   getDistanceToM,
   getExecuteDistanceM,
   getNextStep,
@@ -67,16 +69,21 @@ function findChainedPrompt(
   timing: Timing,
 ): DuePrompt | null {
   const previous = phase.route.steps[step.index - 1]!;
+  const canWait = step.approachM >= FOLLOW_UP_DISTANCE_M && isClearingRoad(phase, timing.nowMs);
   const isDue = isCrossingStep(previous)
     ? findImminentCrossing(phase, timing) === previous
-    : phase.passedIndex >= step.index - 2;
+    : phase.passedIndex >= step.index - 2 && !canWait;
   return isDue ? buildInstruction(phase, [previous, step], true) : null;
 }
 
 /** Gives the further steps of a cluster in advance, one a prompt and in order. */
 function findFollowUpPrompt(phase: FollowingPhase, timing: Timing): DuePrompt | null {
   const { route, history } = phase;
-  const firstStep = findImminentCrossing(phase, timing) ?? getNextStep(phase);
+  const nextStep = getNextStep(phase);
+  // Only the step at the far kerb is needed in the road, and it is no follow-up.
+  const isInRoad = isCrossingStep(nextStep) && getDistanceToM(phase, nextStep) < 0;
+  if (isInRoad && timing.motion.isWalking) return null;
+  const firstStep = findImminentCrossing(phase, timing) ?? nextStep;
   const stepIndex = history.preparedIndex + 1;
   if (stepIndex > findClusterEnd(route, firstStep)) return null;
   return buildInstruction(phase, [route.steps[stepIndex]!], false);

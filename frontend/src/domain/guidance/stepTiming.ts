@@ -14,11 +14,11 @@ const LONG_PROMPT_DURATION_S = 3.3;
 /** Starts a prompt before a crossing earlier, so that it ends before the quiet zone. */
 const QUIET_ZONE_LEAD_M = 3;
 /** A step this close to another cannot wait until the walker has completed the other. */
-const FOLLOW_UP_DISTANCE_M = 12;
+export const FOLLOW_UP_DISTANCE_M = 12;
 /** More than this cannot be remembered; the rest is given on the way. */
 const MAX_FOLLOW_UP_COUNT = 3;
 
-export type Timing = Pick<FixContext, 'motion' | 'preferences'>;
+export type Timing = Pick<FixContext, 'motion' | 'preferences' | 'nowMs'>;
 
 /** Returns how far before `steps` their execute prompt starts, so that it ends in time. */
 export function getExecuteDistanceM(steps: GuidedStep[], { motion, preferences }: Timing): number {

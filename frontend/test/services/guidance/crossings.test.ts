@@ -150,14 +150,17 @@ describe('with fixes 6 m ahead of the walker', () => {
     expect(getWalkedM(getLines('arrival')[0]!.startedAtMs)).toBeGreaterThan(110);
   });
 
-  test('the turns beyond a crossing are not repeated between the kerbs', async () => {
-    const route = line([0, 0], [0, 114], [7, 114], [7, 200]);
-    const request = buildWalkRequest(route, { crossings: [{ offsetM: 100 }] });
-    const { device, getLines, getWalkedM } = await startTestWalk(request);
-    await walkPath(device, route, { receiver });
-    const offsetsM = getLines().map(({ startedAtMs }) => getWalkedM(startedAtMs));
-    expect(offsetsM.filter((offsetM) => offsetM > 100 && offsetM < 110)).toEqual([]);
-  });
+  test.each([7, 14])(
+    'two turns %i m apart beyond a crossing are not given between the kerbs',
+    async (gapM) => {
+      const route = line([0, 0], [0, 114], [gapM, 114], [gapM, 200]);
+      const request = buildWalkRequest(route, { crossings: [{ offsetM: 100 }] });
+      const { device, getLines, getWalkedM } = await startTestWalk(request);
+      await walkPath(device, route, { receiver });
+      const offsetsM = getLines().map(({ startedAtMs }) => getWalkedM(startedAtMs));
+      expect(offsetsM.filter((offsetM) => offsetM > 100 && offsetM < 110)).toEqual([]);
+    },
+  );
 });
 
 test('the loss of GPS is announced at a kerb too', async () => {
@@ -185,6 +188,17 @@ test('two crossings around a corner and the turn after them are all given before
     'After that crossing, turn left.',
   ]);
   expect(getWalkedM(lines.at(-1)!.endedAtMs)).toBeLessThan(95);
+});
+
+test('a walker who joins the route between the kerbs hears only the first of the turns beyond', async () => {
+  const route = line([0, 0], [0, 130], [7, 130], [7, 200]);
+  const request = buildWalkRequest(route, { crossings: [{ offsetM: 100, lengthM: 30 }] });
+  const { device, getLines } = await startTestWalk(request);
+  await walkPath(device, line([0, 102], [0, 129]));
+  expect(getLines('crossing', 'execute').map(({ stepIndexes }) => stepIndexes)).toEqual([
+    [1],
+    [1, 2],
+  ]);
 });
 
 test('a walk that starts at a kerb still gives its distance and arrival time', async () => {
