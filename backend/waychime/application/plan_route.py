@@ -4,7 +4,7 @@ from sqlalchemy import Engine
 
 from waychime.domain.directions.corridor import is_detour_acceptable, list_margins, list_tile_keys
 from waychime.domain.directions.describe_route import describe_route
-from waychime.domain.directions.edge_parts import list_edge_parts
+from waychime.domain.directions.edge_parts import EdgePart, list_edge_parts
 from waychime.domain.directions.errors import (
     NoPathError,
     OutsideMapError,
@@ -35,37 +35,41 @@ def plan_route(
         _require_map_coverage(engine, "to", destination)
         raise RouteTooLongError(f"from and to are more than {MAX_ROUTE_LENGTH_M} m apart.")
 
-    route = None
     for margin_m in list_margins(straight_distance_m):
         regions = find_tiles(engine, list_tile_keys(origin, destination, margin_m))
-        route = _find_route(engine, regions, (origin, destination), margin_m, heading_deg)
-        if route and is_detour_acceptable(route.line.length_m, straight_distance_m, margin_m):
+        parts = _find_edge_parts(engine, regions, (origin, destination), margin_m, heading_deg)
+        length_m = sum(part.length_m for part in parts)
+        if parts and is_detour_acceptable(length_m, straight_distance_m, margin_m):
             break
-    if route is None:
+    if not parts:
         raise NoPathError("No walkable path connects from and to.")
-    if route.line.length_m > MAX_ROUTE_LENGTH_M:
+    if length_m > MAX_ROUTE_LENGTH_M:
         raise RouteTooLongError(f"The route is longer than {MAX_ROUTE_LENGTH_M} m.")
-    return describe_route(route)
+    return describe_route(Route(parts))
 
 
-def _find_route(
+def _find_edge_parts(
     engine: Engine,
     regions: list[list[Tile]],
     ends: tuple[Point, Point],
     margin_m: float,
     heading_deg: float | None,
-) -> Route | None:
-    """Return None if a wider corridor may hold a route."""
+) -> list[EdgePart]:
+    """Return an empty list if a wider corridor may hold a route."""
     # An edge reaches up to MAX_WAY_LENGTH_M out of its tile.
     radius_m = min(margin_m - MAX_WAY_LENGTH_M, MAX_SNAP_DISTANCE_M)
-    starts, finishes = ([find_snaps(tiles, end, radius_m) for tiles in regions] for end in ends)
+    start_snaps, end_snaps = (
+        [find_snaps(tiles, end, radius_m) for tiles in regions] for end in ends
+    )
     candidates = [
         (tiles, *pair)
-        for tiles, pair in zip(regions, map(pair_snaps, starts, finishes), strict=True)
+        for tiles, pair in zip(regions, map(pair_snaps, start_snaps, end_snaps), strict=True)
         if pair
     ]
     if not candidates and radius_m == MAX_SNAP_DISTANCE_M:
-        for parameter, point, snaps in zip(("from", "to"), ends, (starts, finishes), strict=True):
+        for parameter, point, snaps in zip(
+            ("from", "to"), ends, (start_snaps, end_snaps), strict=True
+        ):
             if not any(snaps):
                 _require_map_coverage(engine, parameter, point)
                 raise TooFarFromPathError(
@@ -76,8 +80,8 @@ def _find_route(
     # Where regions overlap, the one that comes closest to both ends wins.
     for tiles, start, end in sorted(candidates, key=lambda item: item[1].score_m + item[2].score_m):
         if path := find_path(tiles, start, end, heading_deg):
-            return Route(list_edge_parts(path, start.offset_m, end.offset_m))
-    return None
+            return list_edge_parts(path, start.offset_m, end.offset_m)
+    return []
 
 
 def _require_map_coverage(engine: Engine, parameter: str, point: Point) -> None:

@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from typing import NamedTuple
 
 from waychime.domain.directions.corners import END_DISTANCE_M
-from waychime.domain.directions.crossings import RouteCrossing
+from waychime.domain.directions.crossings import RouteCrossing, find_overlapping_crossings
 from waychime.domain.directions.model import ForkBranch, Maneuver, StairsDirection
 from waychime.domain.directions.route import Route, Section
 from waychime.domain.directions.turns import MAX_LANDING_LENGTH_M, Turn, find_turns
@@ -84,7 +84,8 @@ def _move_turns_off_crossings(turns: list[Turn], crossings: list[RouteCrossing])
 
 
 def _find_crossing_at(crossings: list[RouteCrossing], offset_m: float) -> RouteCrossing | None:
-    return next((item for item in crossings if item.near_m < offset_m < item.far_m), None)
+    candidates = find_overlapping_crossings(crossings, offset_m, offset_m)
+    return next((item for item in candidates if item.near_m < offset_m < item.far_m), None)
 
 
 def _find_stairs(
@@ -98,9 +99,9 @@ def _find_stairs(
         start_m = _find_stairs_entry(route, section, crossings)
         continues_staircase = (
             previous is not None
-            and not any(previous.end_m <= item.far_m <= start_m for item in crossings)
             and section.start_m - previous.end_m <= MAX_LANDING_LENGTH_M
             and direction == _get_stairs_direction(previous)
+            and not any(previous.end_m <= item.far_m <= start_m for item in crossings)
             and not any(previous.end_m < turn.offset_m <= section.start_m for turn in turns)
         )
         if not continues_staircase:
@@ -118,8 +119,8 @@ def _find_stairs(
 
 def _find_stairs_entry(route: Route, section: Section, crossings: list[RouteCrossing]) -> float:
     """Stairs that are drawn from a road's centre line begin at its far kerb."""
-    for crossing in crossings:
-        if crossing.near_m <= section.start_m < crossing.far_m:
+    for crossing in find_overlapping_crossings(crossings, section.start_m, section.start_m):
+        if section.start_m < crossing.far_m:
             is_past_road = section.start_m >= crossing.stages[0].offset_m - ON_CENTER_TOLERANCE_M
             previous_edge = route.get_section(section.start_m - ON_CENTER_TOLERANCE_M).edge
             return crossing.far_m if is_past_road or previous_edge.carriageway else crossing.near_m

@@ -1,5 +1,8 @@
 """Joins stages into crossings and locates their kerbs."""
 
+from bisect import bisect_left, bisect_right
+from operator import attrgetter
+
 from waychime.domain.directions.kerbs import choose_kerb_distance, get_max_kerb_distance
 from waychime.domain.directions.model import StageDirection
 from waychime.domain.directions.route import Route
@@ -58,6 +61,14 @@ def find_crossings(route: Route) -> list[RouteCrossing]:
         length_m = route.line.length_m
         crossings.append(RouteCrossing(stages, min(max(near_m, 0), length_m), min(far_m, length_m)))
     return crossings
+
+
+def find_overlapping_crossings(
+    crossings: list[RouteCrossing], start_m: float, end_m: float
+) -> list[RouteCrossing]:
+    """`crossings` is the result of find_crossings(), which is sorted and has no overlaps."""
+    first_index = bisect_left(crossings, start_m, key=attrgetter("far_m"))
+    return crossings[first_index : bisect_right(crossings, end_m, key=attrgetter("near_m"))]
 
 
 def get_second_stage_direction(route: Route, crossing: RouteCrossing) -> StageDirection | None:

@@ -8,7 +8,7 @@ from waychime.domain.directions.crossings import (
 )
 from waychime.domain.directions.encoded_line import EncodedLine
 from waychime.domain.directions.intersections import find_intersections
-from waychime.domain.directions.legs import describe_leg
+from waychime.domain.directions.legs import describe_legs
 from waychime.domain.directions.model import Crossing, Directions, Intersection, Step
 from waychime.domain.directions.route import Route
 
@@ -33,9 +33,8 @@ def _build_steps(route: Route, actions: list[Action], encoded: EncodedLine) -> l
     offsets_m = [encoded.convert_offset(action.offset_m) for action in actions]
     end_offsets_m = [*offsets_m[1:], offsets_m[-1]]
     steps = []
-    for index, action in enumerate(actions):
+    for index, (action, leg) in enumerate(zip(actions, describe_legs(route, actions), strict=True)):
         lat, lon = encoded.get_lat_lon(offsets_m[index])
-        leg = describe_leg(route, actions, index)
         steps.append(
             Step(
                 index=index,

@@ -2,7 +2,7 @@
 
 from typing import NamedTuple
 
-from waychime.domain.directions.crossings import RouteCrossing
+from waychime.domain.directions.crossings import RouteCrossing, find_overlapping_crossings
 from waychime.domain.directions.route import Route
 from waychime.domain.geometry import Point
 
@@ -29,11 +29,9 @@ def find_intersections(route: Route, crossings: list[RouteCrossing]) -> list[Rou
     for point, (_, offset_m, street_names) in sorted(nearest.items(), key=lambda item: item[1][1]):
         if intersections and offset_m - intersections[-1].offset_m < MIN_SPACING_M:
             continue
-        is_crossed = any(
-            crossing.near_m - MIN_SPACING_M < offset_m < crossing.far_m + MIN_SPACING_M
-            for crossing in crossings
-        )
-        if not is_crossed:
+        if not find_overlapping_crossings(
+            crossings, offset_m - MIN_SPACING_M, offset_m + MIN_SPACING_M
+        ):
             followed_name = route.get_main_name(offset_m - MIN_SPACING_M, offset_m)
             name = next((name for name in street_names if name != followed_name), None)
             intersections.append(RouteIntersection(offset_m, point, name))

@@ -4,7 +4,6 @@ from collections import defaultdict
 from typing import NamedTuple
 
 from waychime.domain.directions.actions import Action
-from waychime.domain.directions.model import Maneuver
 from waychime.domain.directions.route import Route
 from waychime.domain.graph.model import PathType, TrafficClass
 
@@ -20,20 +19,30 @@ class Leg(NamedTuple):
     follows_center_line: bool = False
 
 
-def describe_leg(route: Route, actions: list[Action], index: int) -> Leg:
-    action = actions[index]
-    if action.maneuver is Maneuver.ARRIVE:
-        return Leg()
-    # Past a crossing, the walker is still following the same street.
-    end_m = next(later.offset_m for later in actions[index + 1 :] if not later.crossing)
-    if action.crossing:
-        onward = _describe_span(route, action.crossing.far_m, end_m)
-        name = action.crossing.carriageway.name
-        return Leg(name, onward.street_name, PathType.CROSSING, onward.follows_center_line)
-    leg = _describe_span(route, action.offset_m, end_m)
-    next_name = None if leg.street_name else _find_next_name(route, actions, index)
-    path_type = action.path_type or leg.path_type
-    return Leg(leg.street_name, next_name, path_type, leg.follows_center_line)
+def describe_legs(route: Route, actions: list[Action]) -> list[Leg]:
+    """Return one leg for each action. The last action is the arrival."""
+    legs = [Leg()]
+    end_m = crossed_m = route.line.length_m
+    crossed_name = None
+    # In reverse, because a leg depends on the next turn and the next named crossing.
+    for action in reversed(actions[:-1]):
+        if action.crossing:
+            # Past a crossing the walker follows the same street, so end_m stays.
+            onward = _describe_span(route, action.crossing.far_m, end_m)
+            name = action.crossing.carriageway.name
+            legs.append(
+                Leg(name, onward.street_name, PathType.CROSSING, onward.follows_center_line)
+            )
+            if name:
+                crossed_m, crossed_name = action.offset_m, name
+            continue
+        name, _, path_type, follows_center_line = _describe_span(route, action.offset_m, end_m)
+        next_name = (
+            None if name else _find_first_name(route, action.offset_m, crossed_m) or crossed_name
+        )
+        legs.append(Leg(name, next_name, action.path_type or path_type, follows_center_line))
+        end_m = action.offset_m
+    return legs[::-1]
 
 
 def _describe_span(route: Route, start_m: float, end_m: float) -> Leg:
@@ -58,16 +67,6 @@ def _describe_span(route: Route, start_m: float, end_m: float) -> Leg:
     return Leg(name, None, path_type, is_center_line)
 
 
-def _find_next_name(route: Route, actions: list[Action], index: int) -> str | None:
-    """Return the next street that the route follows or crosses."""
-    start_m = actions[index].offset_m
-    crossed_m, crossed_name = next(
-        (
-            (later.offset_m, later.crossing.carriageway.name)
-            for later in actions[index + 1 :]
-            if later.crossing and later.crossing.carriageway.name
-        ),
-        (route.line.length_m, None),
-    )
-    names = (section.edge.name for section in route.find_sections(start_m, crossed_m))
-    return next(filter(None, names), crossed_name)
+def _find_first_name(route: Route, start_m: float, end_m: float) -> str | None:
+    names = (section.edge.name for section in route.find_sections(start_m, end_m))
+    return next(filter(None, names), None)

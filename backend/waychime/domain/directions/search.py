@@ -4,6 +4,7 @@ from bisect import bisect_right
 from itertools import accumulate
 
 import numpy as np
+from numpy.typing import ArrayLike
 from scipy.sparse import csr_array
 from scipy.sparse.csgraph import dijkstra
 
@@ -62,26 +63,27 @@ def _join_tiles(
 ) -> csr_array:
     """Append two states: a sink for transitions that leave `tiles`, and the source."""
     sink = first_states[-1]
-    first_transitions = list(accumulate((len(tile.targets) for tile in tiles), initial=0))
-    transition_count = first_transitions[-1]
-    layout = list(zip(tiles, first_states, first_transitions, strict=False))
-
-    row_starts = [tile.row_starts + first_transition for tile, _, first_transition in layout]
-    row_starts.append(np.array([transition_count] * 2 + [transition_count + 2], np.int32))
-    targets = np.concatenate(
-        [*(tile.targets + first for tile, first, _ in layout), np.array([*start_costs], np.int32)]
-    )
+    transition_counts = [len(tile.targets) for tile in tiles]
+    tile_first_states = np.array(first_states[:-1], np.int32)
+    targets = np.concatenate([*(tile.targets for tile in tiles), [*start_costs]], dtype=np.int32)
+    targets[: -len(start_costs)] += tile_first_states.repeat(transition_counts)
     costs = np.concatenate([*(tile.costs for tile in tiles), [*start_costs.values()]])
+    row_lengths: list[ArrayLike] = [
+        [0],
+        *(tile.transition_counts for tile in tiles),
+        [0, len(start_costs)],
+    ]
+    row_starts = np.concatenate(row_lengths, dtype=np.int32).cumsum(dtype=np.int32)
 
+    exit_indexes, exit_keys, exit_targets = np.concatenate([tile.exits for tile in tiles]).T
+    first_transitions = np.array([0, *accumulate(transition_counts[:-1])])
+    exit_indexes += first_transitions.repeat([len(tile.exits) for tile in tiles])
     keys = np.array([tile.key for tile in tiles])
-    exit_indexes = np.concatenate([tile.exit_indexes + first for tile, _, first in layout])
-    exit_keys = np.concatenate([tile.exit_keys for tile in tiles])
-    exit_targets = np.concatenate([tile.exit_targets for tile in tiles])
-    tile_indexes = np.searchsorted(keys, exit_keys).clip(max=len(tiles) - 1)
+    tile_indexes = keys[:-1].searchsorted(exit_keys)
     targets[exit_indexes] = np.where(
-        keys[tile_indexes] == exit_keys, np.take(first_states, tile_indexes) + exit_targets, sink
+        keys[tile_indexes] == exit_keys, tile_first_states[tile_indexes] + exit_targets, sink
     )
-    return csr_array((costs, targets, np.concatenate(row_starts)), shape=(sink + 2, sink + 2))
+    return csr_array((costs, targets, row_starts), shape=(sink + 2, sink + 2))
 
 
 def _get_start_cost(start: Snap, is_forward: bool, heading_deg: float | None) -> float:

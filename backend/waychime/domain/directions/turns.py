@@ -1,6 +1,8 @@
 """Decides which corners and forks of a route are decisions."""
 
+from bisect import bisect_left
 from collections.abc import Iterator
+from operator import attrgetter
 from typing import NamedTuple
 
 from waychime.domain.directions.alternatives import (
@@ -10,7 +12,7 @@ from waychime.domain.directions.alternatives import (
     list_alternatives,
 )
 from waychime.domain.directions.corners import Corner, find_corners
-from waychime.domain.directions.crossings import RouteCrossing
+from waychime.domain.directions.crossings import RouteCrossing, find_overlapping_crossings
 from waychime.domain.directions.model import ForkBranch, Maneuver
 from waychime.domain.directions.route import Route
 from waychime.domain.graph.angles import (
@@ -94,9 +96,7 @@ def _is_center_line_link(
     # To cross the street that they follow, the walker does have to turn.
     changes_side = any(
         crossing.carriageway.name in (before.name, after.name)
-        and crossing.near_m <= second.end_m
-        and first.start_m <= crossing.far_m
-        for crossing in crossings
+        for crossing in find_overlapping_crossings(crossings, first.start_m, second.end_m)
     )
     return is_link and len(names) <= 1 and not changes_side
 
@@ -114,9 +114,8 @@ def _decide_turn(route: Route, corner: Corner, crossings: list[RouteCrossing]) -
     )
 
     is_slight = angle_deg <= MAX_SLIGHT_ANGLE_DEG
-    is_at_kerb = any(
-        crossing.near_m - KERB_DISTANCE_M <= end_m and start_m <= crossing.far_m + KERB_DISTANCE_M
-        for crossing in crossings
+    is_at_kerb = bool(
+        find_overlapping_crossings(crossings, start_m - KERB_DISTANCE_M, end_m + KERB_DISTANCE_M)
     )
     is_on_center_line = bool(nearest and nearest.passage.continues_along_street)
     if is_at_kerb and not is_on_center_line:
@@ -152,21 +151,29 @@ def _find_straight_decisions(
     route: Route, corners: list[Corner], crossings: list[RouteCrossing]
 ) -> Iterator[Turn]:
     """Find the junctions at which the walker must choose to go straight on."""
-    corner_spans_m = [(corner.start_m, corner.end_m) for corner in corners]
-    corner_spans_m += [(0, 0), (route.line.length_m, route.line.length_m)]
-    crossing_spans_m = [(crossing.near_m, crossing.far_m) for crossing in crossings]
+    # Up to this offset, the departure or the previous decision covers the junctions.
+    covered_m: float = JUNCTION_DISTANCE_M
     for offset_m, passage in route.junctions:
-        if not passage.other_arms:
+        start_m, end_m = offset_m - JUNCTION_DISTANCE_M, offset_m + JUNCTION_DISTANCE_M
+        if (
+            not passage.other_arms
+            or offset_m <= covered_m
+            or end_m >= route.line.length_m
+            or _has_corner(corners, start_m, end_m)
+        ):
             continue
         fork_branch = find_fork_branch(passage)
         if not fork_branch and not leaves_street(passage):
             continue
         # On a crosswalk, the other branches are the road and its other crosswalks.
-        spans_m = corner_spans_m + ([] if passage.continues_along_street else crossing_spans_m)
-        if not any(
-            start_m - JUNCTION_DISTANCE_M <= offset_m <= end_m + JUNCTION_DISTANCE_M
-            for start_m, end_m in spans_m
+        if passage.continues_along_street or not find_overlapping_crossings(
+            crossings, start_m, end_m
         ):
-            corner_spans_m.append((offset_m, offset_m + BEARING_DISTANCE_M))
+            covered_m = end_m + BEARING_DISTANCE_M
             bearing_deg = route.line.get_bearing(offset_m, offset_m + BEARING_DISTANCE_M)
             yield Turn(offset_m, 0, bearing_deg, fork_branch)
+
+
+def _has_corner(corners: list[Corner], start_m: float, end_m: float) -> bool:
+    index = bisect_left(corners, start_m, key=attrgetter("end_m"))
+    return index < len(corners) and corners[index].start_m <= end_m

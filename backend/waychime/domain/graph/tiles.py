@@ -5,6 +5,7 @@ A transition leads from one state to the next and costs the passage plus the nex
 """
 
 from collections import defaultdict
+from functools import lru_cache
 from typing import NamedTuple
 
 import msgspec
@@ -21,8 +22,11 @@ TRANSITION_DTYPE = np.dtype(
 )
 # SciPy drops entries of zero cost from a sparse graph.
 MIN_COST = 0.01
+# A decoded edge takes about 4 KB. Requests share it, so nothing may modify it.
+EDGE_CACHE_SIZE = 8192
 
-EDGE_DECODER = msgspec.msgpack.Decoder(Edge)
+_EDGE_DECODER = msgspec.msgpack.Decoder(Edge)
+_decode_edge = lru_cache(EDGE_CACHE_SIZE)(_EDGE_DECODER.decode)
 
 
 class IndexedEdge(NamedTuple):
@@ -44,7 +48,7 @@ def pack_tile(key: int, edges: list[IndexedEdge]) -> PackedTile:
     own_edges = []
     departures = defaultdict(list)
     for item in edges:
-        edge = EDGE_DECODER.decode(item.record)
+        edge = _EDGE_DECODER.decode(item.record)
         if item.tile_key == key:
             own_edges.append((item, edge))
         for is_forward in (True, False):
@@ -93,14 +97,16 @@ class Tile:
         self.components = summaries["component"].copy()
 
         transitions = np.frombuffer(packed.transitions, TRANSITION_DTYPE)
-        states = np.arange(self.state_count)
-        self.row_starts = np.searchsorted(transitions["source"], states).astype(np.int32)
+        self.transition_counts = np.bincount(
+            transitions["source"], minlength=self.state_count
+        ).astype(np.int32)
         self.targets = transitions["target"].copy()
-        self.costs = transitions["cost"].astype(np.float64)
-        # The transitions that lead into other tiles.
-        self.exit_indexes = np.flatnonzero(transitions["target_tile"] != self.key)
-        self.exit_keys = transitions["target_tile"][self.exit_indexes]
-        self.exit_targets = self.targets[self.exit_indexes]
+        self.costs = transitions["cost"].copy()
+        # For each transition into another tile: its index, that tile's key and the state in it.
+        indexes = np.flatnonzero(transitions["target_tile"] != self.key)
+        self.exits = np.column_stack(
+            (indexes, transitions["target_tile"][indexes], self.targets[indexes])
+        )
 
     def get_edge(self, edge_index: int) -> Edge:
-        return EDGE_DECODER.decode(self._records[edge_index])
+        return _decode_edge(self._records[edge_index])
