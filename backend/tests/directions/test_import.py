@@ -1,4 +1,3 @@
-from itertools import pairwise
 from xml.etree import ElementTree
 
 import osmium
@@ -96,6 +95,7 @@ def test_of_two_overlapping_regions_the_one_that_reaches_both_ends_is_used(impor
         (lambda content: b"", "Cannot read"),
         (lambda content: b"\xff\xfe\x00not a map", "Cannot read"),
         (lambda content: content.replace(b'"65"', b'"-65"'), "osmium renumber"),
+        (lambda content: content.replace(b'lat="6', b'lat="16', 1), "node 65 has no valid lat"),
         (lambda content: content.replace(b"highway", b"waterway"), "no walkable way"),
     ],
 )
@@ -162,13 +162,24 @@ def test_a_tile_of_a_later_schema_version_is_rejected(import_map, session):
     assert city.request_route("A", "B").json["code"] == "service_unavailable"
 
 
-def test_a_file_that_lists_most_nodes_after_their_ways_is_rejected(run_command, tmp_path):
-    names = "ABCDEFGHIJKL"
-    ways = {start + end: FOOTWAY for start, end in pairwise(names)}
-    path = AsciiMap(names, ways).write_file(tmp_path / "overpass.osm")
+def test_a_file_that_lists_a_node_after_its_way_is_rejected(run_command, tmp_path):
+    ways = {"AB": FOOTWAY, "BC": build_road("Elm Road")}
+    path = AsciiMap("A---B---C", ways).write_file(tmp_path / "overpass.osm")
     tree = ElementTree.parse(path)
-    nodes = tree.findall("node")
-    tree.getroot()[:] = [*nodes[:2], *tree.findall("way"), *nodes[2:]]
+    *nodes, late_node = tree.findall("node")
+    tree.getroot()[:] = [*nodes, *tree.findall("way"), late_node]
     tree.write(path)
 
-    assert "10 of the 11 ways in overpass.osm lack nodes" in run_command("import-map", path).output
+    assert "node 67 follows a way. Run `osmium sort`" in run_command("import-map", path).output
+
+
+def test_an_extension_may_be_in_upper_case(run_command, map_path):
+    path = convert_to_pbf(map_path).rename(map_path.with_name("Town.OSM.PBF"))
+
+    assert "Imported region Town with 1 edges." in run_command("import-map", path).output
+
+
+def test_a_change_file_is_rejected(run_command, map_path):
+    path = map_path.rename(map_path.with_suffix(".osc"))
+
+    assert "is a change or history file" in run_command("import-map", path).output

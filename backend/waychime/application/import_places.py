@@ -29,7 +29,7 @@ def import_places(
     map_parts = track_progress(read_map_parts(map_path), "Reading places")
     staging.stage_parts(session, map(_build_staged_part, map_parts))
     staging.insert_staged_addresses(session, region_id)
-    for rows in track_progress(staging.read_staged_places(session), "Indexing places"):
+    for rows in track_progress(staging.read_staged_places(session), "Batches of places"):
         session.execute(_INSERT_PLACES, [_build_place_row(row, region_id) for row in rows])
     staging.finish_staging(session)
 

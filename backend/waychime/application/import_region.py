@@ -59,7 +59,7 @@ def _import_graph(
     for block_key in track_progress(sorted(block_keys), "Edges"):
         edge_count += _add_block_edges(session, staging, region_id, block_key, edge_count)
     if edge_count == 0:
-        raise MapFileError(f"{map_path.name} has no walkable way whose nodes precede it.")
+        raise MapFileError(f"{map_path.name} has no walkable way.")
 
     components = find_routable_components(staging.get_label_lengths(), staging.list_joined_labels())
     for tile_key in track_progress(staging.index_edges(components), "Tiles"):

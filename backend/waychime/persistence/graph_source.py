@@ -8,59 +8,54 @@ import osmium
 from osmium.osm import Area, NodeRef
 
 from waychime.domain.graph.errors import MapFileError
-from waychime.domain.graph.node_tags import NODE_KEYS, UNTAGGED_NODE, read_node_profile
+from waychime.domain.graph.node_tags import UNTAGGED_NODE, read_node_profile
 from waychime.domain.graph.squares import Square
 from waychime.domain.graph.way_tags import WAY_KEYS, is_square, read_way_profile
 from waychime.domain.graph.ways import Node, TaggedNode, Way, split_way
-
-# An extract lacks nodes only along its border. An unsorted file appears to lack most of them.
-MAX_INCOMPLETE_FRACTION = 0.8
-MIN_SAMPLE_WAY_COUNT = 10
+from waychime.persistence.map_file import describe_map_file
 
 
 def read_graph_objects(
     map_path: Path, synthetic_ids: Iterator[int]
 ) -> Iterator[TaggedNode | Way | Square]:
-    node_filter = osmium.filter.KeyFilter(*NODE_KEYS)
-    node_filter.enable_for(osmium.osm.NODE)
+    try:
+        with TemporaryDirectory() as index_directory:
+            yield from _read_objects(_build_processor(map_path, index_directory), synthetic_ids)
+    except (RuntimeError, ValueError, osmium.InvalidLocationError) as error:
+        raise MapFileError(f"Cannot read {map_path.name}: {str(error).rstrip('.?')}.") from error
+
+
+def _build_processor(map_path: Path, index_directory: str) -> osmium.FileProcessor:
     way_filter = osmium.filter.KeyFilter(*WAY_KEYS)
     way_filter.enable_for(osmium.osm.WAY | osmium.osm.AREA | osmium.osm.RELATION)
-    with TemporaryDirectory() as index_directory:
-        processor = (
-            osmium.FileProcessor(map_path)
-            # On disk, because this index has an entry for every node of the file.
-            .with_locations(f"sparse_file_array,{index_directory}/locations")
-            .with_areas(osmium.filter.KeyFilter("highway"))
-            .with_filter(node_filter)
-            .with_filter(way_filter)
-        )
-        way_count = incomplete_way_count = 0
-        try:
-            for item in processor:
-                if isinstance(item, osmium.osm.Node):
-                    yield from _read_node(item)
-                elif isinstance(item, osmium.osm.Way):
-                    way_count += 1
-                    incomplete_way_count += not all(node.location.valid() for node in item.nodes)
-                    yield from _read_way(item, synthetic_ids)
-                elif isinstance(item, Area):
-                    yield from _read_area(item)
-        except (RuntimeError, ValueError, osmium.InvalidLocationError) as error:
-            raise MapFileError(f"Cannot read {map_path.name}: {error}") from error
-    if (
-        way_count >= MIN_SAMPLE_WAY_COUNT
-        and incomplete_way_count > MAX_INCOMPLETE_FRACTION * way_count
-    ):
-        raise MapFileError(
-            f"{incomplete_way_count} of the {way_count} ways in {map_path.name} lack nodes. "
-            "The file must list nodes before ways; `osmium sort` reorders it."
-        )
+    return (
+        osmium.FileProcessor(describe_map_file(map_path))
+        # On disk, because this index has an entry for every node of the file.
+        .with_locations(f"sparse_file_array,{index_directory}/locations")
+        .with_areas(osmium.filter.KeyFilter("highway"))
+        .with_filter(way_filter)
+    )
 
 
-def _read_node(node: osmium.osm.Node) -> Iterator[TaggedNode]:
-    profile = read_node_profile(dict(node.tags))
-    if profile != UNTAGGED_NODE and node.location.valid():
-        yield TaggedNode(node.id, (node.lon, node.lat), profile)
+def _read_objects(
+    processor: osmium.FileProcessor, synthetic_ids: Iterator[int]
+) -> Iterator[TaggedNode | Way | Square]:
+    has_read_way = False
+    for item in processor:
+        if isinstance(item, osmium.osm.Node):
+            # osmium reports either kind of node as missing from its ways. A road would
+            # then be dropped, and a route would cross it without a crossing.
+            if has_read_way:
+                raise ValueError(f"node {item.id} follows a way. Run `osmium sort` on the file")
+            if not item.location.valid():
+                raise ValueError(f"node {item.id} has no valid lat and lon")
+            if item.tags and (profile := read_node_profile(dict(iter(item.tags)))) != UNTAGGED_NODE:
+                yield TaggedNode(item.id, (item.lon, item.lat), profile)
+        elif isinstance(item, osmium.osm.Way):
+            has_read_way = True
+            yield from _read_way(item, synthetic_ids)
+        elif isinstance(item, Area):
+            yield from _read_area(item)
 
 
 def _read_way(way: osmium.osm.Way, synthetic_ids: Iterator[int]) -> Iterator[Way]:

@@ -7,8 +7,6 @@ from waychime.domain.graph.model import ControlType, CrossingFacilities
 
 Tags = Mapping[str, str]
 
-NODE_KEYS = ("highway", "railway", "crossing", "barrier", "kerb", "entrance", "access", "foot")
-
 FOOT_ALLOWED_VALUES = frozenset({"yes", "designated", "permissive", "official", "destination"})
 _ACCESS_DENIED_VALUES = frozenset(
     {"no", "private", "permit", "military", "emergency", "employees", "service", "delivery"}

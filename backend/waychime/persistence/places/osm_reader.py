@@ -13,6 +13,7 @@ from osmium.osm import Node, Relation, Way
 from waychime.domain.graph.node_tags import Tags
 from waychime.domain.places.names import read_names
 from waychime.domain.places.tags import read_category
+from waychime.persistence.map_file import describe_map_file
 
 _PLACE_RELATION_TYPES = ("multipolygon", "site", "building")
 
@@ -48,7 +49,7 @@ def read_map_parts(map_path: Path) -> Iterator[MapPart]:
     # Node locations go to a file, so that memory does not grow with the region.
     with TemporaryDirectory() as directory:
         processor = (
-            osmium.FileProcessor(map_path, osmium.osm.NODE | osmium.osm.WAY)
+            osmium.FileProcessor(describe_map_file(map_path), osmium.osm.NODE | osmium.osm.WAY)
             .with_locations(f"sparse_file_array,{directory}/node_locations")
             .with_filter(untagged_node_filter)
         )
@@ -61,7 +62,9 @@ def _read_relations(map_path: Path) -> _Relations:
     relations = _Relations()
     relation_types = (*_PLACE_RELATION_TYPES, "associatedStreet")
     type_filter = osmium.filter.TagFilter(*(("type", value) for value in relation_types))
-    for relation in osmium.FileProcessor(map_path, osmium.osm.RELATION).with_filter(type_filter):
+    for relation in osmium.FileProcessor(
+        describe_map_file(map_path), osmium.osm.RELATION
+    ).with_filter(type_filter):
         assert isinstance(relation, Relation)
         tags = _read_tags(relation)
         member_ids = [f"{member.type}{member.ref}" for member in relation.members]

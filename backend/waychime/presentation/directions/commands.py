@@ -1,6 +1,7 @@
 """The flask commands that manage regions."""
 
 import os
+import re
 from collections.abc import Iterable
 from pathlib import Path
 from typing import TypeVar
@@ -15,6 +16,8 @@ from waychime.persistence.database import db
 from waychime.persistence.regions import delete_region, list_regions
 
 T = TypeVar("T")
+
+_MAP_EXTENSIONS = re.compile(r"(?<=.)(\.osm.*|\.pbf)$", re.IGNORECASE)
 
 
 def track_progress(items: Iterable[T], description: str) -> Iterable[T]:
@@ -35,7 +38,7 @@ def import_map(file: Path, name: str | None) -> None:
     map_path = resolve_argument_path(file)
     if not map_path.is_file():
         raise click.ClickException(f"{map_path} is not a file.")
-    name = name or map_path.name.partition(".osm")[0].removesuffix(".pbf")
+    name = name or _MAP_EXTENSIONS.sub("", map_path.name)
     try:
         edge_count = import_region(db.session(), name, map_path, track_progress)
     except MapFileError as error:
