@@ -4,8 +4,10 @@ from datetime import UTC, datetime
 
 from sqlalchemy import select, text
 
+from dev.database import set_connections_allowed
 from tests.accounts.waiting import TIMEOUT_S, wait_until
 from waychime.application.accounts.delete_data import delete_expired_rows
+from waychime.application.accounts.mail_outbox import add_pending_mail
 from waychime.persistence.accounts import PendingMail
 
 EMAIL = "walker@example.org"
@@ -38,6 +40,23 @@ def test_stopped_smtp_server_only_delays_the_mail(client, session, smtp_server, 
     smtp_server.start()
 
     assert verify_mailed_code(client, smtp_server).status_code == 200
+
+
+def test_sweep_resumes_after_a_database_outage(database_url, session, smtp_server, start_worker):
+    smtp_server.start()
+    worker = start_worker("--beat")
+    # A mail without a task is sent by the sweep only.
+    add_pending_mail(session, EMAIL, "en", datetime.now(UTC))
+    wait_until(lambda: smtp_server.messages)
+    set_connections_allowed(database_url, False)
+    try:
+        wait_until(lambda: "Couldn't apply scheduled task" in worker.read_log())
+    finally:
+        set_connections_allowed(database_url, True)
+
+    add_pending_mail(session, "later@example.org", "en", datetime.now(UTC))
+
+    assert wait_until(lambda: smtp_server.messages[-1]["to"] == "later@example.org")
 
 
 def test_cleanup_deletes_consumed_broker_messages_only(client, session):

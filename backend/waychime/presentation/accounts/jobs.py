@@ -5,6 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from celery import Celery, Task
+from celery.beat import ScheduleEntry, Scheduler
 from flask import Flask, current_app
 from kombu.exceptions import OperationalError as BrokerError
 from sqlalchemy.exc import SQLAlchemyError
@@ -18,6 +19,17 @@ from waychime.presentation.accounts.sign_in_mail import send_sign_in_mail
 SWEEP_INTERVAL_S = 5
 CLEANUP_INTERVAL_S = 300
 REDIS_TIMEOUT_S = 3
+
+
+class ReconnectingScheduler(Scheduler):
+    """Publishes each task on a new connection.
+
+    Scheduler's own producer stays disconnected after one failed publish, which would stop every
+    periodic task until a restart. Celery's default, PersistentScheduler, also writes a state file.
+    """
+
+    def apply_entry(self, entry: ScheduleEntry, producer: Any = None) -> None:
+        super().apply_entry(entry, producer=None)
 
 
 def send_mail(mail_id: str) -> None:
@@ -53,11 +65,12 @@ def init_celery(app: Flask) -> None:
     celery.conf.update(
         **_build_broker_config(app),
         broker_connection_max_retries=None,
+        # A pooled connection can stay unusable after an outage of the broker.
+        broker_pool_limit=None,
         task_ignore_result=True,
         # Remote control needs fanout exchanges, which the PostgreSQL transport lacks.
         worker_enable_remote_control=False,
-        # The default scheduler writes a state file, which plain intervals do not need.
-        beat_scheduler="celery.beat:Scheduler",
+        beat_scheduler=ReconnectingScheduler,
         beat_schedule={
             job.__name__: {"task": job.__name__, "schedule": interval_s}
             for job, interval_s in (
