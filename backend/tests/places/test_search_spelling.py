@@ -18,6 +18,10 @@ CASES = {
     "swapped letters in a short name": ("Alko", "akło"),
     "omitted space": ("Espresso House", "espressohouse"),
     "added space": ("Müllerstraße", "Müller Straße"),
+    "added space in a long name": (
+        "Old Market Hall Fish and Cheesecake Shop",
+        "old market hall fish and cheese cake shop",
+    ),
     "without accents": ("Pâtisserie Élysée", "patisserie elysee"),
     "accents that the name lacks": ("Patisserie", "pâtisserie"),
     "decomposed accents": ("Kämp", "Ka\u0308mp"),

@@ -28,7 +28,7 @@ from waychime.domain.places.ranking import (
 )
 from waychime.domain.places.search_keys import (
     Condition,
-    build_condition,
+    build_conditions,
     build_whole_name_condition,
 )
 from waychime.domain.places.words import Words, compact_text
@@ -101,7 +101,7 @@ class _MatchFinder:
 
     def _find_with_typos(self, interpretations: list[Interpretation]) -> list[Match]:
         candidates = self._queries.find_places(
-            [build_condition(item, allow_typos=True) for item in interpretations],
+            build_conditions(interpretations, allow_typos=True),
             _build_exact_conditions(interpretations),
             SEARCH_RADIUS_M,
         )
@@ -129,8 +129,5 @@ class _MatchFinder:
 
 
 def _build_exact_conditions(interpretations: list[Interpretation]) -> list[Condition]:
-    return [
-        build_condition(interpretation, allow_typos=False)
-        for interpretation in interpretations
-        if interpretation.cost < TYPO_COST
-    ]
+    exact = [item for item in interpretations if item.cost < TYPO_COST]
+    return build_conditions(exact, allow_typos=False)

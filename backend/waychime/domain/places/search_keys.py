@@ -16,8 +16,9 @@ from waychime.domain.places.words import Words, can_join, split_words
 
 MAX_NAME_KEY_LENGTH = 100
 
-# A place satisfies a condition if it has at least one key of each set.
-Condition = list[set[str]]
+# A place satisfies a clause if it has any of its keys, and a condition if it satisfies all clauses.
+Clause = frozenset[str]
+Condition = set[Clause]
 
 
 def build_search_keys(category: Category, names: Mapping[str, str], address: str) -> set[str]:
@@ -33,24 +34,29 @@ def build_search_keys(category: Category, names: Mapping[str, str], address: str
     return keys
 
 
-def build_condition(interpretation: Interpretation, *, allow_typos: bool) -> Condition:
-    name_keys = [
-        {f"{word}*", *(list_deletions(word) if allow_typos else ())}
-        for word in interpretation.words
-    ]
-    condition = [
-        {*keys, _format_address_key(word)}
-        for keys, word in zip(name_keys, interpretation.words, strict=True)
-    ]
-    if interpretation.category:
-        return [*condition, {_format_category_key(interpretation.category)}]
-    # A street's name alone must not find everything that stands on the street.
-    return name_keys if len(name_keys) == 1 else [*condition, set().union(*name_keys)]
+def build_conditions(
+    interpretations: list[Interpretation], *, allow_typos: bool
+) -> list[Condition]:
+    """Return one condition for each interpretation. They share the clauses of equal words."""
+    name_clauses = {
+        word: frozenset({f"{word}*", *(list_deletions(word) if allow_typos else ())})
+        for word in {word for item in interpretations for word in item.words}
+    }
+    any_name_clause = frozenset[str]().union(*name_clauses.values())
+
+    def build_condition(words: Words, category: Category | None) -> Condition:
+        if len(words) == 1 and not category:
+            return {name_clauses[words[0]]}
+        # A street's name alone must not find everything that stands on the street.
+        kind_clause = frozenset({_format_category_key(category)}) if category else any_name_clause
+        return {kind_clause, *(name_clauses[word] | {_format_address_key(word)} for word in words)}
+
+    return [build_condition(item.words, item.category) for item in interpretations]
 
 
 def build_whole_name_condition(words: Words) -> Condition:
     """Return the condition for a place whose whole name is `words`."""
-    return [{_format_name_key(words)}]
+    return {frozenset({_format_name_key(words)})}
 
 
 def _list_prefix_keys(word: str, min_length: int) -> Iterable[str]:

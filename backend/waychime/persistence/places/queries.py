@@ -130,10 +130,19 @@ def format_search_keys(keys: Iterable[str]) -> str:
 
 
 def _format_tsquery(conditions: list[Condition]) -> str:
-    return " | ".join(
-        " & ".join("(" + " | ".join(f"'{key}'" for key in sorted(keys)) + ")" for keys in condition)
-        for condition in conditions
-    )
+    """Return the disjunction of `conditions`, with shared clauses factored out.
+
+    GIN looks up each occurrence of a key. A query of n words has n conditions that differ in one or
+    two clauses, and bisection reduces their n² clauses to n log n.
+    """
+    shared_clauses = set.intersection(*conditions)
+    terms = sorted(" | ".join(f"'{key}'" for key in sorted(clause)) for clause in shared_clauses)
+    remainders = [condition - shared_clauses for condition in conditions]
+    # A condition without a remainder is implied by each of the others.
+    if all(remainders):
+        middle = len(remainders) // 2
+        terms.append(" | ".join(map(_format_tsquery, (remainders[:middle], remainders[middle:]))))
+    return " & ".join(f"({term})" for term in terms)
 
 
 def _read_places(rows: Result[Any]) -> list[Candidate]:
