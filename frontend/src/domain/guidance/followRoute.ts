@@ -40,7 +40,7 @@ function trackWalker(phase: FollowingPhase, context: FixContext): FollowingPhase
   const isDeviating = isAwayFromMatch(route.line, match, fix);
   const passedIndex = isDeviating
     ? phase.passedIndex
-    : advancePassedIndex(route, phase.passedIndex, match.offsetM, motion);
+    : advancePassedIndex(route, phase.passedIndex, match, motion);
   const isTurnMade = phase.warning === 'missedTurn' && passedIndex > phase.passedIndex;
   const hasCrossed = route.steps.slice(phase.passedIndex + 1, passedIndex + 1).some(isCrossingStep);
   return {

@@ -1,4 +1,5 @@
 import { getAngleBetweenDeg } from '@/domain/geo/geodesy';
+import type { LineProjection } from '@/domain/geo/routeLine';
 import type { GuidedRoute, GuidedStep } from '@/domain/guidance/guidedRoute';
 import { hasSteadyCourse, isWalkingSteadily, type Motion } from '@/domain/guidance/motion';
 
@@ -29,10 +30,10 @@ export function isKeepingStraight(motion: Motion, step: GuidedStep): boolean {
 function isStepPassed(
   step: GuidedStep,
   next: GuidedStep,
-  offsetM: number,
+  match: LineProjection,
   motion: Motion,
 ): boolean {
-  const beyondM = offsetM - step.endOffsetM;
+  const beyondM = match.offsetM - step.endOffsetM;
   if (beyondM >= PASSED_ANY_STEP_M) return true;
   if (!motion.isWalking || beyondM < -OFFSET_TOLERANCE_M) return false;
   if (step.maneuver === 'cross') {
@@ -43,16 +44,20 @@ function isStepPassed(
   if (step.turnAngleDeg < MIN_DETECTABLE_TURN_DEG) return beyondM >= PASSED_BEND_M;
   // Position alone cannot tell a turn from walking past it with a sideways error.
   if (isHeadingAlong(motion, step, step.outgoingDeg)) return true;
-  return beyondM >= PASSED_CORNER_M && !isKeepingStraight(motion, step);
+  // Where the route resumes its earlier direction, a straight course is no sign of a missed turn.
+  const isRouteStraight =
+    getAngleBetweenDeg(match.bearingDeg, step.incomingDeg) < MIN_DETECTABLE_TURN_DEG;
+  return beyondM >= PASSED_CORNER_M && (isRouteStraight || !isKeepingStraight(motion, step));
 }
 
 /** Returns the index of the last step completed. It never is the arrival. */
 export function advancePassedIndex(
   { steps }: GuidedRoute,
   passedIndex: number,
-  offsetM: number,
+  match: LineProjection,
   motion: Motion,
 ): number {
+  const { offsetM } = match;
   let result = passedIndex;
   for (let index = passedIndex + 1; index < steps.length - 1; index += 1) {
     const step = steps[index]!;
@@ -64,7 +69,7 @@ export function advancePassedIndex(
       pending.turnAngleDeg >= MIN_DETECTABLE_TURN_DEG &&
       isKeepingStraight(motion, pending) &&
       offsetM < step.endOffsetM + PASSED_CORNER_M;
-    if (!isAmbiguous && isStepPassed(step, steps[index + 1]!, offsetM, motion)) result = index;
+    if (!isAmbiguous && isStepPassed(step, steps[index + 1]!, match, motion)) result = index;
   }
   return result;
 }

@@ -201,6 +201,14 @@ test('a walker who joins the route between the kerbs hears only the first of the
   ]);
 });
 
+test('a crossing is announced in time when the course never showed the short turn before it', async () => {
+  const route = line([0, 0], [0, 100], [6, 102], [6, 200]);
+  const request = buildWalkRequest(route, { steps: { 2: null }, crossings: [{ offsetM: 122 }] });
+  const { device, getTexts } = await startTestWalk(request);
+  await walkPath(device, line([0, 0], [0, 85], [6, 114]));
+  expect(getTexts('crossing')).toEqual([expect.stringMatching(/^Crossing Market Street in/)]);
+});
+
 test('a walk that starts at a kerb still gives its distance and arrival time', async () => {
   const { device, getTexts } = await startTestWalk(
     buildWalkRequest(line([0, 0], [0, 300]), { crossings: [{ offsetM: 2 }] }),
