@@ -3,6 +3,7 @@ import {
   ASSUMED_DISTANCE_M,
   BODY_BAND_START_M,
   getAngularExtent,
+  getCoveredFraction,
   getHeightAtM,
   getPlaneSize,
   HEADROOM_M,
@@ -12,8 +13,11 @@ import { convertCellsToBox, type DepthGrid, GRID_SIZE } from '@/domain/perceptio
 import { createRange, getQuantile } from '@/domain/perception/statistics';
 import type { Box, CameraView } from '@/domain/perception/types';
 
-/** The least depth steps at the sides and at the top, as fractions of the frame's depth range. */
-const MIN_SIDE_STEP = 0.014;
+/**
+ * The least depth steps at the sides and at the top, as fractions of the frame's depth range. The
+ * lower side step finds a faint outline; the higher one ignores faint edges that would break it up.
+ */
+const MIN_SIDE_STEPS = [0.014, 0.04];
 const MIN_TOP_STEP = 0.045;
 /** The fraction of columns in which the region must end against a farther background. */
 const MIN_TOP_EDGE_FRACTION = 0.7;
@@ -29,24 +33,33 @@ const MIN_FILL = 0.8;
 const MAX_NEAR_EDGE_DEG = 8;
 /** A region that stays below this height is left to the ground rules. */
 const MIN_TOP_HEIGHT_M = 1.2;
+/** A region that lies this far inside an earlier one is the same object. */
+const SAME_REGION_COVERAGE = 0.5;
 /** Coprime with the grid size, so that samples fall in every column. */
 const RANGE_SAMPLE_STRIDE = 7;
 
-/** Returns the step towards the camera from left to right at `cell`; negative is a step away. */
-function measureStep(values: Float32Array, cell: number): number {
-  const step = values[cell + EDGE_RADIUS]! - values[cell - EDGE_RADIUS]!;
-  const slope = values[cell + SLOPE_RADIUS]! - values[cell - SLOPE_RADIUS]! - step;
-  return Math.sign(step) * Math.max(0, Math.abs(step) - SLOPE_WEIGHT * Math.abs(slope));
+/** Returns each cell's step towards the camera from left to right; negative is a step away. */
+function measureSteps({ values }: DepthGrid): Float32Array {
+  const steps = new Float32Array(values.length);
+  for (let rowStart = 0; rowStart < values.length; rowStart += GRID_SIZE) {
+    for (let cell = rowStart + SLOPE_RADIUS; cell < rowStart + GRID_SIZE - SLOPE_RADIUS; cell++) {
+      const step = values[cell + EDGE_RADIUS]! - values[cell - EDGE_RADIUS]!;
+      const slope = values[cell + SLOPE_RADIUS]! - values[cell - SLOPE_RADIUS]! - step;
+      const magnitude = Math.abs(step) - SLOPE_WEIGHT * Math.abs(slope);
+      if (magnitude > 0) steps[cell] = step > 0 ? magnitude : -magnitude;
+    }
+  }
+  return steps;
 }
 
 /** Marks the cells of each row that lie between a step towards the camera and the next step away. */
-function markForegroundRuns({ values, view }: DepthGrid, minStep: number): Uint8Array {
+function markForegroundRuns(view: CameraView, steps: Float32Array, minStep: number): Uint8Array {
   const minRunLength = (MIN_WIDTH_DEG * RADIANS_PER_DEGREE * GRID_SIZE) / getPlaneSize(view).width;
-  const mask = new Uint8Array(values.length);
-  for (let rowStart = 0; rowStart < values.length; rowStart += GRID_SIZE) {
+  const mask = new Uint8Array(steps.length);
+  for (let rowStart = 0; rowStart < steps.length; rowStart += GRID_SIZE) {
     let runStart: number | null = null;
-    for (let cell = rowStart + SLOPE_RADIUS; cell < rowStart + GRID_SIZE - SLOPE_RADIUS; cell++) {
-      const step = measureStep(values, cell);
+    for (let cell = rowStart; cell < rowStart + GRID_SIZE; cell++) {
+      const step = steps[cell]!;
       if (step > minStep) {
         runStart = cell;
       } else if (step < -minStep && runStart !== null) {
@@ -94,8 +107,16 @@ export function findHangingRegions(grid: DepthGrid): Box[] {
     (index) => grid.values[index * RANGE_SAMPLE_STRIDE]!,
   );
   const depthRange = getQuantile(samples, 0.95) - getQuantile(samples, 0.05);
-  return findRegions(markForegroundRuns(grid, MIN_SIDE_STEP * depthRange), GRID_SIZE)
+  const steps = measureSteps(grid);
+  const boxes = MIN_SIDE_STEPS.flatMap((minStep) =>
+    findRegions(markForegroundRuns(grid.view, steps, minStep * depthRange), GRID_SIZE),
+  )
     .filter((region) => isSolid(region) && hasTopEdge(grid, region, MIN_TOP_STEP * depthRange))
     .map(convertCellsToBox)
     .filter((box) => isInWayOfUpperBody(grid.view, box));
+  return boxes.filter((box, index) =>
+    boxes
+      .slice(0, index)
+      .every((earlier) => getCoveredFraction(box, earlier) < SAME_REGION_COVERAGE),
+  );
 }

@@ -47,6 +47,15 @@ it('finds a board that the detector calls a bench', () => {
   ]);
 });
 
+it('finds a board whose face has a faint depth step of its own', () => {
+  const halves = [
+    { ...board, rightM: -0.15, widthM: 0.3 },
+    { ...board, rightM: 0.15, widthM: 0.3, forwardM: 2.25 },
+  ];
+
+  expect(analyzeScene(halves).sightings).toMatchObject([{ heightBand: 'body' }]);
+});
+
 it('does not call a kiosk at 4.5 m hanging', () => {
   const kiosk = { ...pole, widthM: 1.4, topM: 2, forwardM: 4.5 };
 
