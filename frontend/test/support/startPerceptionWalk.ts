@@ -17,7 +17,7 @@ export async function startPerceptionWalk(request = buildWalkRequest(ROUTE_L), o
     ...fixture,
     scene,
     showObjects: (...objects: ScriptedObject[]) => scene.setState({ objects }),
-    stand: (durationS: number) => standAt(device, [0, 0], durationS),
+    standFor: (durationS: number) => standAt(device, [0, 0], durationS),
     getObstacleLines: () => fixture.getLines(...OBSTACLE_KINDS),
     getObstacleTexts: () => fixture.getTexts(...OBSTACLE_KINDS),
     getEarcons: (name: string) => device.earcons.getState().filter(({ earcon }) => earcon === name),

@@ -11,7 +11,7 @@ describe('acceptance check 3: obstacle in path', () => {
     const walk = await startPerceptionWalk();
 
     walk.showObjects(bicycle);
-    await walk.stand(3);
+    await walk.standFor(3);
     walk.showObjects();
     await walkPath(walk.device, [
       [0, 0],
@@ -46,7 +46,7 @@ describe('acceptance check 4: hanging object', () => {
     const walk = await startPerceptionWalk();
 
     walk.showObjects({ ...bicycle, forwardM: 1.8 }, board);
-    await walk.stand(6);
+    await walk.standFor(6);
 
     const [line] = walk.getObstacleLines().filter(({ wasCut }) => !wasCut);
     expect(line.text).toBe('Hanging obstacle at chest height, ahead.');
@@ -124,7 +124,7 @@ it.each([
     const walk = await startPerceptionWalk(undefined, { settings: { sensitivity } });
 
     walk.showObjects({ ...person, forwardM });
-    await walk.stand(2);
+    await walk.standFor(2);
 
     expect(walk.getObstacleTexts()).toHaveLength(count);
   },
@@ -134,7 +134,7 @@ it('gives an object in the path words once, then an earcon every 3 s', async () 
   const walk = await startPerceptionWalk();
 
   walk.showObjects(pole);
-  await walk.stand(11);
+  await walk.standFor(11);
 
   expect(walk.getObstacleTexts()).toEqual(['Obstacle, 3 metres, ahead.']);
   const timesMs = walk.getEarcons('obstacle').map(({ startedAtMs }) => startedAtMs);
@@ -145,7 +145,7 @@ it('leaves out the distance when verbosity is brief', async () => {
   const walk = await startPerceptionWalk(undefined, { settings: { verbosity: 'brief' } });
 
   walk.showObjects(bicycle);
-  await walk.stand(2);
+  await walk.standFor(2);
 
   expect(walk.getObstacleTexts()).toEqual(['Bicycle, on the right.']);
 });
@@ -205,7 +205,7 @@ it.each([3.5, 1.5])('announces a wall across the whole view at %d m', async (for
   const walk = await startPerceptionWalk();
 
   walk.showObjects({ ...pole, widthM: 20, forwardM });
-  await walk.stand(3);
+  await walk.standFor(3);
 
   expect(walk.getObstacleTexts()).toEqual([expect.stringMatching(/^Obstacle, \d metres, ahead/)]);
 });

@@ -73,7 +73,7 @@ describe('acceptance check 10: camera turned away', () => {
   it('announces no obstacle while paused, and goes on guiding', async () => {
     const walk = await startPerceptionWalk();
     walk.device.tilt.setState({ rollDeg: 90 });
-    await walk.stand(2);
+    await walk.standFor(2);
 
     walk.showObjects(SCRIPTED_OBJECTS.person);
     await walkPath(walk.device, [
@@ -116,10 +116,10 @@ it('says that detection is off when the phone is stowed, without waiting for a f
 it('says that detection is on again when the phone is taken out', async () => {
   const walk = await startPerceptionWalk();
   walk.device.isForeground.setState(false, true);
-  await walk.stand(3);
+  await walk.standFor(3);
 
   walk.device.isForeground.setState(true, true);
-  await walk.stand(3);
+  await walk.standFor(3);
 
   expect(walk.getTexts('detectionStatus').at(-1)).toBe('Obstacle detection on.');
 });
@@ -128,9 +128,9 @@ it('reports a covered lens after 2 s', async () => {
   const walk = await startPerceptionWalk();
 
   walk.scene.setState({ isCovered: true });
-  await walk.stand(2);
+  await walk.standFor(2);
   expect(walk.getPerception().status).toBe('on');
-  await walk.stand(1);
+  await walk.standFor(1);
 
   expect(walk.getTexts('detectionStatus')[0]).toMatch(/^The camera is covered or it is too dark/);
 });

@@ -15,7 +15,7 @@ it.each([
   const walk = await startPerceptionWalk();
 
   walk.scene.setState({ objects, roadSides });
-  await walk.stand(15);
+  await walk.standFor(15);
 
   expect(walk.getTexts('pathAdvice')).toEqual([expectedText]);
 });
@@ -24,7 +24,7 @@ it('gives no advice while the centre is free', async () => {
   const walk = await startPerceptionWalk();
 
   walk.showObjects({ ...bicycle, rightM: 1.1, forwardM: 3 });
-  await walk.stand(8);
+  await walk.standFor(8);
 
   expect(walk.getTexts('pathAdvice')).toEqual([]);
 });
@@ -34,7 +34,7 @@ it('calls no side clear when the surfaces cannot be read', async () => {
   walk.device.frameSource.readSurfaces = () => Promise.reject(new Error('Model failed'));
 
   walk.showObjects(barrier);
-  await walk.stand(8);
+  await walk.standFor(8);
 
   expect(walk.getTexts('pathAdvice')).toEqual(['Path blocked.']);
 });
@@ -42,10 +42,10 @@ it('calls no side clear when the surfaces cannot be read', async () => {
 it('drops advice whose side is taken while it waits to be spoken', async () => {
   const walk = await startPerceptionWalk();
   walk.showObjects(barrier);
-  await walk.stand(1);
+  await walk.standFor(1);
 
   walk.showObjects(barrier, mirroredBarrier);
-  await walk.stand(10);
+  await walk.standFor(10);
 
   expect(walk.getTexts('pathAdvice')).toEqual(['Path blocked.']);
 });
@@ -53,10 +53,10 @@ it('drops advice whose side is taken while it waits to be spoken', async () => {
 it('drops advice whose side turns out to be road while it waits to be spoken', async () => {
   const walk = await startPerceptionWalk();
   walk.showObjects(barrier);
-  await walk.stand(1);
+  await walk.standFor(1);
 
   walk.scene.setState({ roadSides: ['left'] });
-  await walk.stand(10);
+  await walk.standFor(10);
 
   expect(walk.getTexts('pathAdvice')).toEqual(['Path blocked.']);
 });

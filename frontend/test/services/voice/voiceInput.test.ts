@@ -56,7 +56,7 @@ test('the microphone closes by itself after 8 s', async () => {
   expect(getToastText()).toBe('Nothing was heard. Try again, and speak after the tone.');
 });
 
-test('a second press of the voice button runs what has been heard', async () => {
+test('listening again while the microphone is open runs what has been heard', async () => {
   const { device, startListening, pressedLabels } = await createVoiceScreen(['Start']);
   await startListening();
   device.speechRecognizer.emitPartialText('start');
