@@ -167,7 +167,7 @@ export function createFakeAccounts(): FakeAccounts {
     },
     createBackup: () => {
       const backup = new Map([...usersByEmail.values()].map((user) => [user, [...user.writes]]));
-      return () => usersByEmail.forEach((user) => (user.writes = backup.get(user) ?? []));
+      return () => usersByEmail.forEach((user) => (user.writes = [...(backup.get(user) ?? [])]));
     },
   };
 }

@@ -7,6 +7,8 @@ import { createSignedInPhone } from './syncPhone';
 const CLOCK_SKEWS_MS = [0, 0, 3000, -3000, 86_400_000, -86_400_000];
 const FAULTS = [null, null, null, null, 'dropRequest', 'dropResponse'];
 const MAX_SETTLING_ROUND_COUNT = 6;
+/** The mean number of steps between backups, and between restores. */
+const BACKUP_INTERVAL_STEP_COUNT = 40;
 
 function createChoices(seed) {
   const { getUniform } = createRandom(seed);
@@ -78,8 +80,8 @@ async function settlePhones(phones) {
 }
 
 /**
- * Runs seeded random edits, deletions, clock changes, lost messages and restarts on three phones,
- * asserts that they converge, and returns what is missing although nobody deleted it.
+ * Runs seeded random edits, deletions, clock changes, lost messages, restarts and server restores
+ * on three phones, asserts that they converge, and returns the undeleted ids that are missing.
  */
 export async function runSyncSimulation(backend, email, seed, stepCount) {
   const random = createChoices(seed);
@@ -95,7 +97,12 @@ export async function runSyncSimulation(backend, email, seed, stepCount) {
   }
   phones.forEach((phone) => (phone.getFault = () => random.pickItem(FAULTS)));
 
+  let restoreBackup;
   for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) {
+    // Only the fake backend has backups.
+    if (random.drawInteger(BACKUP_INTERVAL_STEP_COUNT) === 0)
+      restoreBackup = backend.createBackup?.();
+    if (random.drawInteger(BACKUP_INTERVAL_STEP_COUNT) === 0) restoreBackup?.();
     await runStep(random.pickItem(listSteps(random.pickItem(phones), history, random, stepIndex)));
     if (random.drawInteger(1)) await backend.clock.advance(random.drawInteger(3000));
   }
