@@ -15,8 +15,8 @@ export default function ControlPanel({ preview }: Props): ReactNode {
   return (
     <>
       <WalkerControls preview={preview} />
-      <PerceptionControls />
-      <SceneControls />
+      <PerceptionControls preview={preview} />
+      <SceneControls preview={preview} />
       <fieldset>
         <legend>Transcript, newest first</legend>
         <ol reversed start={transcript.length}>

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import type { LightColor } from '@/domain/perception/types';
 import Checkbox from '@dev/panel/Checkbox';
+import type { Preview } from '@dev/preview/createPreview';
 import { SCRIPTED_OBJECTS, type ScriptedObject } from '@dev/standIns/perception/scriptedScene';
 
 const OBJECT_BUTTONS: Record<string, ScriptedObject> = {
@@ -13,8 +14,10 @@ const OBJECT_BUTTONS: Record<string, ScriptedObject> = {
   'Hanging board': SCRIPTED_OBJECTS.board,
 };
 
-export default function PerceptionControls(): ReactNode {
-  const { services, standIns } = window.preview;
+type Props = { preview: Preview };
+
+export default function PerceptionControls({ preview }: Props): ReactNode {
+  const { services, standIns } = preview;
   const { scene } = standIns.frameSource;
   const { light, isCovered, hasFailed, roadSides } = useStore(scene);
   const { rollDeg } = useStore(standIns.tilt);

@@ -2,11 +2,14 @@ import { type FormEvent, type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 
 import Checkbox from '@dev/panel/Checkbox';
+import type { Preview } from '@dev/preview/createPreview';
 import { DOWNLOAD_FAULTS, type DownloadFault } from '@dev/standIns/scene/modelFilesStandIn';
 
-export default function SceneControls(): ReactNode {
-  const { headMotion, modelFiles, speechRecognizer } = window.preview.standIns;
-  const isListening = useStore(window.preview.services.voiceInput.store) !== null;
+type Props = { preview: Preview };
+
+export default function SceneControls({ preview }: Props): ReactNode {
+  const { headMotion, modelFiles, speechRecognizer } = preview.standIns;
+  const isListening = useStore(preview.services.voiceInput.store) !== null;
   const [hasEarbuds, setHasEarbuds] = useState(false);
   const [speech, setSpeech] = useState('');
 

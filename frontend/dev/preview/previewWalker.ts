@@ -58,8 +58,8 @@ export function createPreviewWalker(
     walkDistance(distanceM - targetDistanceM);
   }
 
-  function takeStep(): void {
-    clock.setTimer(takeStep, FIX_INTERVAL_MS);
+  function emitNextFix(): void {
+    clock.setTimer(emitNextFix, FIX_INTERVAL_MS);
     const { isWalking, hasGpsSignal, speedMps } = settings.getState();
     const isMoving = isWalking && waypoints.length > 0;
     if (isMoving) walkDistance(speedMps);
@@ -77,7 +77,7 @@ export function createPreviewWalker(
     plan = walk?.plan ?? null;
     waypoints = plan?.points ?? [];
   });
-  takeStep();
+  emitNextFix();
 
   return {
     settings,

@@ -1,6 +1,6 @@
+import { DESTINATION } from './support/destination';
 import { expect, test } from './support/fixtures';
 
-const DESTINATION = 'Stockmann';
 /** Helsinki's street and place names are capitalised, so a lower-case Latin word is English. */
 const ENGLISH_WORD = /(?<![\p{L}])[a-z]{3,}/gu;
 

@@ -1,8 +1,7 @@
+import { DESTINATION } from './support/destination';
 import { expect, test } from './support/fixtures';
 import { setScene } from './support/scriptedCamera';
 import { findBrokenWords, findClippedTexts } from './support/textLayout';
-
-const DESTINATION = 'Stockmann';
 
 test.use({ textScale: 2 });
 

@@ -1,3 +1,4 @@
+import { DESTINATION } from './support/destination';
 import { SCRIPTED_OBJECTS } from '@dev/standIns/perception/scriptedScene';
 
 import { expect, test } from './support/fixtures';
@@ -5,13 +6,17 @@ import { setScene, setTilt } from './support/scriptedCamera';
 
 const { bicycle, board } = SCRIPTED_OBJECTS;
 
-test('acceptance check 3: an object on the right is announced from the right, and so is the next turn', async ({
+async function startWalkAndSkipPrompts(app) {
+  await app.open();
+  await app.startWalk(DESTINATION);
+  await app.skipTime(20_000);
+}
+
+test('acceptance check 3: an object on the right is panned right, and the next turn prompt plays', async ({
   app,
   page,
 }) => {
-  await app.open();
-  await app.startWalk('Stockmann');
-  await app.skipTime(20_000);
+  await startWalkAndSkipPrompts(app);
 
   await setScene(app, { objects: [bicycle] });
   await expect(page.getByRole('group', { name: 'Bicycle, 2 metres, on the right.' })).toBeVisible();
@@ -29,9 +34,7 @@ test('acceptance check 4: a hanging board is announced first, and not once the a
   app,
   page,
 }) => {
-  await app.open();
-  await app.startWalk('Stockmann');
-  await app.skipTime(20_000);
+  await startWalkAndSkipPrompts(app);
 
   await setScene(app, { objects: [board, bicycle] });
   await app.skipTime(10_000);
@@ -53,9 +56,7 @@ test('acceptance check 4: a hanging board is announced first, and not once the a
 test('acceptance check 10: a rotated phone pauses detection, and facing forward resumes it', async ({
   app,
 }) => {
-  await app.open();
-  await app.startWalk('Stockmann');
-  await app.skipTime(20_000);
+  await startWalkAndSkipPrompts(app);
 
   await setTilt(app, { rollDeg: 90 });
   await app.skipTime(2000);

@@ -1,3 +1,4 @@
+import { DESTINATION } from './support/destination';
 import { getDistanceM } from '@/domain/geo/geodesy';
 
 import { expect, test } from './support/fixtures';
@@ -6,13 +7,11 @@ import {
   endWalk,
   openRouteBook,
   openRouteDetail,
-  pressNamed,
+  pressNamedButton,
   seedHazard,
   seedRoute,
-  walkFor,
+  walkForDuration,
 } from './support/routeBook';
-
-const DESTINATION = 'Stockmann';
 
 function readVisibleRoutes(page) {
   return page.evaluate(
@@ -38,7 +37,7 @@ test('acceptance check 7: a walk to a new destination is saved with walkCount 1'
 }) => {
   await app.open({ walker: { gpsNoiseM: 3 } });
   await app.startWalk(DESTINATION);
-  await walkFor(app, 30_000);
+  await walkForDuration(app, 30_000);
   await expect(page.getByText(/^Recording · [1-9]/)).toBeVisible();
 
   await completeWalk(app);
@@ -64,18 +63,18 @@ test('acceptance check 8: a marked hazard is announced once within 15 m on the n
   await app.startWalk(DESTINATION);
   await app.skipTime(2000);
   const start = await readFix(page);
-  await walkFor(app, 60_000);
+  await walkForDuration(app, 60_000);
   await app.press('routes.hazard.mark');
   await app.press('routes.hazard.types.construction', 'radio');
   await page.getByRole('textbox').fill('Barrier across the left half');
   await app.press('routes.hazard.save');
-  await walkFor(app, 40_000);
+  await walkForDuration(app, 40_000);
   await endWalk(app);
   await page.getByRole('textbox', { name: 'Route name' }).fill('Errand');
   await app.press('routes.save.title');
 
   await page.evaluate((fix) => window.preview.walker.moveTo(fix), start);
-  await pressNamed(app, 'routes.actions.walkNamed', 'Errand');
+  await pressNamedButton(app, 'routes.actions.walkNamed', 'Errand');
   await app.expectText('walk.end.label');
   await app.setWalker({ isWalking: true });
   await app.skipUntil(() =>
@@ -101,7 +100,7 @@ test('acceptance check 12, on the device: a deleted route and its hazards are go
   await seedHazard(app, routeId, 0.5, { note: 'Open trench' });
   await openRouteBook(app);
 
-  await pressNamed(app, 'routes.actions.deleteNamed', 'Errand');
+  await pressNamedButton(app, 'routes.actions.deleteNamed', 'Errand');
   await app.press('routes.delete.confirm');
   await app.expectText('routes.delete.done');
   await page.reload();
@@ -131,7 +130,7 @@ test('a route saved from the preview guides offline', async ({ app, page }) => {
 test('a recording is offered after the app was killed', async ({ app, page }) => {
   await app.open();
   await app.startWalk(DESTINATION);
-  await walkFor(app, 60_000);
+  await walkForDuration(app, 60_000);
 
   await page.goto('/');
   await page.getByRole('button', { name: 'Do not resume' }).click();

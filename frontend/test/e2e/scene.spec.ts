@@ -4,7 +4,6 @@ import {
   performGesture,
   skipToEndOfDescription,
   startSceneWalk,
-  warmUpTextReader,
 } from './support/scene';
 
 const OFFLINE_MESSAGE = 'Scene description offline; download the local model in Settings';
@@ -19,7 +18,6 @@ test('acceptance check 5: Describe speaks street, heading, landmarks and the fra
 }) => {
   await app.open();
   await startSceneWalk(app);
-  await warmUpTextReader(app);
   const describeResponse = page.waitForResponse(
     (response) => response.url().includes('/describe') && response.request().method() === 'POST',
   );

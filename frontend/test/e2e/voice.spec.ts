@@ -1,3 +1,4 @@
+import { DESTINATION } from './support/destination';
 import { expect, test } from './support/fixtures';
 import { sayCommand, speakText } from './support/voice';
 
@@ -30,10 +31,10 @@ test('dictation fills the search field', async ({ app, page }) => {
   await app.open();
 
   await app.press('voice.dictate');
-  await speakText(app, 'Stockmann');
+  await speakText(app, DESTINATION);
 
-  await expect(page.getByRole('textbox')).toHaveValue('Stockmann');
-  await expect(page.getByRole('button', { name: 'Stockmann' }).first()).toBeVisible();
+  await expect(page.getByRole('textbox')).toHaveValue(DESTINATION);
+  await expect(page.getByRole('button', { name: DESTINATION }).first()).toBeVisible();
 });
 
 test('screens are opened and a switch is flipped by voice', async ({ app, page }) => {

@@ -1,6 +1,5 @@
+import { DESTINATION } from './support/destination';
 import { expect, test } from './support/fixtures';
-
-const DESTINATION = 'Stockmann';
 
 test('acceptance check 2: starting a walk speaks the instruction, distance and ETA', async ({
   app,

@@ -3,7 +3,7 @@ import { buildRoute } from '@test/support/routeFixtures';
 
 import { openAccount, openSignInLink, requestCode, signIn } from '../e2e/support/accountFlows';
 import { API_URL } from '../e2e/support/addresses';
-import { test } from './fixtures';
+import { saveScreenshot, test } from './fixtures';
 
 const UNKNOWN_CODE = '00000000';
 
@@ -38,24 +38,24 @@ async function openSignedInAccount(app) {
   await hideToast(app.page);
 }
 
-test('Sign in @main', async ({ app, page, capture }) => {
+test('Sign in @main', async ({ app, page, captureScreen }) => {
   await app.open();
   await openAccount(app);
-  await capture('account-signed-out');
+  await captureScreen('account-signed-out');
   await app.press('account.signIn.action');
-  await capture('sign-in-email');
+  await captureScreen('sign-in-email');
   await app.press('account.signIn.sendCode');
-  await capture('sign-in-email-invalid');
+  await captureScreen('sign-in-email-invalid');
   await app.press('common.back');
   await requestCode(app, createUniqueEmail());
   await page.getByRole('textbox').fill('4815');
-  await capture('sign-in-code');
+  await captureScreen('sign-in-code');
   await page.getByRole('textbox').fill(UNKNOWN_CODE);
   await app.expectText('account.errors.invalidCode');
-  await capture('sign-in-code-wrong');
+  await captureScreen('sign-in-code-wrong');
 });
 
-test('Sign in offline', async ({ app, page, capture }) => {
+test('Sign in offline', async ({ app, page, captureScreen }) => {
   await app.open();
   await openAccount(app);
   await app.setOnline(false);
@@ -63,69 +63,68 @@ test('Sign in offline', async ({ app, page, capture }) => {
   await page.getByRole('textbox').fill('walker@example.org');
   await app.press('account.signIn.sendCode');
   await app.expectText('account.errors.offline');
-  await capture('sign-in-offline');
+  await captureScreen('sign-in-offline');
 });
 
-test('Sign-in link', async ({ app, page, capture }) => {
+test('Sign-in link', async ({ app, page, captureScreen }) => {
   await app.open();
   await openSignInLink(app, { email: 'walker@example.org', code: UNKNOWN_CODE });
   await page.getByRole('heading').first().waitFor();
-  await capture('sign-in-link-confirm');
+  await captureScreen('sign-in-link-confirm');
   await app.press('account.link.confirm');
   await app.expectText('account.link.invalid');
-  await capture('sign-in-link-invalid');
+  await captureScreen('sign-in-link-invalid');
 });
 
 test('Sign-in mail and its page @main', async ({ app, page }, { project }) => {
-  const directory = `screenshots/${project.name.replace('screenshots-', '')}`;
   await app.open();
   await openAccount(app);
   const { html, link } = await requestCode(app, createUniqueEmail());
   await page.goto(link);
-  await page.screenshot({ path: `${directory}/sign-in-link-page.png` });
+  await saveScreenshot(page, project, 'sign-in-link-page');
   await page.goto('about:blank');
   await page.setContent(html);
-  await page.screenshot({ path: `${directory}/sign-in-mail.png` });
+  await saveScreenshot(page, project, 'sign-in-mail');
 });
 
-test('Account @main', async ({ app, page, capture }) => {
+test('Account @main', async ({ app, page, captureScreen }) => {
   await openSignedInAccount(app);
-  await capture('account');
+  await captureScreen('account');
   await app.press('account.delete.action');
-  await capture('account-delete');
+  await captureScreen('account-delete');
   await app.press('common.cancel');
   await app.press('account.signOut.action');
-  await capture('account-sign-out');
+  await captureScreen('account-sign-out');
   await app.press('account.signOut.action');
   await app.expectText('account.signedOut.keptTitle');
   await hideToast(page);
-  await capture('account-routes-kept');
+  await captureScreen('account-routes-kept');
   await app.press('account.signIn.action');
   await page.getByRole('textbox').fill('helper@example.org');
-  await capture('sign-in-switch');
+  await captureScreen('sign-in-switch');
 });
 
-test('Sync @main', async ({ app, page, capture }) => {
+test('Sync @main', async ({ app, page, captureScreen }) => {
   await openSignedInAccount(app);
   await app.press('account.sync.title');
-  await capture('sync-done');
+  await captureScreen('sync-done');
   await app.setOnline(false);
   await addRoute(page, 'Market Square');
-  await capture('sync-offline');
+  await captureScreen('sync-offline');
 });
 
-test('Sync failures', async ({ app, page, capture }) => {
+test('Sync failures', async ({ app, page, captureScreen }) => {
   await openSignedInAccount(app);
   await app.press('account.sync.title');
   await failRequests(page, '/routes/*', 422, 'too_many_hazards');
   await addRoute(page, 'Market Square');
   await app.expectText('account.sync.states.refused.title');
-  await capture('sync-refused');
+  await captureScreen('sync-refused');
   await failRequests(page, '/routes/*', 503, 'service_unavailable');
   await app.press('account.sync.syncNow');
   await app.expectText('account.sync.states.serverFailure.title');
-  await capture('sync-server-failure');
+  await captureScreen('sync-server-failure');
   await failRequests(page, '/routes/*', 401, 'unauthorized');
   await app.expectText('account.expired.title');
-  await capture('account-expired');
+  await captureScreen('account-expired');
 });

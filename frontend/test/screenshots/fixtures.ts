@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
+import type { FullProject, Page } from '@playwright/test';
 
 import { findBrokenWords, findClippedTexts } from '../e2e/support/textLayout';
 
@@ -29,13 +29,18 @@ async function findSeriousViolations(page: Page) {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
 }
 
-/** `capture(name)` saves screenshots/VARIANT/name.png, and audits its text and accessibility. */
-export const test = base.extend<{ capture: (name: string) => Promise<void> }>({
-  capture: async ({ page }, runTest, { project }) => {
+/** Writes screenshots/VARIANT/name.png. */
+export function saveScreenshot(page: Page, project: FullProject, name: string) {
+  const variant = project.name.replace('screenshots-', '');
+  return page.screenshot({ path: `screenshots/${variant}/${name}.png` });
+}
+
+/** `captureScreen(name)` saves a screenshot, and audits the screen's text and accessibility. */
+export const test = base.extend<{ captureScreen: (name: string) => Promise<void> }>({
+  captureScreen: async ({ page }, runTest, { project }) => {
     await runTest(async (name) => {
       await page.waitForTimeout(LAYOUT_SETTLE_MS);
-      const variant = project.name.replace('screenshots-', '');
-      await page.screenshot({ path: `screenshots/${variant}/${name}.png` });
+      await saveScreenshot(page, project, name);
       expect.soft(await findBrokenWords(page), `broken words on ${name}`).toEqual([]);
       expect.soft(await findClippedTexts(page), `clipped texts on ${name}`).toEqual([]);
       expect.soft(await findSmallTargets(page), `small targets on ${name}`).toEqual([]);

@@ -10,24 +10,24 @@ const NEW_INSTALL = {
   },
 } as const;
 
-test('Onboarding @main', async ({ app, capture }) => {
+test('Onboarding @main', async ({ app, captureScreen }) => {
   await app.open(NEW_INSTALL);
-  await capture('onboarding-welcome');
+  await captureScreen('onboarding-welcome');
   await app.press('common.continue');
-  await capture('onboarding-notice');
+  await captureScreen('onboarding-notice');
   await app.press('onboarding.notice.accept');
-  await capture('onboarding-permissions');
+  await captureScreen('onboarding-permissions');
   await app.press('common.continue');
-  await capture('onboarding-mount');
+  await captureScreen('onboarding-mount');
   await app.press('common.continue');
-  await capture('onboarding-sound');
+  await captureScreen('onboarding-sound');
   await app.press('common.continue');
-  await capture('onboarding-account');
+  await captureScreen('onboarding-account');
 });
 
-test('Onboarding with refused permissions @main', async ({ app, capture }) => {
+test('Onboarding with refused permissions @main', async ({ app, captureScreen }) => {
   await app.open({ ...NEW_INSTALL, permissions: { location: 'blocked', camera: 'denied' } });
   await app.press('common.continue');
   await app.press('onboarding.notice.accept');
-  await capture('onboarding-permissions-refused');
+  await captureScreen('onboarding-permissions-refused');
 });

@@ -1,57 +1,56 @@
+import { DESTINATION } from '../e2e/support/destination';
 import { test } from './fixtures';
 
-const DESTINATION = 'Stockmann';
-
-test('Home @main', async ({ app, capture }) => {
+test('Home @main', async ({ app, captureScreen }) => {
   await app.open();
   await app.skipTime(2000);
-  await capture('home');
+  await captureScreen('home');
 });
 
-test('Home without location', async ({ app, capture }) => {
+test('Home without location', async ({ app, captureScreen }) => {
   await app.open({ permissions: { location: 'denied' } });
-  await capture('home-location-denied');
+  await captureScreen('home-location-denied');
 });
 
-test('Search @main', async ({ app, page, capture }) => {
+test('Search @main', async ({ app, page, captureScreen }) => {
   await app.open();
   await app.search('');
   await app.expectText('plan.search.suggestions');
-  await capture('search-suggestions');
+  await captureScreen('search-suggestions');
   await page.getByRole('textbox').fill('kirja');
   await page.getByRole('button', { name: 'kirja' }).first().waitFor();
-  await capture('search-results');
+  await captureScreen('search-results');
 });
 
-test('Search without results', async ({ app, capture }) => {
+test('Search without results', async ({ app, captureScreen }) => {
   await app.open();
   await app.search('qqqzzz');
   await app.expectText('plan.search.noResults.title');
-  await capture('search-empty');
+  await captureScreen('search-empty');
 });
 
-test('Search while waiting for GPS', async ({ app, capture }) => {
+test('Search while waiting for GPS', async ({ app, captureScreen }) => {
   await app.open({ walker: { hasGpsSignal: false } });
   await app.search(DESTINATION);
-  await capture('search-locating');
+  await captureScreen('search-locating');
 });
 
-test('Search offline', async ({ app, capture }) => {
+test('Search offline', async ({ app, captureScreen }) => {
   await app.open();
   await app.setOnline(false);
   await app.search(DESTINATION);
   await app.expectText('plan.errors.offline');
-  await capture('search-offline');
+  await captureScreen('search-offline');
 });
 
-test('Preview @main', async ({ app, capture }) => {
+test('Preview @main', async ({ app, captureScreen }) => {
   await app.open();
   await app.previewRoute(DESTINATION);
   await app.press('plan.preview.next');
-  await capture('preview');
+  await captureScreen('preview');
 });
 
-test('Preview from outside the map', async ({ app, page, capture }) => {
+test('Preview from outside the map', async ({ app, page, captureScreen }) => {
   await app.open();
   await app.search(DESTINATION);
   await page.getByRole('button', { name: DESTINATION }).first().waitFor();
@@ -59,5 +58,5 @@ test('Preview from outside the map', async ({ app, page, capture }) => {
   await app.skipTime(2000);
   await page.getByRole('button', { name: DESTINATION }).first().click();
   await app.expectText('plan.errors.goBack');
-  await capture('preview-no-route');
+  await captureScreen('preview-no-route');
 });

@@ -1,16 +1,16 @@
+import { DESTINATION } from '../e2e/support/destination';
 import {
   completeWalk,
   endWalk,
   openRouteBook,
   openRouteDetail,
-  pressNamed,
+  pressNamedButton,
   seedHazard,
   seedRoute,
-  walkFor,
+  walkForDuration,
 } from '../e2e/support/routeBook';
 import { test } from './fixtures';
 
-const DESTINATION = 'Stockmann';
 const MS_PER_DAY = 86_400_000;
 const NOTE = 'Barrier across the left half';
 
@@ -39,13 +39,13 @@ function breakStorage(page, methodName, isRejected = true) {
   );
 }
 
-test('Empty Route book @main', async ({ app, capture }) => {
+test('Empty Route book @main', async ({ app, captureScreen }) => {
   await app.open();
   await openRouteBook(app);
-  await capture('route-book-empty');
+  await captureScreen('route-book-empty');
 });
 
-test('Route book @main', async ({ app, page, capture }) => {
+test('Route book @main', async ({ app, page, captureScreen }) => {
   await app.open();
   await seedRoute(app, 'Ateneum', { walkCount: 2, lastWalkedAt: getDaysAgo(30) });
   await seedRoute(app, 'apteekki', {
@@ -53,20 +53,24 @@ test('Route book @main', async ({ app, page, capture }) => {
     createdAt: getDaysAgo(9),
   });
   await seedWalkedRoute(app);
-  await capture('home-walk-again');
+  await captureScreen('home-walk-again');
   await openRouteBook(app);
-  await capture('route-book');
-  await pressNamed(app, 'routes.actions.renameNamed', DESTINATION);
-  await capture('route-rename');
+  await captureScreen('route-book');
+  await pressNamedButton(app, 'routes.actions.renameNamed', DESTINATION);
+  await captureScreen('route-rename');
   await page.getByRole('textbox').fill('');
   await app.press('common.save');
-  await capture('route-rename-empty');
+  await captureScreen('route-rename-empty');
   await app.press('common.cancel');
-  await pressNamed(app, 'routes.actions.deleteNamed', DESTINATION);
-  await capture('route-delete');
+  await pressNamedButton(app, 'routes.actions.deleteNamed', DESTINATION);
+  await captureScreen('route-delete');
 });
 
-test('Route book with an unsynced and an unreadable route', async ({ app, page, capture }) => {
+test('Route book with an unsynced and an unreadable route', async ({
+  app,
+  page,
+  captureScreen,
+}) => {
   await app.open();
   await seedWalkedRoute(app);
   await page.evaluate(async () => {
@@ -76,10 +80,10 @@ test('Route book with an unsynced and an unreadable route', async ({ app, page, 
     await routeRepository.load();
   });
   await openRouteBook(app);
-  await capture('route-book-notices');
+  await captureScreen('route-book-notices');
 });
 
-test('Route book without location', async ({ app, page, capture }) => {
+test('Route book without location', async ({ app, page, captureScreen }) => {
   await app.open();
   await seedWalkedRoute(app);
   await page.evaluate(() => {
@@ -87,107 +91,107 @@ test('Route book without location', async ({ app, page, capture }) => {
     return window.preview.services.permissions.refresh();
   });
   await openRouteBook(app);
-  await capture('route-book-location-denied');
+  await captureScreen('route-book-location-denied');
 });
 
-test('Route book that cannot be read', async ({ app, page, capture }) => {
+test('Route book that cannot be read', async ({ app, page, captureScreen }) => {
   await app.open();
   await openRouteBook(app);
   await breakStorage(page, 'multiGet');
   await page.evaluate(() => window.preview.services.routeRepository.load());
-  await capture('route-book-failed');
+  await captureScreen('route-book-failed');
   await breakStorage(page, 'multiGet', false);
   await app.press('common.tryAgain');
-  await capture('route-book-loading');
+  await captureScreen('route-book-loading');
 });
 
-test('Route detail @main', async ({ app, page, capture }) => {
+test('Route detail @main', async ({ app, page, captureScreen }) => {
   await app.open();
   const routeId = await seedWalkedRoute(app);
   await seedHazard(app, routeId, 0.25, { type: 'steps', status: 'resolved' });
   await openRouteDetail(app, DESTINATION);
-  await capture('route-detail');
+  await captureScreen('route-detail');
   await page.getByText(await app.translate('routes.hazard.reopen')).scrollIntoViewIfNeeded();
-  await capture('route-detail-hazards');
+  await captureScreen('route-detail-hazards');
   const name = await app.translate('routes.hazard.types.construction');
-  await pressNamed(app, 'routes.actions.deleteNamed', name);
-  await capture('hazard-delete');
+  await pressNamedButton(app, 'routes.actions.deleteNamed', name);
+  await captureScreen('hazard-delete');
   await app.press('common.cancel');
-  await pressNamed(app, 'routes.hazard.editNamed', name);
-  await capture('hazard-edit');
+  await pressNamedButton(app, 'routes.hazard.editNamed', name);
+  await captureScreen('hazard-edit');
   await app.press('common.close');
   await app.press('routes.hazard.add');
   await app.press('routes.hazard.position.next');
-  await capture('hazard-add');
+  await captureScreen('hazard-add');
 });
 
-test('Route detail that is gone or cannot be read', async ({ app, page, capture }) => {
+test('Route detail that is gone or cannot be read', async ({ app, page, captureScreen }) => {
   await app.open();
   const routeId = await seedWalkedRoute(app);
   await seedRoute(app, 'Ateneum', { name: 'Museum' });
   await openRouteDetail(app, DESTINATION);
   await page.evaluate((id) => window.preview.services.routeBook.deleteRoute(id), routeId);
-  await capture('route-detail-missing');
+  await captureScreen('route-detail-missing');
   await app.press('common.back');
   await breakStorage(page, 'getItem');
   await openRouteDetail(app, 'Museum');
-  await capture('route-detail-failed');
+  await captureScreen('route-detail-failed');
   await app.press('common.back');
   await breakStorage(page, 'getItem', false);
   await openRouteDetail(app, 'Museum');
-  await capture('route-detail-loading');
+  await captureScreen('route-detail-loading');
 });
 
-test('Mark hazard and save a walk that ended early @main', async ({ app, page, capture }) => {
+test('Mark hazard and save a walk that ended early @main', async ({ app, page, captureScreen }) => {
   await app.open();
   await app.startWalk(DESTINATION);
-  await walkFor(app, 80_000);
-  await capture('navigate-recording');
+  await walkForDuration(app, 80_000);
+  await captureScreen('navigate-recording');
   await app.press('routes.hazard.mark');
   await app.press('routes.hazard.types.construction', 'radio');
   await app.press('routes.hazard.temporary', 'switch');
   await page.getByRole('textbox').fill(`${NOTE}. `.repeat(7));
-  await capture('hazard-note-too-long');
+  await captureScreen('hazard-note-too-long');
   await page.getByRole('textbox').fill(NOTE);
-  await capture('hazard-mark');
+  await captureScreen('hazard-mark');
   await app.press('common.close');
-  await capture('hazard-discard');
+  await captureScreen('hazard-discard');
   await app.press('routes.hazard.discard.cancel');
   await app.press('routes.hazard.save');
-  await walkFor(app, 40_000);
+  await walkForDuration(app, 40_000);
   await endWalk(app);
-  await capture('route-save-ended-early');
+  await captureScreen('route-save-ended-early');
   await app.press('common.close');
-  await capture('home-unsaved-recording');
+  await captureScreen('home-unsaved-recording');
 });
 
-test('Save route on arrival', async ({ app, page, capture }) => {
+test('Save route on arrival', async ({ app, page, captureScreen }) => {
   await app.open();
   await app.startWalk(DESTINATION);
   await completeWalk(app);
-  await capture('navigate-save-offer');
+  await captureScreen('navigate-save-offer');
   await app.press('routes.save.title');
-  await capture('route-save');
+  await captureScreen('route-save');
   await breakStorage(page, 'setItem');
   await app.press('routes.save.title');
-  await capture('route-save-failed');
+  await captureScreen('route-save-failed');
 });
 
-test('Still there? @main', async ({ app, capture }) => {
+test('Question about a temporary hazard @main', async ({ app, captureScreen }) => {
   await app.open({ walker: { isWalking: true } });
   await seedWalkedRoute(app);
-  await pressNamed(app, 'routes.actions.walkNamed', DESTINATION);
+  await pressNamedButton(app, 'routes.actions.walkNamed', DESTINATION);
   await app.skipUntil(() => window.preview.services.hazardQuestion.store.getState());
   await app.setWalker({ isWalking: false });
-  await capture('hazard-question');
+  await captureScreen('hazard-question');
   await app.press('routes.question.resolve');
-  await capture('hazard-resolved');
+  await captureScreen('hazard-resolved');
   await app.press('walk.minimize');
-  await pressNamed(app, 'routes.actions.walkNamed', DESTINATION);
-  await capture('route-replace-walk');
+  await pressNamedButton(app, 'routes.actions.walkNamed', DESTINATION);
+  await captureScreen('route-replace-walk');
 });
 
-test('A Free walk with a hazard', async ({ app, page, capture }) => {
+test('A Free walk with a hazard', async ({ app, page, captureScreen }) => {
   await app.open();
   await app.press('walk.freeWalk');
   for (let index = 0; index < 30; index++) {
@@ -203,13 +207,13 @@ test('A Free walk with a hazard', async ({ app, page, capture }) => {
   await endWalk(app);
   await app.press('common.close');
   await openRouteBook(app);
-  await capture('route-book-draft');
+  await captureScreen('route-book-draft');
   await page.getByRole('button', { name: 'Draft' }).click();
-  await capture('route-detail-draft');
+  await captureScreen('route-detail-draft');
   await app.press('common.back');
   await app.press('routes.save.unsaved');
   await page.getByRole('textbox').fill('Round the station');
   await app.press('routes.save.title');
   await openRouteDetail(app, 'Round the station');
-  await capture('route-detail-recorded');
+  await captureScreen('route-detail-recorded');
 });

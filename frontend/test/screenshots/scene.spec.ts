@@ -1,9 +1,4 @@
-import {
-  connectEarbuds,
-  performGesture,
-  startSceneWalk,
-  warmUpTextReader,
-} from '../e2e/support/scene';
+import { connectEarbuds, performGesture, startSceneWalk } from '../e2e/support/scene';
 import { sayCommand } from '../e2e/support/voice';
 import { test } from './fixtures';
 
@@ -24,41 +19,40 @@ async function scrollToText(app, key) {
   await text.evaluate((element) => element.scrollIntoView({ block: 'center' }));
 }
 
-test('Describe @main', async ({ app, page, capture }) => {
+test('Describe @main', async ({ app, page, captureScreen }) => {
   await app.open();
   await startSceneWalk(app);
-  await warmUpTextReader(app);
   await openDescription(app);
   await waitForDescription(page);
-  await capture('describe');
+  await captureScreen('describe');
 
   await app.press('scene.backToGuidance');
   await app.setOnline(false);
   await openDescription(app);
-  await capture('describe-offline');
+  await captureScreen('describe-offline');
 });
 
-test('Describe while loading', async ({ app, page, capture }) => {
+test('Describe while loading', async ({ app, page, captureScreen }) => {
   await app.open();
   await startSceneWalk(app);
   await page.route(/\/(places|describe)/, () => {});
   await openDescription(app);
-  await capture('describe-loading');
+  await captureScreen('describe-loading');
 });
 
-test('Describe without location and camera', async ({ app, page, capture }) => {
+test('Describe without location and camera', async ({ app, page, captureScreen }) => {
   await app.open({ permissions: { location: 'denied', camera: 'denied' } });
   await app.press('walk.freeWalk');
   await openDescription(app);
   await waitForDescription(page);
-  await capture('describe-no-permissions');
+  await captureScreen('describe-no-permissions');
 });
 
-test('Local model @main', async ({ app, page, capture }) => {
+test('Local model @main', async ({ app, page, captureScreen }) => {
   await app.open();
   await app.press('common.tabs.settings', 'tab');
   await scrollToText(app, 'scene.model.title');
-  await capture('local-model-none');
+  await captureScreen('local-model-none');
 
   await page.evaluate(async () => {
     window.preview.services.localModel.startDownload();
@@ -66,16 +60,16 @@ test('Local model @main', async ({ app, page, capture }) => {
     window.preview.services.localModel.pauseDownload();
   });
   await scrollToText(app, 'scene.model.title');
-  await capture('local-model-paused');
+  await captureScreen('local-model-paused');
   await app.press('scene.model.actionName.resume');
-  await capture('local-model-downloading');
+  await captureScreen('local-model-downloading');
   await app.skipTime(5000);
-  await capture('local-model-ready');
+  await captureScreen('local-model-ready');
   await app.press('scene.model.actionName.delete');
-  await capture('local-model-delete');
+  await captureScreen('local-model-delete');
 });
 
-test('Local model failures', async ({ app, page, capture }) => {
+test('Local model failures', async ({ app, page, captureScreen }) => {
   await app.open({ settings: { describeSource: 'local' } });
   await app.press('common.tabs.settings', 'tab');
   await scrollToText(app, 'scene.model.title');
@@ -85,40 +79,40 @@ test('Local model failures', async ({ app, page, capture }) => {
       window.preview.services.localModel.startDownload();
     }, fault);
     await app.skipTime(20_000);
-    await capture(`local-model-error-${fault}`);
+    await captureScreen(`local-model-error-${fault}`);
   }
   await app.setOnline(false);
   await app.press('scene.model.actionName.retry');
-  await capture('local-model-waiting');
+  await captureScreen('local-model-waiting');
 });
 
-test('Head gestures @main', async ({ app, capture }) => {
+test('Head gestures @main', async ({ app, captureScreen }) => {
   await app.open();
   await app.press('common.tabs.settings', 'tab');
   await scrollToText(app, 'gestures.toggle');
-  await capture('gestures-disconnected');
+  await captureScreen('gestures-disconnected');
   await connectEarbuds(app);
   await app.press('gestures.toggle', 'switch');
-  await capture('gestures-connected');
+  await captureScreen('gestures-connected');
 
   await app.press('gestures.test.title');
-  await capture('gesture-test-nod');
+  await captureScreen('gesture-test-nod');
   await performGesture(app, 'nod');
-  await capture('gesture-test-shake');
+  await captureScreen('gesture-test-shake');
   await performGesture(app, 'shake');
-  await capture('gesture-test-done');
+  await captureScreen('gesture-test-done');
   await connectEarbuds(app, false);
-  await capture('gesture-test-disconnected');
+  await captureScreen('gesture-test-disconnected');
 });
 
-test('Voice commands @main', async ({ app, page, capture }) => {
+test('Voice commands @main', async ({ app, page, captureScreen }) => {
   await app.open();
   await app.press('voice.button');
-  await capture('voice-listening');
+  await captureScreen('voice-listening');
   await app.press('common.cancel');
   await app.press('voice.button');
   await app.press('voice.help.button');
-  await capture('voice-help');
+  await captureScreen('voice-help');
 
   await app.press('common.close');
   await app.press('voice.dictate');
@@ -126,14 +120,14 @@ test('Voice commands @main', async ({ app, page, capture }) => {
   await page.evaluate(() =>
     window.preview.standIns.speechRecognizer.emitPartialText('Central station'),
   );
-  await capture('voice-dictation');
+  await captureScreen('voice-dictation');
 });
 
-test('Voice command with several matches', async ({ app, capture }) => {
+test('Voice command with several matches', async ({ app, captureScreen }) => {
   await app.open();
   await app.search('hotel');
   await app.page.getByRole('button', { name: 'hotel' }).first().waitFor();
   await sayCommand(app, 'Sokos');
   await app.skipUntil(() => window.preview.standIns.speechRecognizer.getRequest());
-  await capture('voice-choice');
+  await captureScreen('voice-choice');
 });

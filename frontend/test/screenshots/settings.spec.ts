@@ -5,9 +5,9 @@ async function openSettings(app, options = {}) {
   await app.press('common.tabs.settings', 'tab');
 }
 
-test('Settings @main', async ({ app, page, capture }) => {
+test('Settings @main', async ({ app, page, captureScreen }) => {
   await openSettings(app);
-  await capture('settings');
+  await captureScreen('settings');
   for (const [name, key] of [
     ['obstacles', 'settings.sections.obstacles'],
     ['help', 'settings.sections.account'],
@@ -15,7 +15,7 @@ test('Settings @main', async ({ app, page, capture }) => {
     await page
       .getByRole('heading', { name: await app.translate(key), exact: true })
       .evaluate((heading) => heading.scrollIntoView());
-    await capture(`settings-${name}`);
+    await captureScreen(`settings-${name}`);
   }
 });
 
@@ -28,40 +28,40 @@ for (const topic of [
   'support',
   'credits',
 ]) {
-  test(`Settings, ${topic} @main`, async ({ app, capture }) => {
+  test(`Settings, ${topic} @main`, async ({ app, captureScreen }) => {
     await openSettings(app, { permissions: { camera: 'blocked', microphone: 'undetermined' } });
     await app.press(`settings.${topic}.title`);
-    await capture(`settings-${topic}`);
+    await captureScreen(`settings-${topic}`);
   });
 }
 
-test('Settings without a voice', async ({ app, page, capture }) => {
+test('Settings without a voice', async ({ app, page, captureScreen }) => {
   await app.open();
   await page.evaluate(() => window.preview.standIns.speech.missingVoices.push('en'));
   await app.press('common.tabs.settings', 'tab');
   await app.expectText('settings.missingVoice.title');
-  await capture('settings-missing-voice');
+  await captureScreen('settings-missing-voice');
 });
 
-test('Safety notice offline', async ({ app, capture }) => {
+test('Safety notice offline', async ({ app, captureScreen }) => {
   await openSettings(app);
   await app.setOnline(false);
   await app.press('settings.notice.title');
   await app.press('settings.notice.readFull');
-  await capture('settings-notice-offline');
+  await captureScreen('settings-notice-offline');
 });
 
-test('Support without a mail app', async ({ app, page, capture }) => {
+test('Support without a mail app', async ({ app, page, captureScreen }) => {
   await openSettings(app);
   await page.evaluate(() => (window.preview.standIns.support.hasMailApp = false));
   await app.press('settings.support.title');
   await app.press('settings.support.compose');
-  await capture('settings-support-no-mail-app');
+  await captureScreen('settings-support-no-mail-app');
 });
 
-test('Support without an address', async ({ app, page, capture }) => {
+test('Support without an address', async ({ app, page, captureScreen }) => {
   await openSettings(app);
   await page.evaluate(() => (window.preview.standIns.support.emailAddress = null));
   await app.press('settings.support.title');
-  await capture('settings-support-unavailable');
+  await captureScreen('settings-support-unavailable');
 });

@@ -2,10 +2,10 @@ import { hex as getContrastRatio } from 'wcag-contrast';
 
 import { palettes, tones } from '@/styles/theme';
 
-const GROUNDS = ['background', 'surface', 'sheet', 'control'];
+const BACKGROUNDS = ['background', 'surface', 'sheet', 'control'];
 const TEXT_PAIRS = [
   ...['text', 'secondaryText', 'primary', 'danger', 'warning'].flatMap((foreground) =>
-    GROUNDS.map((background) => ({ foreground, background })),
+    BACKGROUNDS.map((background) => ({ foreground, background })),
   ),
   ...Object.values(tones),
   { foreground: 'onHero', background: 'hero' },
@@ -16,9 +16,9 @@ const TEXT_PAIRS = [
 test.each(['light', 'dark'])('every text pair of the %s theme reaches 7:1', (scheme) => {
   const colors = palettes[scheme];
 
-  const weakPairs = TEXT_PAIRS.filter(
+  const lowContrastPairs = TEXT_PAIRS.filter(
     ({ foreground, background }) => getContrastRatio(colors[foreground], colors[background]) < 7,
   );
 
-  expect(weakPairs).toEqual([]);
+  expect(lowContrastPairs).toEqual([]);
 });

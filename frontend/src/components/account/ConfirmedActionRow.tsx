@@ -22,14 +22,14 @@ export default function ConfirmedActionRow({
   ...rowProps
 }: Props): ReactNode {
   const { colors } = useTheme();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const action = useAccountMutation(onConfirm, {
     getSuccessText: () => successText,
     showsErrorToast: true,
   });
 
   function confirmAction(): void {
-    setIsAsking(false);
+    setIsConfirming(false);
     action.mutate();
   }
 
@@ -39,15 +39,15 @@ export default function ConfirmedActionRow({
         {...rowProps}
         isDisabled={action.isPending}
         accessory={action.isPending && <ActivityIndicator aria-hidden color={colors.primary} />}
-        onPress={() => setIsAsking(true)}
+        onPress={() => setIsConfirming(true)}
       />
-      {isAsking && (
+      {isConfirming && (
         <ConfirmDialog
           title={question}
           message={message}
           confirmLabel={rowProps.title}
           onConfirm={confirmAction}
-          onCancel={() => setIsAsking(false)}
+          onCancel={() => setIsConfirming(false)}
         />
       )}
     </>

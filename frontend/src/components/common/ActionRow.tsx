@@ -7,7 +7,7 @@ import { spacing } from '@/styles/theme';
 
 type Props = Omit<ComponentProps<typeof ListRow>, 'actions'> & { actions: Action[] };
 
-/** A list row whose `actions` are both screen-reader actions and visible buttons. */
+/** A list row with `actions` as buttons. A row with `onPress` also has them as screen-reader actions. */
 export default function ActionRow({ actions, ...rowProps }: Props): ReactNode {
   return (
     <View>

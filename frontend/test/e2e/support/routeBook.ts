@@ -20,20 +20,20 @@ export function seedRoute({ page }: PreviewPage, placeName: string, changes = {}
   );
 }
 
-/** Adds a hazard at the point of the route that lies `share` (0 to 1) through its points. */
-export function seedHazard({ page }: PreviewPage, routeId: string, share: number, changes = {}) {
+/** Adds a hazard at the point of the route that lies `fraction` (0 to 1) through its points. */
+export function seedHazard({ page }: PreviewPage, routeId: string, fraction: number, changes = {}) {
   return page.evaluate(
-    async ([id, pointShare, hazardChanges]) => {
+    async ([id, pointFraction, hazardChanges]) => {
       const { routeBook, routeRepository } = window.preview.services;
       const { points } = await routeBook.readRoute(id);
-      const position = points[Math.floor(points.length * pointShare)];
+      const position = points[Math.floor(points.length * pointFraction)];
       await routeBook.addHazard(id, { type: 'construction', note: '', temporary: false, position });
       await routeRepository.updateRecord(id, (record) => {
         Object.assign(record.route.hazards.at(-1), hazardChanges);
         return { ...record };
       });
     },
-    [routeId, share, changes],
+    [routeId, fraction, changes],
   );
 }
 
@@ -42,7 +42,7 @@ export function openRouteBook(app: PreviewPage) {
 }
 
 /** Presses the button whose name is the translation of `key` for `name`, such as "Delete Home". */
-export async function pressNamed(app: PreviewPage, key: string, name: string) {
+export async function pressNamedButton(app: PreviewPage, key: string, name: string) {
   const label = await app.translate(key, { name });
   await app.page.getByRole('button', { name: label, exact: true }).last().click();
 }
@@ -54,7 +54,7 @@ export function openRouteDetail({ page }: PreviewPage, name: string) {
     .click();
 }
 
-export async function walkFor(app: PreviewPage, durationMs: number) {
+export async function walkForDuration(app: PreviewPage, durationMs: number) {
   await app.setWalker({ isWalking: true });
   await app.skipTime(durationMs);
   await app.setWalker({ isWalking: false });

@@ -1,3 +1,4 @@
+import { DESTINATION } from './destination';
 import { SCRIPTED_OBJECTS } from '@dev/standIns/perception/scriptedScene';
 
 import type { PreviewPage } from './PreviewPage';
@@ -26,7 +27,7 @@ function showSign(app: PreviewPage, text: string) {
 /** Walks the first metres of a route, then stands with two people, a bench and a sign in view. */
 export async function startSceneWalk(app: PreviewPage) {
   await showSign(app, 'Pharmacy');
-  await app.startWalk('Stockmann');
+  await app.startWalk(DESTINATION);
   await app.setWalker({ isWalking: true });
   await app.skipTime(20_000);
   await app.setWalker({ isWalking: false });
@@ -36,19 +37,6 @@ export async function startSceneWalk(app: PreviewPage) {
       window.preview.standIns.frameSource.scene.setState({ objects, roadSides: ['right'] }),
     DISTANT_OBJECTS,
   );
-}
-
-/** The server loads its text reader on first use, which on a busy machine outlasts the app's 8 s. */
-export function warmUpTextReader(app: PreviewPage) {
-  return app.page.evaluate(async () => {
-    const { apiUrl, frameSource } = window.preview.standIns;
-    const { jpeg } = await frameSource.captureScene(null);
-    await fetch(`${apiUrl}/describe`, {
-      method: 'POST',
-      headers: { 'Content-Type': 'image/jpeg' },
-      body: jpeg,
-    });
-  });
 }
 
 export function skipToEndOfDescription(app: PreviewPage) {
