@@ -14,6 +14,7 @@ export default function ActionButtons({ actions }: Props): ReactNode {
   return (
     <WrapRow>
       {actions.map((action, index) => (
+        // Keyed by index, so that screen-reader focus stays when Pause becomes Resume.
         <Button key={index} tone="primary" {...action} size="small" style={styles.button} />
       ))}
     </WrapRow>

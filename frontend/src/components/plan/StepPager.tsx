@@ -2,12 +2,11 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import Button from '@/components/common/Button';
+import ActionButtons from '@/components/common/ActionButtons';
 import Card from '@/components/common/Card';
 import Icon from '@/components/common/Icon';
 import { MANEUVER_ICONS } from '@/components/common/maneuverIcons';
 import Text from '@/components/common/Text';
-import WrapRow from '@/components/common/WrapRow';
 import type { RoutePlan } from '@/domain/guidance/routePlan';
 import { useAccessibilityLanguage } from '@/hooks/useAccessibilityLanguage';
 import { useDirection } from '@/hooks/useDirection';
@@ -15,7 +14,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useServices } from '@/hooks/useServices';
 import { formatStep } from '@/i18n/guidance/formatStep';
-import { halfWidthItem, spacing } from '@/styles/theme';
+import { spacing } from '@/styles/theme';
 
 const SWIPE_DISTANCE = 24;
 
@@ -102,26 +101,22 @@ export default function StepPager({ plan }: Props): ReactNode {
           </View>
         </View>
       </GestureDetector>
-      <WrapRow gap={spacing.md}>
-        <Button
-          label={t('plan.preview.previous')}
-          icon="chevron-left"
-          tone="primary"
-          size="small"
-          isDisabled={stepIndex === 0}
-          onPress={() => showAndSpeakStep(stepIndex - 1)}
-          style={halfWidthItem}
-        />
-        <Button
-          label={t('plan.preview.next')}
-          trailingIcon="chevron-right"
-          tone="primary"
-          size="small"
-          isDisabled={stepIndex === plan.steps.length - 1}
-          onPress={() => showAndSpeakStep(stepIndex + 1)}
-          style={halfWidthItem}
-        />
-      </WrapRow>
+      <ActionButtons
+        actions={[
+          {
+            label: t('plan.preview.previous'),
+            icon: 'chevron-left',
+            isDisabled: stepIndex === 0,
+            onPress: () => showAndSpeakStep(stepIndex - 1),
+          },
+          {
+            label: t('plan.preview.next'),
+            trailingIcon: 'chevron-right',
+            isDisabled: stepIndex === plan.steps.length - 1,
+            onPress: () => showAndSpeakStep(stepIndex + 1),
+          },
+        ]}
+      />
     </Card>
   );
 }

@@ -2,17 +2,16 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import Button from '@/components/common/Button';
+import ActionButtons from '@/components/common/ActionButtons';
 import ConfirmDialog from '@/components/common/ConfirmDialog';
 import type { IconName } from '@/components/common/Icon';
 import ListRow from '@/components/common/ListRow';
-import WrapRow from '@/components/common/WrapRow';
 import DownloadProgress from '@/components/scene/DownloadProgress';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
 import { formatModelStatus, getDownloadPercent } from '@/i18n/scene/formatModelStatus';
 import type { LocalModelState } from '@/services/scene/localModel';
-import { halfWidthItem, spacing } from '@/styles/theme';
+import { spacing } from '@/styles/theme';
 
 const ACTION_ICONS = {
   download: 'download',
@@ -72,21 +71,15 @@ export default function LocalModelRow(): ReactNode {
             percent={getDownloadPercent(state.receivedBytes, localModel.sizeBytes)}
           />
         )}
-        <WrapRow>
-          {actions.map((action, index) => (
-            // Keyed by position, so that screen-reader focus stays when Pause becomes Resume.
-            <Button
-              key={index}
-              size="small"
-              tone={action === 'delete' ? 'danger' : 'primary'}
-              icon={ACTION_ICONS[action]}
-              label={t(`scene.model.action.${action}`)}
-              accessibleName={t(`scene.model.actionName.${action}`)}
-              onPress={() => runAction(action)}
-              style={halfWidthItem}
-            />
-          ))}
-        </WrapRow>
+        <ActionButtons
+          actions={actions.map((action) => ({
+            tone: action === 'delete' ? 'danger' : 'primary',
+            icon: ACTION_ICONS[action],
+            label: t(`scene.model.action.${action}`),
+            accessibleName: t(`scene.model.actionName.${action}`),
+            onPress: () => runAction(action),
+          }))}
+        />
       </View>
       {isConfirming && (
         <ConfirmDialog

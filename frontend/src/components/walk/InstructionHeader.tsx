@@ -5,9 +5,10 @@ import AccessibleGroup from '@/components/common/AccessibleGroup';
 import Icon, { type IconName } from '@/components/common/Icon';
 import { MANEUVER_ICONS } from '@/components/common/maneuverIcons';
 import Text from '@/components/common/Text';
+import VoiceCommandButton from '@/components/voice/VoiceCommandButton';
 import { useEntryFocus } from '@/hooks/useEntryFocus';
 import type { InstructionBanner } from '@/services/guidance/navigationSession';
-import { spacing } from '@/styles/theme';
+import { spacing, touchSizes } from '@/styles/theme';
 
 const ICONS = {
   ...MANEUVER_ICONS,
@@ -18,6 +19,7 @@ const ICONS = {
 
 type Props = Omit<InstructionBanner, 'icon' | 'canFinish'> & { icon: keyof typeof ICONS };
 
+/** The next instruction, and the voice button in the corner where every screen has it. */
 export default function InstructionHeader({
   icon,
   headline,
@@ -28,21 +30,33 @@ export default function InstructionHeader({
   const isDistance = /\p{Nd}/u.test(headline);
   const isOffRoute = icon === 'offRoute';
   return (
-    <AccessibleGroup ref={viewRef} role="heading" style={styles.header}>
-      <View style={styles.row}>
-        <Icon name={ICONS[icon]} size={64} color={isOffRoute ? 'danger' : 'accent'} />
+    <View>
+      <AccessibleGroup ref={viewRef} role="heading" style={styles.header}>
+        <View style={styles.row}>
+          <Icon name={ICONS[icon]} size={64} color={isOffRoute ? 'danger' : 'accent'} />
 
-        <Text variant={isDistance ? 'distance' : 'title'} color={isOffRoute ? 'danger' : 'text'}>
-          {headline}
-        </Text>
+          <Text variant={isDistance ? 'distance' : 'title'} color={isOffRoute ? 'danger' : 'text'}>
+            {headline}
+          </Text>
+        </View>
+        <Text variant="heading">{instruction}</Text>
+        {!!detail && <Text color="secondaryText">{detail}</Text>}
+      </AccessibleGroup>
+      <View style={styles.voiceButton}>
+        <VoiceCommandButton />
       </View>
-      <Text variant="heading">{instruction}</Text>
-      {!!detail && <Text color="secondaryText">{detail}</Text>}
-    </AccessibleGroup>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { gap: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    paddingEnd: touchSizes.minimum,
+  },
+  voiceButton: { position: 'absolute', top: spacing.sm, end: 0 },
 });

@@ -6,12 +6,10 @@ import WrapRow from '@/components/common/WrapRow';
 import MarkHazardControl from '@/components/routes/MarkHazardControl';
 import SaveRecordingButton from '@/components/routes/SaveRecordingButton';
 import DescribeControl from '@/components/scene/DescribeControl';
-import VoiceCommandButton from '@/components/voice/VoiceCommandButton';
 import EndWalkControl from '@/components/walk/EndWalkControl';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useServices } from '@/hooks/useServices';
-import { spacing, touchSizes } from '@/styles/theme';
+import { spacing } from '@/styles/theme';
 
 type Props = { hasArrived: boolean };
 
@@ -19,13 +17,11 @@ type Props = { hasArrived: boolean };
 export default memo(function WalkControls({ hasArrived }: Props): ReactNode {
   const { t } = useFormatter();
   const { navigationSession } = useServices();
-  const hasLargeText = useHasLargeText();
 
   return (
     <>
       <WrapRow gap={spacing.md}>
         <DescribeControl />
-        {hasLargeText && <VoiceCommandButton size={touchSizes.primary} />}
         <MarkHazardControl />
         {!hasArrived && (
           <>

@@ -13,10 +13,10 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useServices } from '@/hooks/useServices';
 
-type Props = { walk: Walk; canFinish: boolean };
+type Props = { walk: Walk; canFinish: boolean; hasCaption: boolean };
 
 /** What comes and goes is above the controls, so that they keep their position under the thumb. */
-export default function WalkSheet({ walk, canFinish }: Props): ReactNode {
+export default function WalkSheet({ walk, canFinish, hasCaption }: Props): ReactNode {
   const { t } = useFormatter();
   const { navigationSession, hazardQuestion, adapters } = useServices();
   const hasQuestion = useStore(hazardQuestion.store) !== null;
@@ -25,7 +25,7 @@ export default function WalkSheet({ walk, canFinish }: Props): ReactNode {
   return (
     <Sheet>
       <ToastView />
-      {hasLargeText && !hasQuestion && <UtteranceCaption />}
+      {hasCaption && !hasQuestion && <UtteranceCaption />}
       <HazardQuestion />
       {walk.gpsStatus === 'revoked' && walk.plan && (
         <Button

@@ -4,24 +4,22 @@ import { StyleSheet, View } from 'react-native';
 
 import IconButton from '@/components/common/IconButton';
 import CameraTile from '@/components/perception/CameraTile';
-import VoiceCommandButton from '@/components/voice/VoiceCommandButton';
 import UtteranceCaption from '@/components/walk/UtteranceCaption';
 import WalkMap from '@/components/walk/WalkMap';
 import type { Walk } from '@/domain/guidance/walk';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useTheme } from '@/hooks/useTheme';
 import { radii, spacing, touchSizes } from '@/styles/theme';
 
-type Props = { walk: Walk };
+const CAMERA_HEIGHT = 96;
+
+type Props = { walk: Walk; hasCaption: boolean };
 
 /** The middle of Navigate: the map with a small camera tile, or on a Free walk the camera alone. */
-export default function WalkView({ walk }: Props): ReactNode {
+export default function WalkView({ walk, hasCaption }: Props): ReactNode {
   const { t } = useFormatter();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  // Large text pushes this view off the screen, so the sheet takes the voice button and the caption.
-  const hasLargeText = useHasLargeText();
 
   return (
     <View style={[styles.view, { backgroundColor: colors.mapGround }]}>
@@ -29,22 +27,19 @@ export default function WalkView({ walk }: Props): ReactNode {
         {walk.plan ? <WalkMap walk={walk} plan={walk.plan} /> : <CameraTile />}
       </View>
       <View style={styles.top}>
-        <View style={styles.buttons}>
-          {!hasLargeText && <VoiceCommandButton />}
-          <IconButton
-            icon="home"
-            label={t('walk.minimize')}
-            voiceLabel={null}
-            onPress={() => navigation.goBack()}
-          />
-        </View>
+        <IconButton
+          icon="home"
+          label={t('walk.minimize')}
+          voiceLabel={null}
+          onPress={() => navigation.goBack()}
+        />
         {walk.plan && (
           <View aria-hidden style={styles.camera}>
             <CameraTile />
           </View>
         )}
       </View>
-      {!hasLargeText && <UtteranceCaption />}
+      {hasCaption && <UtteranceCaption />}
     </View>
   );
 }
@@ -61,7 +56,6 @@ const styles = StyleSheet.create({
   },
   backdrop: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   top: { flexDirection: 'row', justifyContent: 'space-between' },
-  buttons: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   // It overhangs the row, so that a caption needs no room beneath it.
-  camera: { width: 72, height: 96, marginBottom: touchSizes.minimum - 96 },
+  camera: { width: 72, height: CAMERA_HEIGHT, marginBottom: touchSizes.minimum - CAMERA_HEIGHT },
 });

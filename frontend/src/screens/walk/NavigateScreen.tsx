@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -15,10 +15,14 @@ import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import { radii, spacing } from '@/styles/theme';
 
+const MIN_MAP_SCREEN_HEIGHT = 740;
+
 export default function NavigateScreen(): ReactNode {
   const { t } = useFormatter();
   const { colors } = useTheme();
   const hasLargeText = useHasLargeText();
+  // With large text or on a short screen, the map is mostly behind the sheet.
+  const isMapHidden = useWindowDimensions().height < MIN_MAP_SCREEN_HEIGHT || hasLargeText;
   const insets = useSafeAreaInsets();
   const { walk, banner } = useStore(useServices().navigationSession.store);
   if (!walk) return <ScreenFrame>{null}</ScreenFrame>;
@@ -41,10 +45,10 @@ export default function NavigateScreen(): ReactNode {
           <WalkChips walk={walk} />
           {hasLargeText && <WalkProgress walk={walk} />}
         </View>
-        <WalkView walk={walk} />
+        <WalkView walk={walk} hasCaption={!isMapHidden} />
       </ScrollView>
       <ScrollView bounces={false} style={styles.controls}>
-        <WalkSheet walk={walk} canFinish={banner?.canFinish ?? false} />
+        <WalkSheet walk={walk} canFinish={banner?.canFinish ?? false} hasCaption={isMapHidden} />
       </ScrollView>
     </ScreenFrame>
   );
