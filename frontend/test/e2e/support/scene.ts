@@ -37,6 +37,8 @@ export async function startSceneWalk(app: PreviewPage) {
       window.preview.standIns.frameSource.scene.setState({ objects, roadSides: ['right'] }),
     DISTANT_OBJECTS,
   );
+  // The bench is announced as a roadside object, which would interrupt a description.
+  await app.skipTime(5000);
 }
 
 export function skipToEndOfDescription(app: PreviewPage) {
