@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.md,
-    paddingEnd: touchSizes.minimum,
+    paddingEnd: touchSizes.minimum + spacing.sm,
   },
   voiceButton: { position: 'absolute', top: spacing.sm, end: 0 },
 });
