@@ -4,7 +4,7 @@ import { type AxiosAdapter, AxiosError } from 'axios';
 import type { DirectionsResponse, Place, Surroundings } from '@/api/mapApi';
 import type { RoutePlan } from '@/domain/guidance/routePlan';
 
-export const FAKE_PLACES: Place[] = [
+const FAKE_PLACES: Place[] = [
   {
     name: 'Central Library',
     lat: 52.52,

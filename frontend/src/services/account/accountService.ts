@@ -9,11 +9,11 @@ import {
   INITIAL_ACCOUNT_STATE,
   listFormerUserIds,
 } from '@/services/account/accountState';
+import { createCredentialStore, type Credentials } from '@/services/account/credentialStore';
 import { removeSyncedRoutes, transferRoutes } from '@/services/account/routeOwnership';
 import { removeCheckpoint } from '@/services/account/syncCheckpoint';
 import { startSyncSession, type SyncSession } from '@/services/account/syncSession';
 import { INITIAL_SYNC_STATE, type SyncState } from '@/services/account/syncState';
-import { createCredentialStore, type Credentials } from '@/services/account/credentialStore';
 import { readStoredValue, writeStoredValue } from '@/services/core/storedValue';
 import type { BaseServices } from '@/services/createBaseServices';
 import type { RouteRepository } from '@/services/routes/routeRepository';

@@ -4,6 +4,7 @@ import type { RouteSummary } from '@/domain/routes/routeSummary';
 import { formatTimestamp, type Timestamp } from '@/domain/routes/savedRoute';
 import { applyRemoteRoute, clampTimestamps } from '@/domain/sync/mergeRoute';
 import type { CoreAdapters } from '@/ports/core';
+import type { Credentials } from '@/services/account/credentialStore';
 import { markRoutesUnsynced } from '@/services/account/routeOwnership';
 import { runConcurrently } from '@/services/account/runConcurrently';
 import {
@@ -12,7 +13,6 @@ import {
   writeCheckpoint,
 } from '@/services/account/syncCheckpoint';
 import type { Refusal } from '@/services/account/syncState';
-import type { Credentials } from '@/services/account/credentialStore';
 import type { RouteRepository } from '@/services/routes/routeRepository';
 import { countUnreadableRecords } from '@/services/routes/routeStorage';
 
@@ -133,18 +133,15 @@ export function createRouteExchange(
     const routeIds = listPendingUploads()
       .map(({ id }) => id)
       .sort((first, second) => getAttemptCount(first) - getAttemptCount(second));
-    await storeCheckpoint({ ...checkpoint, uploadedRouteIds: routeIds });
+    const uploadCheckpoint = { ...checkpoint, uploadedRouteIds: routeIds };
+    await storeCheckpoint(uploadCheckpoint);
     await runConcurrently(routeIds, MAX_CONCURRENT_UPLOADS, async (routeId) => {
       attemptCounts.set(routeId, getAttemptCount(routeId) + 1);
       const elapsedMs = Math.max(0, clock.getNowMs() - pulledAtMs);
       await uploadRoute(routeId, formatTimestamp(serverTimeMs + elapsedMs));
       attemptCounts.delete(routeId);
     });
-    await storeCheckpoint({
-      ...checkpoint,
-      uploadedRouteIds: routeIds,
-      syncedAtMs: clock.getNowMs(),
-    });
+    await storeCheckpoint({ ...uploadCheckpoint, syncedAtMs: clock.getNowMs() });
   }
 
   return {

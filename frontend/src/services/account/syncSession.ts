@@ -4,11 +4,11 @@ import { isAxiosError } from 'axios';
 import { isUnauthorized } from '@/api/accountApi';
 import type { Adapters } from '@/ports/adapters';
 import type { Unsubscribe } from '@/ports/core';
+import type { Credentials } from '@/services/account/credentialStore';
 import { createRouteExchange, type SyncDependencies } from '@/services/account/routeExchange';
 import { transferRoutes } from '@/services/account/routeOwnership';
 import { readCheckpoint } from '@/services/account/syncCheckpoint';
 import type { SyncOutcome, SyncState } from '@/services/account/syncState';
-import type { Credentials } from '@/services/account/credentialStore';
 
 /** Polling is the fallback when a proxy blocks the socket. */
 export const POLL_INTERVAL_MS = 120_000;
