@@ -13,6 +13,9 @@ export type Responder = (config: InternalAxiosRequestConfig) => object | null | 
 
 type Options = { settings?: Partial<Settings>; respond?: Responder };
 
+const GUIDANCE_KINDS =
+  /^(depart|prepare|execute|confirm|progress|crossing|intersection|missedTurn|wrongWay|offRoute|backOnRoute|guideBack|findingRoute|gps.+|pathEnd|arrival|repeat|freeWalk|mapUnavailable|end)$/;
+
 export function toDirectionsReply({ points, ...plan }: RoutePlan) {
   return { ...plan, polyline: encode(points.map(({ lat, lon }) => [lat, lon])) };
 }
@@ -53,9 +56,6 @@ export async function createWalkFixture({ settings = {}, respond = () => null }:
     getBanner,
   };
 }
-
-const GUIDANCE_KINDS =
-  /^(depart|prepare|execute|confirm|progress|crossing|intersection|missedTurn|wrongWay|offRoute|backOnRoute|guideBack|findingRoute|gps.+|pathEnd|arrival|repeat|freeWalk|mapUnavailable|end)$/;
 
 /** Starts a walk, by default along route L. */
 export async function startTestWalk(

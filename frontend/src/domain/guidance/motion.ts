@@ -5,7 +5,7 @@ export const DEFAULT_SPEED_MPS = 1;
 const DISPLACEMENT_WINDOW_MS = 8000;
 const MIN_WALKING_DISPLACEMENT_M = 3;
 /** A slower walker is standing, and the pace is never below it. */
-export const MIN_WALKING_SPEED_MPS = 0.3;
+const MIN_WALKING_SPEED_MPS = 0.3;
 const SPEED_WINDOW_MS = 120_000;
 const MIN_SPEED_SAMPLE_COUNT = 5;
 const COURSE_COUNT = 3;

@@ -1,16 +1,20 @@
 import { EARCON_DESIGNS, renderMelody } from '@/domain/announcements/earcons';
 
 const designs = Object.values(EARCON_DESIGNS);
+const renderedEarcons = designs.map((design) => renderMelody(design, 48_000));
 
-test('no two earcons sound or feel the same', () => {
-  expect(new Set(designs.map(({ frequenciesHz }) => `${frequenciesHz}`)).size).toBe(designs.length);
-  expect(new Set(designs.map(({ pulsesMs }) => `${pulsesMs}`)).size).toBe(designs.length);
+test.each(['frequenciesHz', 'pulsesMs'])('no two earcons have the same %s', (field) => {
+  expect(new Set(designs.map((design) => design[field].join())).size).toBe(designs.length);
 });
 
-test('no earcon clips, and each starts and ends without a click', () => {
-  for (const design of designs) {
-    const samples = renderMelody(design, 48_000);
+test('no earcon clips', () => {
+  for (const samples of renderedEarcons) {
     expect(samples.every((sample) => Math.abs(sample) <= 1)).toBe(true);
+  }
+});
+
+test('each earcon starts and ends at zero amplitude', () => {
+  for (const samples of renderedEarcons) {
     expect(samples[0]).toBe(0);
     expect(Math.abs(samples.at(-1))).toBeLessThan(0.001);
   }

@@ -12,7 +12,7 @@ import {
 } from '@/domain/geo/routeLine';
 import { ORIGIN, ROUTE_L, toCoordinate } from '@test/support/buildPlan';
 
-const SEED = { seed: 1, numRuns: 200 };
+const RUN_OPTIONS = { seed: 1, numRuns: 200 };
 const lineL = createRouteLine(ROUTE_L.map(toCoordinate));
 const meters = fc.integer({ min: -300, max: 300 });
 const coordinate = fc.tuple(meters, meters).map(toCoordinate);
@@ -66,7 +66,7 @@ test('the indexed projection equals the exhaustive one', () => {
     const expected = projectOntoRange(line, point, fromM, Infinity);
     expect(projectOntoLine(line, point, fromM).distanceM).toBeCloseTo(expected.distanceM, 6);
   });
-  fc.assert(property, SEED);
+  fc.assert(property, RUN_OPTIONS);
 });
 
 test('the offset of a projection leads back to its point', () => {
@@ -75,5 +75,5 @@ test('the offset of a projection leads back to its point', () => {
     const distanceM = getDistanceM(getPointAtOffset(line, projection.offsetM), projection.point);
     expect(distanceM).toBeLessThan(0.01);
   });
-  fc.assert(property, SEED);
+  fc.assert(property, RUN_OPTIONS);
 });

@@ -12,7 +12,7 @@ import { createGaussMarkovReceiver, readExactFix } from '@dev/simulation/gpsErro
 import { simulateWalk } from '@dev/simulation/walker';
 import { buildWalkRequest, type MeterPoint, toCoordinate } from '@test/support/buildPlan';
 
-const SEED = { seed: 1, numRuns: 60 };
+const RUN_OPTIONS = { seed: 1, numRuns: 60 };
 let formatter: Formatter;
 
 beforeAll(async () => {
@@ -80,7 +80,7 @@ test('every step is announced before it is reached', () => {
     });
     expect(lateSteps.map(({ index }) => index)).toEqual([]);
   });
-  fc.assert(property, SEED);
+  fc.assert(property, RUN_OPTIONS);
 });
 
 test('steps are first announced in the order of the route', () => {
@@ -90,7 +90,7 @@ test('steps are first announced in the order of the route', () => {
     ];
     expect(indexes).toEqual([...indexes].sort((first, second) => first - second));
   });
-  fc.assert(property, SEED);
+  fc.assert(property, RUN_OPTIONS);
 });
 
 test('under GPS error no step prompt is given twice, and none covers three steps', () => {
@@ -101,7 +101,7 @@ test('under GPS error no step prompt is given twice, and none covers three steps
     expect(keys).toEqual([...new Set(keys)]);
     expect(stepPrompts.filter(({ stepIndexes }) => stepIndexes.length > 2)).toEqual([]);
   });
-  fc.assert(property, SEED);
+  fc.assert(property, RUN_OPTIONS);
 });
 
 test('a correct walk raises no warning and ends with the arrival', () => {
@@ -110,7 +110,7 @@ test('a correct walk raises no warning and ends with the arrival', () => {
     expect(kinds.filter((kind) => /missedTurn|wrongWay|offRoute/.test(kind))).toEqual([]);
     expect(kinds.slice(kinds.indexOf('arrival'))).toEqual(['arrival']);
   });
-  fc.assert(property, SEED);
+  fc.assert(property, RUN_OPTIONS);
 });
 
 test('no sequence of events gives NaN, a missing text or a zero distance', () => {
@@ -158,5 +158,5 @@ test('no sequence of events gives NaN, a missing text or a zero distance', () =>
     });
     expect(output.join(' | ')).not.toMatch(/NaN|Infinity|undefined|guidance\.|{{|\b0 m/);
   });
-  fc.assert(property, SEED);
+  fc.assert(property, RUN_OPTIONS);
 });

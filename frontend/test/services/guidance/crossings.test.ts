@@ -4,10 +4,10 @@ import { buildWalkRequest, type MeterPoint, ROUTE_L, toCoordinate } from '@test/
 import { startTestWalk } from '@test/support/startTestWalk';
 import { line, standAt, walkPath } from '@test/support/walkPath';
 
-const straightOver = buildWalkRequest(line([0, 0], [0, 300]), { crossings: [{ offsetM: 100 }] });
+const straightRequest = buildWalkRequest(line([0, 0], [0, 300]), { crossings: [{ offsetM: 100 }] });
 
 test('a crossing is announced 25 m before its kerb, with what is mapped there', async () => {
-  const { device, getTexts } = await startTestWalk(straightOver);
+  const { device, getTexts } = await startTestWalk(straightRequest);
   await walkPath(device, line([0, 0], [0, 100]));
   expect(getTexts('crossing')).toEqual(['Crossing Market Street in 25 metres. Lights with sound.']);
 });
@@ -29,7 +29,7 @@ test.each([
   [115, 'leaving'],
   [122, undefined],
 ])('at y=%i of a crossing from 100 to 110, crossing mode is %s', async (y, expected) => {
-  const { device, getWalk } = await startTestWalk(straightOver);
+  const { device, getWalk } = await startTestWalk(straightRequest);
   await walkPath(device, line([0, 0], [0, y]));
   expect(getWalk().crossingMode?.phase).toBe(expected);
 });
@@ -45,7 +45,7 @@ test('nothing is said from 5 m before the near kerb to the far kerb', async () =
 });
 
 test('Repeat is answered while crossing', async () => {
-  const { device, session, getTexts } = await startTestWalk(straightOver);
+  const { device, session, getTexts } = await startTestWalk(straightRequest);
   await walkPath(device, line([0, 0], [0, 99]));
   session.repeatInstruction();
   await standAt(device, [0, 99], 2);
@@ -55,7 +55,7 @@ test('Repeat is answered while crossing', async () => {
 });
 
 test('fixes that drift across the road do not end the wait at the kerb', async () => {
-  const { device, getWalk } = await startTestWalk(straightOver);
+  const { device, getWalk } = await startTestWalk(straightRequest);
   await walkPath(device, line([0, 0], [0, 100]));
   const receiver: GpsReceiver = (pose, nowMs) => readExactFix({ ...pose, speedMps: 0 }, nowMs);
   await walkPath(device, line([0, 100], [0, 115]), { receiver });
@@ -164,7 +164,7 @@ describe('with fixes 6 m ahead of the walker', () => {
 });
 
 test('the loss of GPS is announced at a kerb too', async () => {
-  const { device, getTexts } = await startTestWalk(straightOver);
+  const { device, getTexts } = await startTestWalk(straightRequest);
   await walkPath(device, line([0, 0], [0, 99]));
   await device.clock.advance(11_000);
   expect(getTexts('gpsLost')).toHaveLength(1);

@@ -4,9 +4,9 @@ import { buildPlan, buildWalkRequest, ROUTE_L, toCoordinate } from '@test/suppor
 import { startTestWalk, toDirectionsReply } from '@test/support/startTestWalk';
 import { line, standAt, walkPath } from '@test/support/walkPath';
 
-const withAccuracy =
-  (accuracyM: number): GpsReceiver =>
-  (pose, nowMs) => ({ ...readExactFix(pose, nowMs), accuracyM });
+function createReceiver(accuracyM: number): GpsReceiver {
+  return (pose, nowMs) => ({ ...readExactFix(pose, nowMs), accuracyM });
+}
 
 test('scenario 8: scattered weak fixes give one notice and no replan', async () => {
   const { device, requests, getLines } = await startTestWalk();
@@ -16,7 +16,7 @@ test('scenario 8: scattered weak fixes give one notice and no replan', async () 
   const random = createRandom(1);
   for (let second = 0; second < 120; second += 1) {
     const [x, y] = [random.getUniform(-30, 30), 50 + random.getUniform(-30, 30)];
-    await standAt(device, [x, y], 1, withAccuracy(35));
+    await standAt(device, [x, y], 1, createReceiver(35));
   }
   expect(getLines().slice(lineCount)).toMatchObject([
     { text: 'GPS is weak. Distances may be off.' },
@@ -111,7 +111,7 @@ test.each([
   async ({ accuracyM, distanceM, durationS, expected }) => {
     const { device, getWalk } = await startTestWalk();
     await walkPath(device, line([0, 0], [0, 20]));
-    await standAt(device, [-distanceM, 20], durationS, withAccuracy(accuracyM));
+    await standAt(device, [-distanceM, 20], durationS, createReceiver(accuracyM));
     expect(getWalk().status).toBe(expected);
   },
 );
@@ -145,20 +145,20 @@ test('when fixes return further on, guidance continues from there', async () => 
 });
 
 test.each([
-  ['a NaN position', { lat: NaN }],
-  ['a NaN accuracy', { accuracyM: NaN }],
-  ['an earlier timestamp', { timestampMs: -3000 }],
-])('a fix with %s is ignored', async (_, fields) => {
+  ['a NaN position', { lat: NaN }, 1000],
+  ['a NaN accuracy', { accuracyM: NaN }, 1000],
+  ['an earlier timestamp', {}, -3000],
+])('a fix with %s is ignored', async (_, fields, timeShiftMs) => {
   const { device, getWalk } = await startTestWalk(buildWalkRequest(ROUTE_L));
   await walkPath(device, line([0, 0], [0, 20]));
-  const fix = { ...getWalk().fix!, ...toCoordinate([0, 60]), timestampMs: 1000, ...fields };
-  device.location.emitFix({ ...fix, timestampMs: device.clock.getNowMs() + fix.timestampMs });
+  const timestampMs = device.clock.getNowMs() + timeShiftMs;
+  device.location.emitFix({ ...getWalk().fix!, ...toCoordinate([0, 60]), timestampMs, ...fields });
   expect(getWalk().offsetM).toBeCloseTo(20, 0);
 });
 
 test('a weak first fix beyond the corner does not skip the turn', async () => {
   const { device, getTexts } = await startTestWalk();
-  await standAt(device, [30, 100], 1, withAccuracy(65));
+  await standAt(device, [30, 100], 1, createReceiver(65));
   await walkPath(device, line([0, 0], [0, 100]));
   expect(getTexts()[0]).toMatch(/Mill Street for 100 metres/);
 });

@@ -96,13 +96,13 @@ test('ending publishes the ended walk and then none', async () => {
 });
 
 describe('arrival', () => {
-  const withDestination = (x: number, y: number) => ({
+  const buildRequestTo = (x: number, y: number) => ({
     ...buildWalkRequest(ROUTE_L),
     destination: { ...toCoordinate([x, y]), name: 'Central Library' },
   });
 
   test('names the side of the destination', async () => {
-    const { device, getTexts } = await startTestWalk(withDestination(100, 106));
+    const { device, getTexts } = await startTestWalk(buildRequestTo(100, 106));
     await walkPath(device, ROUTE_L);
     expect(getTexts('arrival')).toEqual(['You have arrived. Central Library is on your left.']);
   });
@@ -122,8 +122,8 @@ describe('arrival', () => {
     expect(getWalk().fix?.lat).toBeCloseTo(toCoordinate([100, 200]).lat, 5);
   });
 
-  test('gives way to "The path ends here" for a destination 30 m off the path', async () => {
-    const { device, getTexts, getBanner } = await startTestWalk(withDestination(100, 70));
+  test('is replaced by "The path ends here" for a destination 30 m off the path', async () => {
+    const { device, getTexts, getBanner } = await startTestWalk(buildRequestTo(100, 70));
     await walkPath(device, ROUTE_L);
     expect(getTexts().at(-1)).toBe(
       'The path ends here. Central Library is 30 metres away, at 3 o’clock. ' +
@@ -133,14 +133,14 @@ describe('arrival', () => {
   });
 
   test('follows when the walker goes on from the end of the path', async () => {
-    const { device, getTexts, getWalk } = await startTestWalk(withDestination(100, 50));
+    const { device, getTexts, getWalk } = await startTestWalk(buildRequestTo(100, 50));
     await walkPath(device, [...ROUTE_L, [100, 55]]);
     expect(getWalk().status).toBe('arrived');
     expect(getTexts('offRoute')).toEqual([]);
   });
 
   test('can be declared at the end of the path', async () => {
-    const { device, session, getWalk } = await startTestWalk(withDestination(100, 70));
+    const { device, session, getWalk } = await startTestWalk(buildRequestTo(100, 70));
     await walkPath(device, ROUTE_L);
     session.finishWalk();
     expect(getWalk().status).toBe('arrived');
