@@ -37,8 +37,8 @@ export function isInQuietZone(phase: FollowingPhase): boolean {
 }
 
 /** Returns true just after a crossing counts as completed, when GPS may be ahead of the walker. */
-export function isClearingRoad({ crossedAtMs }: FollowingPhase, nowMs: number): boolean {
-  return crossedAtMs !== null && nowMs - crossedAtMs < ROAD_CLEARANCE_MS;
+export function isClearingRoad({ crossedAtMs, warning }: FollowingPhase, nowMs: number): boolean {
+  return warning === null && crossedAtMs !== null && nowMs - crossedAtMs < ROAD_CLEARANCE_MS;
 }
 
 export function getRouteCrossingMode(phase: FollowingPhase): CrossingMode | null {

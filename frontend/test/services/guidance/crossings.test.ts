@@ -209,6 +209,14 @@ test('a crossing is announced in time when the course never showed the short tur
   expect(getTexts('crossing')).toEqual([expect.stringMatching(/^Crossing Market Street in/)]);
 });
 
+test('a missed turn at the far kerb is announced at once', async () => {
+  const request = buildWalkRequest(ROUTE_L, { crossings: [{ offsetM: 90 }] });
+  const { device, getTexts } = await startTestWalk(request);
+  await walkPath(device, line([0, 0], [0, 98]));
+  await walkPath(device, line([0, 108], [0, 111]));
+  expect(getTexts('missedTurn')).toHaveLength(1);
+});
+
 test('a walk that starts at a kerb still gives its distance and arrival time', async () => {
   const { device, getTexts } = await startTestWalk(
     buildWalkRequest(line([0, 0], [0, 300]), { crossings: [{ offsetM: 2 }] }),
