@@ -1,11 +1,11 @@
 import { memo, type ReactNode } from 'react';
 
-import Button from '@/components/common/Button';
 import ControlTile from '@/components/common/ControlTile';
 import WrapRow from '@/components/common/WrapRow';
 import MarkHazardControl from '@/components/routes/MarkHazardControl';
 import SaveRecordingButton from '@/components/routes/SaveRecordingButton';
 import DescribeControl from '@/components/scene/DescribeControl';
+import DoneButton from '@/components/walk/DoneButton';
 import EndWalkControl from '@/components/walk/EndWalkControl';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
@@ -38,12 +38,7 @@ export default memo(function WalkControls({ hasArrived }: Props): ReactNode {
       {hasArrived && (
         <>
           <SaveRecordingButton />
-          <Button
-            label={t('common.done')}
-            tone="neutral"
-            icon="check"
-            onPress={navigationSession.endWalk}
-          />
+          <DoneButton />
         </>
       )}
     </>

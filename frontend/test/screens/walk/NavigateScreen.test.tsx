@@ -1,16 +1,21 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { readExactFix } from '@dev/simulation/gpsError';
-import { buildWalkRequest, ROUTE_L, toCoordinate } from '@test/support/buildPlan';
+import { buildWalkRequest, toCoordinate } from '@test/support/buildPlan';
 import { pressLabel } from '@test/support/pressLabel';
 import { renderApp } from '@test/support/renderApp';
 
-/** Opens Navigate and walks the first 60 m of the route. */
-async function renderWalk() {
+/** Opens Navigate and walks 60 m north on a route of `routeLengthM`. */
+async function renderWalk(routeLengthM = 200) {
   const context = await renderApp();
   const { location, clock } = context.device;
   await act(async () => {
-    context.services.navigationSession.startWalk(buildWalkRequest(ROUTE_L));
+    context.services.navigationSession.startWalk(
+      buildWalkRequest([
+        [0, 0],
+        [0, routeLengthM],
+      ]),
+    );
     for (let northM = 0; northM <= 60; northM += 1.5) {
       await clock.advance(1000);
       const pose = { ...toCoordinate([0, northM]), headingDeg: 0, speedMps: 1.5 };
@@ -30,6 +35,16 @@ test('End asks before it ends the walk', async () => {
   await pressLabel('End');
   expect(screen.getByText('End this walk?')).toBeOnTheScreen();
   expect(services.navigationSession.store.getState().walk).not.toBeNull();
+});
+
+test('Done on arrival asks before it drops the recording', async () => {
+  const { services } = await renderWalk(55);
+  const countRecordings = () => services.walkRecorder.store.getState().recordings.length;
+
+  await pressLabel('Done');
+  expect(countRecordings()).toBe(1);
+  await pressLabel('Do not save');
+  expect(countRecordings()).toBe(0);
 });
 
 test('a walk that ends after location was revoked is offered for saving', async () => {
