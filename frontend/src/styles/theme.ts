@@ -110,4 +110,4 @@ export const MAX_TAB_LABEL_SCALE = 1.2;
 export const leftToRight = { direction: 'ltr' } as const;
 
 /** In a wrapping row, two such items share a line while their content fits. */
-export const halfWidthItem = { flexGrow: 1, minWidth: '47%', maxWidth: '100%' } as const;
+export const halfWidthItem = { flexGrow: 1, minWidth: '47.8%', maxWidth: '100%' } as const;

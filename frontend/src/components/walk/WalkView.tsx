@@ -51,7 +51,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
     padding: spacing.md,
-    paddingBottom: radii.sheet + spacing.sm,
+    // Keeps the caption clear of the sheet and of the map's credit.
+    paddingBottom: radii.sheet + spacing.xl,
     overflow: 'hidden',
   },
   backdrop: { position: 'absolute', inset: 0, pointerEvents: 'none' },
