@@ -20,6 +20,9 @@ workers = int(os.environ.get("WEB_CONCURRENCY") or 1)
 if workers > 1 and not os.environ.get("REDIS_URL"):
     raise SystemExit("WEB_CONCURRENCY above 1 requires REDIS_URL for rate limits and Socket.IO.")
 
+# Above the 60 s for which proxies pool a connection, so that none is closed as a request is sent.
+keepalive = 75
+
 control_socket_disable = True
 
 logconfig_dict = LOGGING_CONFIG
