@@ -30,9 +30,9 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
 
   const dialog = blockedAction && (
     <ConfirmDialog
-      title={t('routes.hazard.discard.title')}
-      confirmLabel={t('routes.hazard.discard.confirm')}
-      cancelLabel={t('routes.hazard.discard.cancel')}
+      title={t('common.discard.title')}
+      confirmLabel={t('common.discard.confirm')}
+      cancelLabel={t('common.discard.cancel')}
       onConfirm={() => {
         setBlockedAction(null);
         navigation.dispatch(blockedAction);

@@ -156,7 +156,7 @@ test('Mark hazard and save a walk that ended early @main', async ({ app, page, c
   await captureScreen('hazard-mark');
   await app.press('common.close');
   await captureScreen('hazard-discard');
-  await app.press('routes.hazard.discard.cancel');
+  await app.press('common.discard.cancel');
   await app.press('routes.hazard.save');
   await walkForDuration(app, 40_000);
   await endWalk(app);
