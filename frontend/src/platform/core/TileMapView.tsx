@@ -1,5 +1,5 @@
 import CheapRuler from 'cheap-ruler';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { type LatLng, Marker, Polyline, type Region, UrlTile } from 'react-native-maps';
 import Svg from 'react-native-svg';
@@ -29,6 +29,8 @@ function toRegion({ center, widthM, heightM }: MapViewport): Region {
 export default function TileMapView({ accessToken, ...mapProps }: Props): ReactNode {
   const { colors, scheme } = useTheme();
   const viewport = getViewport(mapProps.focus);
+  // Every fix renders the map again, and an unchanged array is not sent to the native view.
+  const routeCoordinates = useMemo(() => mapProps.points.map(toLatLng), [mapProps.points]);
 
   return (
     <View style={[styles.map, { backgroundColor: colors.mapGround }]}>
@@ -46,7 +48,7 @@ export default function TileMapView({ accessToken, ...mapProps }: Props): ReactN
             zIndex={-1}
           />
           <Polyline
-            coordinates={mapProps.points.map(toLatLng)}
+            coordinates={routeCoordinates}
             strokeColor={colors.primary}
             strokeWidth={6}
             lineDashPattern={[8, 11]}
