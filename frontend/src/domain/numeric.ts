@@ -11,6 +11,22 @@ export function getQuantile(values: ArrayLike<number>, fraction: number): number
   return Float64Array.from(values).sort()[Math.round((values.length - 1) * fraction)] ?? NaN;
 }
 
+export function getMedian(values: number[]): number {
+  return getQuantile(values, 0.5);
+}
+
+/** Returns the last index of the ascending `values` that is at most `limit`, or 0 if none is. */
+export function findFloorIndex(values: number[], limit: number): number {
+  let low = 0;
+  let high = values.length - 1;
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    if (values[middle]! <= limit) low = middle;
+    else high = middle - 1;
+  }
+  return low;
+}
+
 export function createRange(start: number, end: number): number[] {
   return Array.from({ length: Math.max(0, end - start) }, (_, index) => start + index);
 }

@@ -1,6 +1,6 @@
-import { DESTINATION } from './support/destination';
 import { getDistanceM } from '@/domain/geo/geodesy';
 
+import { DESTINATION } from './support/destination';
 import { expect, test } from './support/fixtures';
 import {
   completeWalk,

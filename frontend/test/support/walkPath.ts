@@ -31,7 +31,7 @@ export async function standAt(
   }
 }
 
-/** Lists vertices on one line: `line([0, 0], [0, 100])`. */
-export function line(...vertices: MeterPoint[]): MeterPoint[] {
+/** Lists vertices on one line: `createPath([0, 0], [0, 100])`. */
+export function createPath(...vertices: MeterPoint[]): MeterPoint[] {
   return vertices;
 }

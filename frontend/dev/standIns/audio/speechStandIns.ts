@@ -39,7 +39,7 @@ export function createSpeechStandIns(clock: Clock): SpeechStandIns {
     if (line) transcript.setState([...lines.slice(0, -1), { ...line, ...getChanges(line) }], true);
   }
 
-  function speak(
+  function speakText(
     sentence: string,
     options: SpeechOptions,
     position?: SpatialPosition,
@@ -73,7 +73,7 @@ export function createSpeechStandIns(clock: Clock): SpeechStandIns {
     });
   }
 
-  function stop(): void {
+  function stopSpeech(): void {
     if (!endSentence) return;
     endSentence();
     currentSentence.setState(null, true);
@@ -83,17 +83,17 @@ export function createSpeechStandIns(clock: Clock): SpeechStandIns {
   const speech: SpeechStandIns['speech'] = {
     behavior: 'normal',
     missingVoices: [],
-    speak,
-    stop,
+    speak: speakText,
+    stop: stopSpeech,
     hasVoice: async (language) => !speech.missingVoices.includes(language),
   };
   const pannedSpeech: SpeechStandIns['pannedSpeech'] = {
     isAvailable: true,
     speak: (sentence, options, position) =>
       pannedSpeech.isAvailable
-        ? speak(sentence, options, position)
+        ? speakText(sentence, options, position)
         : Promise.reject(new Error('Panned speech is unavailable')),
-    stop,
+    stop: stopSpeech,
   };
   return { speech, pannedSpeech, transcript, currentSentence };
 }

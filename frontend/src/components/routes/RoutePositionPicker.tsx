@@ -6,6 +6,7 @@ import Card from '@/components/common/Card';
 import { MANEUVER_ICONS } from '@/components/common/maneuverIcons';
 import Section from '@/components/common/Section';
 import type { RoutePlan } from '@/domain/guidance/routePlan';
+import { clamp } from '@/domain/numeric';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
 import { formatStep } from '@/i18n/guidance/formatStep';
@@ -43,7 +44,7 @@ export default function RoutePositionPicker({ plan, offsetM, onChange }: Props):
   }
 
   function createMove(targetM = offsetM): Pick<Action, 'isDisabled' | 'onPress'> {
-    const positionM = Math.min(Math.max(targetM, 0), plan.distanceM);
+    const positionM = clamp(targetM, 0, plan.distanceM);
     return {
       isDisabled: positionM === offsetM,
       onPress: () => {

@@ -3,6 +3,7 @@ import Flatbush from 'flatbush';
 
 import { getBearingDeg, getDistanceM } from '@/domain/geo/geodesy';
 import type { Coordinate } from '@/domain/geo/types';
+import { clamp, findFloorIndex } from '@/domain/numeric';
 
 type Segment = {
   start: Coordinate;
@@ -19,6 +20,7 @@ export type RouteLine = {
   offsetsM: number[];
   lengthM: number;
   segments: Segment[];
+  segmentOffsetsM: number[];
   segmentIndex: Flatbush;
   ruler: CheapRuler;
 };
@@ -68,23 +70,24 @@ export function createRouteLine(points: Coordinate[]): RouteLine {
   if (segments.length === 0) segments.push(createSegment(firstPoint, firstPoint, 0));
 
   const ruler = new CheapRuler(firstPoint.lat, 'meters');
-  return { points, offsetsM, lengthM, segments, segmentIndex: createSegmentIndex(segments), ruler };
+  return {
+    points,
+    offsetsM,
+    lengthM,
+    segments,
+    segmentOffsetsM: segments.map(({ offsetM }) => offsetM),
+    segmentIndex: createSegmentIndex(segments),
+    ruler,
+  };
 }
 
-/** Returns the index of the segment that contains `offsetM`, by binary search. */
-function findSegmentIndex({ segments }: RouteLine, offsetM: number): number {
-  let low = 0;
-  let high = segments.length - 1;
-  while (low < high) {
-    const middle = Math.ceil((low + high) / 2);
-    if (segments[middle]!.offsetM <= offsetM) low = middle;
-    else high = middle - 1;
-  }
-  return low;
+/** Returns the index of the segment that contains `offsetM`. */
+function findSegmentIndex(line: RouteLine, offsetM: number): number {
+  return findFloorIndex(line.segmentOffsetsM, offsetM);
 }
 
 function clampToSegment(segment: Segment, offsetM: number): number {
-  return Math.min(Math.max(offsetM, segment.offsetM), segment.offsetM + segment.lengthM);
+  return clamp(offsetM, segment.offsetM, segment.offsetM + segment.lengthM);
 }
 
 function interpolateSegment({ ruler }: RouteLine, segment: Segment, offsetM: number): Coordinate {
@@ -124,7 +127,7 @@ function projectOntoSegment(
   const position = toPosition(coordinate);
   const { t } = line.ruler.pointOnLine([segment.start, segment.end].map(toPosition), position);
   const nearestM = segment.offsetM + t * segment.lengthM;
-  const offsetM = clampToSegment(segment, Math.min(Math.max(nearestM, fromM), toM));
+  const offsetM = clampToSegment(segment, clamp(nearestM, fromM, toM));
   const point = interpolateSegment(line, segment, offsetM);
   const distanceM = line.ruler.distance(position, toPosition(point));
   return { point, offsetM, distanceM, bearingDeg: segment.bearingDeg };

@@ -16,6 +16,7 @@ import {
   type Motion,
 } from '@/domain/guidance/motion';
 import { getNextStep, getNextStepDistanceM } from '@/domain/guidance/stepTiming';
+import { clamp } from '@/domain/numeric';
 
 const LOOKAHEAD_M = 15;
 const VEER_ANGLE_DEG = 35;
@@ -62,7 +63,7 @@ export function getBeacon(state: GuidanceState): Beacon | null {
   const target = findTarget(state, fix);
   if (!target) return null;
   return {
-    pan: Math.min(Math.max(getTurnAngleDeg(headingDeg, target.bearingDeg) / 90, -1), 1),
+    pan: clamp(getTurnAngleDeg(headingDeg, target.bearingDeg) / 90, -1, 1),
     intervalMs: Math.min(MIN_INTERVAL_MS + INTERVAL_MS_PER_M * target.distanceM, MAX_INTERVAL_MS),
   };
 }

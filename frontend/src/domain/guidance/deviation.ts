@@ -11,6 +11,7 @@ import type { FixContext, FollowingPhase, Reversal } from '@/domain/guidance/gui
 import { getCourseDeg, getFixIntervalS, hasSteadyCourse } from '@/domain/guidance/motion';
 import { isKeepingStraight, MIN_DETECTABLE_TURN_DEG } from '@/domain/guidance/passedSteps';
 import { getNextStep, getNextStepDistanceM } from '@/domain/guidance/stepTiming';
+import { clamp } from '@/domain/numeric';
 
 export const OFF_ROUTE_DISTANCE_M = 20;
 export const OFF_ROUTE_DURATION_MS = 5000;
@@ -36,7 +37,7 @@ const WRONG_WAY_GRACE_MS = 15_000;
 export function getOffRouteDistanceM(fix: LocationFix): number {
   const uncertaintyM = 2 * fix.accuracyM;
   if (isWeakFix(fix)) return uncertaintyM;
-  return Math.min(Math.max(uncertaintyM, OFF_ROUTE_DISTANCE_M), MAX_OFF_ROUTE_DISTANCE_M);
+  return clamp(uncertaintyM, OFF_ROUTE_DISTANCE_M, MAX_OFF_ROUTE_DISTANCE_M);
 }
 
 /** Returns true when the walker is past the next corner, clear of the line and still straight on. */

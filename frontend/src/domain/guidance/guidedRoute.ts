@@ -8,6 +8,7 @@ import type {
   RoutePlan,
   RouteStep,
 } from '@/domain/guidance/routePlan';
+import { clamp } from '@/domain/numeric';
 
 /** Steps closer than this are spoken together, and a turn this close to a kerb is anchored to it. */
 const CHAIN_DISTANCE_M = 15;
@@ -68,7 +69,7 @@ export function findAnchor({ steps, intersections }: RoutePlan, index: number): 
 }
 
 function getChordM(legM: number): number {
-  return Math.min(Math.max(legM, MIN_BEARING_CHORD_M), MAX_BEARING_CHORD_M);
+  return clamp(legM, MIN_BEARING_CHORD_M, MAX_BEARING_CHORD_M);
 }
 
 export function prepareRoute(plan: RoutePlan, destination: Destination): GuidedRoute {

@@ -1,5 +1,5 @@
+import { createRange, getMean, getQuantile } from '@/domain/numeric';
 import { CAMERA_HEIGHT_M, getRay, type Ray } from '@/domain/perception/cameraGeometry';
-import { createRange, getMean, getQuantile } from '@/domain/perception/statistics';
 import type { Box, CameraView, SquareMap } from '@/domain/perception/types';
 
 /** About one degree a cell: fine enough for a pole at 5 m, and cheap without a JIT compiler. */

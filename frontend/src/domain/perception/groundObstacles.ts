@@ -1,3 +1,4 @@
+import { getQuantile } from '@/domain/numeric';
 import { CAMERA_HEIGHT_M, HEADROOM_M } from '@/domain/perception/cameraGeometry';
 import { findRegions } from '@/domain/perception/connectedRegions';
 import {
@@ -6,7 +7,6 @@ import {
   GRID_SIZE,
   type GroundFit,
 } from '@/domain/perception/depthGrid';
-import { getQuantile } from '@/domain/perception/statistics';
 import type { Box } from '@/domain/perception/types';
 
 /** Covers the highest sensitivity. */

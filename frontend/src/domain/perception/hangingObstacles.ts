@@ -1,4 +1,5 @@
 import { RADIANS_PER_DEGREE } from '@/domain/geo/geodesy';
+import { createRange, getQuantile } from '@/domain/numeric';
 import {
   ASSUMED_DISTANCE_M,
   BODY_BAND_START_M,
@@ -10,7 +11,6 @@ import {
 } from '@/domain/perception/cameraGeometry';
 import { findRegions, type Region } from '@/domain/perception/connectedRegions';
 import { convertCellsToBox, type DepthGrid, GRID_SIZE } from '@/domain/perception/depthGrid';
-import { createRange, getQuantile } from '@/domain/perception/statistics';
 import type { Box, CameraView } from '@/domain/perception/types';
 
 /**

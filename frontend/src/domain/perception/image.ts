@@ -1,5 +1,5 @@
+import { clamp, createRange, getQuantile } from '@/domain/numeric';
 import { FULL_FRAME } from '@/domain/perception/cameraGeometry';
-import { clamp, createRange, getQuantile } from '@/domain/perception/statistics';
 import type { Box, RgbImage } from '@/domain/perception/types';
 
 const OBSCURITY_SAMPLES_PER_AXIS = 32;

@@ -1,5 +1,5 @@
+import { clamp, createRange, getMean } from '@/domain/numeric';
 import type { Lamp } from '@/domain/perception/lamps';
-import { clamp, createRange, getMean } from '@/domain/perception/statistics';
 import type { LightColor } from '@/domain/perception/types';
 
 /** A smaller green figure cannot be told from an arrow. A wrong red does less harm. */

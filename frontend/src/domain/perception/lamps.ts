@@ -1,5 +1,5 @@
+import { getQuantile } from '@/domain/numeric';
 import { findRegions, type Region } from '@/domain/perception/connectedRegions';
-import { getQuantile } from '@/domain/perception/statistics';
 import type { LightColor, RgbImage } from '@/domain/perception/types';
 
 /** How far, of 255, a lit pixel's own channel exceeds the other colour's. */

@@ -1,4 +1,5 @@
 import { RADIANS_PER_DEGREE } from '@/domain/geo/geodesy';
+import { clamp } from '@/domain/numeric';
 import {
   getAngularExtent,
   getCoveredFraction,
@@ -8,7 +9,6 @@ import {
 import { cropImage } from '@/domain/perception/image';
 import { findLamps, hasLitColor } from '@/domain/perception/lamps';
 import { classifyLamps } from '@/domain/perception/lampShape';
-import { clamp } from '@/domain/perception/statistics';
 import type {
   Box,
   CameraView,

@@ -1,6 +1,6 @@
 import { getAngleBetweenDeg, getTurnAngleDeg } from '@/domain/geo/geodesy';
 import type { CrossingMode } from '@/domain/guidance/walk';
-import { getMean } from '@/domain/perception/statistics';
+import { getMean } from '@/domain/numeric';
 import type { LightColor, LightReading } from '@/domain/perception/types';
 
 export const MIN_LIGHT_CONFIDENCE = 0.7;

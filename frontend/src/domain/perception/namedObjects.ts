@@ -1,4 +1,5 @@
 import { RADIANS_PER_DEGREE } from '@/domain/geo/geodesy';
+import { clamp } from '@/domain/numeric';
 import {
   getAngularExtent,
   getGroundDistanceM,
@@ -8,7 +9,6 @@ import {
   HEADROOM_M,
 } from '@/domain/perception/cameraGeometry';
 import { type ClassLabel, OBJECT_CLASSES } from '@/domain/perception/objectClasses';
-import { clamp } from '@/domain/perception/statistics';
 import type { CameraView, LabeledBox, Sighting } from '@/domain/perception/types';
 
 export const MIN_CONFIDENCE = 0.5;

@@ -1,8 +1,8 @@
 import { RADIANS_PER_DEGREE } from '@/domain/geo/geodesy';
 import type { SpatialPosition } from '@/domain/announcements/announcement';
+import { clamp } from '@/domain/numeric';
 import { ASSUMED_DISTANCE_M } from '@/domain/perception/cameraGeometry';
 import { OBJECT_CLASSES } from '@/domain/perception/objectClasses';
-import { clamp } from '@/domain/perception/statistics';
 import {
   isHanging,
   isTrackConfirmed,

@@ -1,5 +1,5 @@
+import { getQuantile } from '@/domain/numeric';
 import { sampleIndexes, sampleLuminances } from '@/domain/perception/image';
-import { getQuantile } from '@/domain/perception/statistics';
 import type { Box, RgbImage, Side, SquareMap, Surface } from '@/domain/perception/types';
 
 /** MOSAIC's ADE20K class indexes. "Floor" is left out, because the model gives it to some roads. */

@@ -1,4 +1,4 @@
-import { getQuantile } from '@/domain/perception/statistics';
+import { getQuantile } from '@/domain/numeric';
 import type { Sighting } from '@/domain/perception/types';
 
 /** Long enough to bridge a missed depth frame. */

@@ -11,7 +11,7 @@ import type { Match } from '@/domain/routes/trackMatching';
 
 /** Breadcrumbs within this distance along the route inform a point, the nearer ones more. */
 export const INFLUENCE_DISTANCE_M = 20;
-export const MAX_SHIFT_M = 5;
+const MAX_SHIFT_M = 5;
 /** A point whose two legs differ by more than this is corrected by intersecting them. */
 const MIN_INTERSECTED_ANGLE_DEG = 40;
 /** The legs of a sharper corner are nearly parallel, so their intersection is ill-defined. */

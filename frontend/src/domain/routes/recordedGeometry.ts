@@ -1,6 +1,7 @@
 import { createRouteLine, type RouteLine, sliceLine } from '@/domain/geo/routeLine';
 import type { Coordinate } from '@/domain/geo/types';
 import type { RouteStep } from '@/domain/guidance/routePlan';
+import { getMedian } from '@/domain/numeric';
 import type { Breadcrumb } from '@/domain/routes/breadcrumb';
 import type { Recording } from '@/domain/routes/recording';
 import {
@@ -9,7 +10,6 @@ import {
   MIN_TRACK_ACCURACY_M,
 } from '@/domain/routes/routePoints';
 import type { RouteGeometry, RoutePoint, Timestamp } from '@/domain/routes/savedRoute';
-import { getMedian } from '@/domain/routes/trackMatching';
 import { collapseStops, simplifyTrack } from '@/domain/routes/trackSimplification';
 import {
   classifyCorner,
@@ -35,7 +35,9 @@ function createTrack(
 ): Stretch[] {
   const points = [...before.slice(-1), ...collapseStops(breadcrumbs), ...after.slice(0, 1)];
   if (points.length < 2) return [];
-  const medianM = getMedian(breadcrumbs.map(({ accuracyM }) => accuracyM));
+  // A track that only joins two planned sections has no breadcrumbs.
+  const accuraciesM = breadcrumbs.map(({ accuracyM }) => accuracyM);
+  const medianM = accuraciesM.length > 0 ? getMedian(accuraciesM) : 0;
   const accuracyM = Math.max(medianM, MIN_TRACK_ACCURACY_M);
   return [{ vertices: simplifyTrack(points, accuracyM), accuracyM }];
 }

@@ -1,5 +1,6 @@
 import { createRouteLine, type RouteLine } from '@/domain/geo/routeLine';
 import type { RouteStep } from '@/domain/guidance/routePlan';
+import { clamp, findFloorIndex } from '@/domain/numeric';
 import { type Breadcrumb, MAX_BREADCRUMB_ACCURACY_M } from '@/domain/routes/breadcrumb';
 import { correctPoint, INFLUENCE_DISTANCE_M } from '@/domain/routes/pointCorrection';
 import { isMapped } from '@/domain/routes/routePoints';
@@ -21,17 +22,6 @@ const MIN_NEW_TURN_SPACING_M = 30;
 /** A step this near a point, along the route, is at that point. */
 const SAME_OFFSET_M = 1;
 
-/** Returns the index of the last of the ascending `offsetsM` that is at most `offsetM`. */
-function findOffsetIndex(offsetsM: number[], offsetM: number): number {
-  let [low, high] = [0, offsetsM.length - 1];
-  while (low < high) {
-    const middle = Math.ceil((low + high) / 2);
-    if (offsetsM[middle]! <= offsetM) low = middle;
-    else high = middle - 1;
-  }
-  return low;
-}
-
 /** Returns the indexes of the points that hold the line through a step or a crossing. */
 function findAnchorIndexes({ steps, crossings }: RouteGeometry, line: RouteLine): Set<number> {
   const indexes = new Set<number>();
@@ -39,8 +29,8 @@ function findAnchorIndexes({ steps, crossings }: RouteGeometry, line: RouteLine)
     ...steps.map((step) => ({ ...step, lengthM: 0 })),
     ...crossings,
   ]) {
-    const firstIndex = findOffsetIndex(line.offsetsM, offsetM + SAME_OFFSET_M);
-    const lastIndex = findOffsetIndex(line.offsetsM, offsetM + lengthM - SAME_OFFSET_M) + 1;
+    const firstIndex = findFloorIndex(line.offsetsM, offsetM + SAME_OFFSET_M);
+    const lastIndex = findFloorIndex(line.offsetsM, offsetM + lengthM - SAME_OFFSET_M) + 1;
     const [low, high] = [Math.min(firstIndex, lastIndex), Math.max(firstIndex, lastIndex)];
     for (let index = low; index <= high; index++) indexes.add(index);
   }
@@ -48,8 +38,8 @@ function findAnchorIndexes({ steps, crossings }: RouteGeometry, line: RouteLine)
 }
 
 function selectMatchesNear(matches: Match[], offsetsM: number[], offsetM: number): Match[] {
-  const firstIndex = findOffsetIndex(offsetsM, offsetM - INFLUENCE_DISTANCE_M);
-  return matches.slice(firstIndex, findOffsetIndex(offsetsM, offsetM + INFLUENCE_DISTANCE_M) + 1);
+  const firstIndex = findFloorIndex(offsetsM, offsetM - INFLUENCE_DISTANCE_M);
+  return matches.slice(firstIndex, findFloorIndex(offsetsM, offsetM + INFLUENCE_DISTANCE_M) + 1);
 }
 
 function getCornerSizeDeg(line: RouteLine, offsetM: number): number {
@@ -118,13 +108,13 @@ export function refineGeometry(
   const refinedLine = createRouteLine(points);
 
   function moveFeature<Feature extends { offsetM: number }>(feature: Feature): Feature {
-    const index = findOffsetIndex(line.offsetsM, feature.offsetM + SAME_OFFSET_M);
+    const index = findFloorIndex(line.offsetsM, feature.offsetM + SAME_OFFSET_M);
     const offsetM = feature.offsetM + refinedLine.offsetsM[index]! - line.offsetsM[index]!;
-    return { ...feature, offsetM: Math.min(Math.max(offsetM, 0), refinedLine.lengthM) };
+    return { ...feature, offsetM: clamp(offsetM, 0, refinedLine.lengthM) };
   }
 
   function moveStep(step: RouteStep): RouteStep[] {
-    const index = findOffsetIndex(line.offsetsM, step.offsetM + SAME_OFFSET_M);
+    const index = findFloorIndex(line.offsetsM, step.offsetM + SAME_OFFSET_M);
     if (isMapped(points[index]!)) return [moveFeature(step)];
     const isEnd = step.maneuver === 'depart' || step.maneuver === 'arrive';
     if (isEnd) return [createStep(refinedLine, refinedLine.offsetsM[index]!, step.maneuver, step)];

@@ -5,6 +5,7 @@ import {
   projectOntoRange,
   type RouteLine,
 } from '@/domain/geo/routeLine';
+import { clamp, getMedian } from '@/domain/numeric';
 import type { Breadcrumb } from '@/domain/routes/breadcrumb';
 
 /** The off-route distance: nearer than this, GPS cannot tell a detour from its own error. */
@@ -27,13 +28,8 @@ export type Match = LineProjection & { breadcrumb: Breadcrumb; breadcrumbIndex: 
 /** Consecutive breadcrumbs that follow a line forwards. Never empty. */
 export type Run = Match[];
 
-export function getMedian(values: number[]): number {
-  return [...values].sort((first, second) => first - second)[Math.floor(values.length / 2)] ?? 0;
-}
-
 function getDetourDistanceM({ accuracyM }: Breadcrumb): number {
-  const distanceM = Math.max(accuracyM * DETOUR_ACCURACY_FACTOR, MIN_DETOUR_DISTANCE_M);
-  return Math.min(distanceM, MAX_DETOUR_DISTANCE_M);
+  return clamp(accuracyM * DETOUR_ACCURACY_FACTOR, MIN_DETOUR_DISTANCE_M, MAX_DETOUR_DISTANCE_M);
 }
 
 function splitIntoRuns(line: RouteLine, breadcrumbs: Breadcrumb[]): Run[] {

@@ -3,6 +3,7 @@ import simplify from 'simplify-js';
 
 import { getBearingDeg, getDistanceM, moveCoordinate } from '@/domain/geo/geodesy';
 import type { Coordinate } from '@/domain/geo/types';
+import { clamp } from '@/domain/numeric';
 import type { Breadcrumb } from '@/domain/routes/breadcrumb';
 
 /** Positions drift about this far while the walker stands still. */
@@ -84,6 +85,6 @@ function mergeShortLegs(corners: Coordinate[]): Coordinate[] {
 
 /** Reduces two or more GPS `points` of typical error `accuracyM` to their ends and corners. */
 export function simplifyTrack(points: Coordinate[], accuracyM: number): Coordinate[] {
-  const toleranceM = Math.min(Math.max(accuracyM, MIN_TOLERANCE_M), MAX_TOLERANCE_M);
+  const toleranceM = clamp(accuracyM, MIN_TOLERANCE_M, MAX_TOLERANCE_M);
   return mergeShortLegs(selectCorners(removeDrift(points), toleranceM));
 }

@@ -39,7 +39,7 @@ export function useRouteNameForm({
     setError(errorText);
   }
 
-  function submit(): void {
+  function submitName(): void {
     const successText = t(successKey, { name: name.trim() });
     void runChange(() => saveName(name), { successText, onSuccess, onError: showError });
   }
@@ -55,10 +55,10 @@ export function useRouteNameForm({
       value: name,
       error,
       onChangeText: changeName,
-      onSubmitEditing: submit,
+      onSubmitEditing: submitName,
     },
     hasChanges: name !== initialName,
     isBusy,
-    submit,
+    submit: submitName,
   };
 }

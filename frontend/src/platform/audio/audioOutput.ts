@@ -19,7 +19,7 @@ export function createAudioOutput(context: AudioContext, session: AudioSession):
     playBuffer(context, buffer, position);
   }
 
-  async function open(): Promise<boolean> {
+  async function openOutput(): Promise<boolean> {
     if (!(await session.activate())) return false;
     // Only a restart makes the library restore the category that speech recognition changed.
     await context.suspend();
@@ -28,14 +28,14 @@ export function createAudioOutput(context: AudioContext, session: AudioSession):
     return true;
   }
 
-  async function close(): Promise<void> {
+  async function closeOutput(): Promise<void> {
     await context.suspend();
     await session.deactivate();
   }
 
   return {
-    open: () => mutex.runExclusive(open),
-    close: () => void mutex.runExclusive(close),
+    open: () => mutex.runExclusive(openOutput),
+    close: () => void mutex.runExclusive(closeOutput),
     allowRecording: () => void mutex.runExclusive(session.allowRecording),
     setDucking: session.setDucking,
     playEarcon: (earcon, position) => playMelody(EARCON_DESIGNS[earcon], position),

@@ -32,7 +32,7 @@ export function createPannedSpeech(
   let fileCount = 0;
   let stopSpeech: (() => void) | undefined;
 
-  async function synthesize(sentence: string, options: SpeechOptions): Promise<AudioBuffer> {
+  async function synthesizeSpeech(sentence: string, options: SpeechOptions): Promise<AudioBuffer> {
     const { language, rate } = getEngineOptions(options);
     const file = new File(Paths.cache, `speech-${fileCount++}.wav`);
     try {
@@ -45,7 +45,7 @@ export function createPannedSpeech(
 
   function loadBuffer(sentence: string, options: SpeechOptions): Promise<AudioBuffer> {
     const key = `${options.language} ${options.rate} ${sentence}`;
-    const buffer = buffers.get(key) ?? synthesize(sentence, options);
+    const buffer = buffers.get(key) ?? synthesizeSpeech(sentence, options);
     buffers.delete(key);
     buffers.set(key, buffer);
     buffer.catch(() => buffers.delete(key));

@@ -40,7 +40,7 @@ export function createAndroidWalkNotification(
     if (type === EventType.ACTION_PRESS && action) emitAction(action);
   }
 
-  async function display(
+  async function displayNotification(
     { title, body }: WalkNotificationContent,
     actionLabels: Record<RemoteAction, string>,
   ): Promise<void> {
@@ -72,7 +72,7 @@ export function createAndroidWalkNotification(
     });
   }
 
-  async function remove(): Promise<void> {
+  async function removeNotification(): Promise<void> {
     finishService?.();
     await notifee.stopForegroundService();
   }
@@ -89,13 +89,13 @@ export function createAndroidWalkNotification(
       if (serializedContent === shownContent) return;
       if (shownContent === null) void audioSystem.setHeadsetButtonEnabled(true);
       shownContent = serializedContent;
-      void mutex.runExclusive(() => display(content, actionLabels));
+      void mutex.runExclusive(() => displayNotification(content, actionLabels));
     },
     hide: () => {
       if (shownContent === null) return;
       shownContent = null;
       void audioSystem.setHeadsetButtonEnabled(false);
-      void mutex.runExclusive(remove);
+      void mutex.runExclusive(removeNotification);
     },
     watchActions: (listener) => {
       listeners.add(listener);

@@ -35,7 +35,7 @@ export async function loadTfliteModel(spec: ModelSpec, path?: string): Promise<M
   const inputByteLength = spec.input.size ** 2 * 3 * BYTES_PER_CHANNEL[spec.input.dataType]!;
   const runMutex = new Mutex();
 
-  async function run(input: ArrayBuffer): Promise<ArrayBuffer[]> {
+  async function runModel(input: ArrayBuffer): Promise<ArrayBuffer[]> {
     // The library ignores an input of another length, and would run on the previous frame.
     if (input.byteLength !== inputByteLength) {
       throw new Error(`${spec.name} got ${input.byteLength} bytes; expected ${inputByteLength}`);
@@ -46,5 +46,5 @@ export async function loadTfliteModel(spec: ModelSpec, path?: string): Promise<M
     );
   }
 
-  return { spec, run };
+  return { spec, run: runModel };
 }

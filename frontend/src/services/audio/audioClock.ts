@@ -18,21 +18,21 @@ export function createAudioClock(clock: Clock, audioOutput: AudioOutput): AudioC
   return {
     getNowMs: () => clock.getNowMs(),
     setTimer: (callback, delayMs) => {
-      function cancel(): void {
+      function cancelTimer(): void {
         if (!timers.delete(timer)) return;
         cancelStreamTimer();
         cancelBackupTimer();
       }
-      function fire(): void {
+      function fireTimer(): void {
         if (!timers.has(timer)) return;
-        cancel();
+        cancelTimer();
         callback();
       }
-      const timer = { dueAtMs: clock.getNowMs() + delayMs, fire };
-      const cancelStreamTimer = audioOutput.setTimer(fire, delayMs);
-      const cancelBackupTimer = clock.setTimer(fire, delayMs + BACKUP_DELAY_MS);
+      const timer = { dueAtMs: clock.getNowMs() + delayMs, fire: fireTimer };
+      const cancelStreamTimer = audioOutput.setTimer(fireTimer, delayMs);
+      const cancelBackupTimer = clock.setTimer(fireTimer, delayMs + BACKUP_DELAY_MS);
       timers.add(timer);
-      return cancel;
+      return cancelTimer;
     },
     fireOverdueTimers: () => {
       const nowMs = clock.getNowMs();

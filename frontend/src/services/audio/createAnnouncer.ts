@@ -53,7 +53,7 @@ export function createAnnouncer({ adapters, settings, getFormatter }: CoreServic
     haptics.vibrate(earcon);
   }
 
-  function announce(announcement: Announcement): void {
+  function enqueueAnnouncement(announcement: Announcement): void {
     if (!isInterrupted) return scheduler.enqueue(announcement);
     vibrateDuringCall(announcement);
     announcement.onFinish?.('dropped');
@@ -88,7 +88,7 @@ export function createAnnouncer({ adapters, settings, getFormatter }: CoreServic
     } else if (outputLeases.size > 0 && !isInterrupted) {
       // The walker may have missed the words that were playing.
       notifyResume();
-      announce({
+      enqueueAnnouncement({
         key: 'audio/headphones',
         kind: 'headphonesDisconnected',
         priority: 'information',
@@ -137,7 +137,7 @@ export function createAnnouncer({ adapters, settings, getFormatter }: CoreServic
 
   return {
     store,
-    announce,
+    announce: enqueueAnnouncement,
     cancel: scheduler.cancel,
     setCrossing: (isNowCrossing) => {
       isCrossing = isNowCrossing;

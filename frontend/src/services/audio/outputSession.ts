@@ -27,14 +27,14 @@ export function createOutputSession(
   let openedAtMs: number | null = null;
   let cancelClose: Unsubscribe | undefined;
 
-  async function open(): Promise<boolean> {
+  async function openSession(): Promise<boolean> {
     openedAtMs = audioClock.getNowMs();
     const isOpen = await audioOutput.open();
     if (!isOpen) openedAtMs = null;
     return isOpen;
   }
 
-  function close(): void {
+  function closeSession(): void {
     openedAtMs = null;
     audioOutput.close();
   }
@@ -44,14 +44,14 @@ export function createOutputSession(
       const lease = {};
       leases.add(lease);
       cancelClose?.();
-      if (openedAtMs === null) void open().then((isOpen) => isOpen || onRefused());
+      if (openedAtMs === null) void openSession().then((isOpen) => isOpen || onRefused());
       return () => {
         if (leases.delete(lease) && leases.size === 0) {
-          cancelClose = audioClock.setTimer(close, CLOSE_DELAY_MS);
+          cancelClose = audioClock.setTimer(closeSession, CLOSE_DELAY_MS);
         }
       };
     },
-    open,
+    open: openSession,
     markInterrupted: () => (openedAtMs = null),
     getRemainingWarmUpMs: () =>
       openedAtMs === null

@@ -66,15 +66,15 @@ export function startPlayback(context: PlaybackContext, request: PlaybackRequest
   let isStopped = false;
   let stopCurrentStep: Unsubscribe;
 
-  function release(): void {
+  function releaseResources(): void {
     isStopped = true;
     stopCurrentStep();
     releaseOutput();
     if (hasStartedSpeech) store.setState({ isSpeaking: false });
   }
 
-  function end(outcome: AnnouncementOutcome): void {
-    release();
+  function endPlayback(outcome: AnnouncementOutcome): void {
+    releaseResources();
     request.onEnd(outcome);
   }
 
@@ -83,7 +83,7 @@ export function startPlayback(context: PlaybackContext, request: PlaybackRequest
     if (adapters.screenReader.isEnabled.getState()) {
       adapters.screenReader.announce(sentences.slice(sentenceIndex).join(''));
     }
-    end('failed');
+    endPlayback('failed');
   }
 
   function continueSpeech(utterance: Utterance, result: SentenceResult): void {
@@ -91,7 +91,7 @@ export function startPlayback(context: PlaybackContext, request: PlaybackRequest
     // After a timeout the sentence may have been heard, so it is not repeated.
     hasTimedOut ||= result === 'timedOut';
     sentenceIndex++;
-    if (sentenceIndex === sentences.length) return end(hasTimedOut ? 'failed' : 'spoken');
+    if (sentenceIndex === sentences.length) return endPlayback(hasTimedOut ? 'failed' : 'spoken');
     request.onSentenceBoundary();
     if (!isStopped) speakNextSentence(utterance);
   }
@@ -109,7 +109,7 @@ export function startPlayback(context: PlaybackContext, request: PlaybackRequest
   }
 
   function startSpeech(): void {
-    if (sentences.length === 0) return end('spoken');
+    if (sentences.length === 0) return endPlayback('spoken');
     const utterance = {
       kind: announcement.kind,
       text: sentences.slice(sentenceIndex).join(''),
@@ -130,7 +130,7 @@ export function startPlayback(context: PlaybackContext, request: PlaybackRequest
     item,
     hasStartedSpeech: () => hasStartedSpeech,
     stop: () => {
-      release();
+      releaseResources();
       if (!hasStartedSpeech) return item;
       return {
         announcement,

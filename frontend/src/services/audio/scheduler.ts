@@ -89,7 +89,7 @@ export function createScheduler(
     return canCutSentence(waitingPriority, announcement.priority);
   }
 
-  function play(item: QueueItem): void {
+  function playAnnouncement(item: QueueItem): void {
     queue = queue.filter((queuedItem) => queuedItem !== item);
     const text = item.announcement.getText();
     if (text === null) {
@@ -100,12 +100,12 @@ export function createScheduler(
       item,
       text,
       leadEarcon: selectLeadEarcon(item, audioClock.getNowMs() - speechEndedAtMs),
-      onSentenceBoundary: () => update({ isBetweenSentences: true }),
+      onSentenceBoundary: () => updateSchedule({ isBetweenSentences: true }),
       onEnd: (outcome) => {
         playback = null;
         speechEndedAtMs = audioClock.getNowMs();
         reports.push({ item, outcome });
-        update({ previousPriority: item.announcement.priority });
+        updateSchedule({ previousPriority: item.announcement.priority });
       },
     });
   }
@@ -122,14 +122,17 @@ export function createScheduler(
     });
   }
 
-  function update({ isBetweenSentences = false, previousPriority = null }: UpdateCause = {}): void {
+  function updateSchedule({
+    isBetweenSentences = false,
+    previousPriority = null,
+  }: UpdateCause = {}): void {
     if (isUpdating) return;
     isUpdating = true;
     try {
       if (playback && shouldStop(playback, isBetweenSentences)) stopPlayback(playback);
       let nextItem = selectNext(previousPriority);
       while (nextItem && !playback && !getConditions().isHeld) {
-        play(nextItem);
+        playAnnouncement(nextItem);
         nextItem = selectNext(previousPriority);
       }
       playWaitingObstacleEarcons();
@@ -147,19 +150,19 @@ export function createScheduler(
       const queuedAtMs = audioClock.getNowMs();
       const item = { announcement, queuedAtMs, hasPlayedEarcon: false, resumePoint: null };
       queue = enqueueItem(queue, item);
-      update();
+      updateSchedule();
     },
     cancel: (keyPrefix) => {
       dropItems(({ announcement }) => announcement.key.startsWith(keyPrefix));
       if (playback?.item.announcement.key.startsWith(keyPrefix)) canceledPlayback = playback;
-      update();
+      updateSchedule();
     },
     clear: () => {
       if (playback) stopPlayback(playback);
       dropItems(() => true);
-      update();
+      updateSchedule();
     },
-    update: () => update(),
+    update: () => updateSchedule(),
     isIdle: () => playback === null,
   };
 }

@@ -24,7 +24,7 @@ export function speakSentence(
 ): Unsubscribe {
   let isActive = true;
 
-  function stop(): void {
+  function stopSentence(): void {
     if (!isActive) return;
     isActive = false;
     cancelTimeout();
@@ -32,7 +32,7 @@ export function speakSentence(
     pannedSpeech.stop();
   }
 
-  function finish(result: SentenceResult): void {
+  function finishSentence(result: SentenceResult): void {
     if (!isActive) return;
     isActive = false;
     cancelTimeout();
@@ -42,7 +42,7 @@ export function speakSentence(
   const timeoutMs =
     estimateSpeechDurationMs(sentence, options.rate) * TIMEOUT_FACTOR + TIMEOUT_MARGIN_MS;
   const cancelTimeout = audioClock.setTimer(() => {
-    stop();
+    stopSentence();
     onEnd('timedOut');
   }, timeoutMs);
 
@@ -52,8 +52,8 @@ export function speakSentence(
   firstAttempt
     .catch(() => (isActive ? speech.speak(sentence, options) : undefined))
     .then(
-      () => finish('spoken'),
-      () => finish('failed'),
+      () => finishSentence('spoken'),
+      () => finishSentence('failed'),
     );
-  return stop;
+  return stopSentence;
 }

@@ -21,7 +21,7 @@ export function createSoundSamples(
 ): SoundSamples {
   let cancelBeaconSample: (() => void) | undefined;
 
-  function play(sample: Pick<Announcement, 'getText' | 'earcon'>): void {
+  function playSample(sample: Pick<Announcement, 'getText' | 'earcon'>): void {
     announcer.cancel(KEY);
     const expiresAtMs = adapters.clock.getNowMs() + EXPIRY_MS;
     announcer.announce({ ...sample, key: KEY, kind: KEY, priority: 'information', expiresAtMs });
@@ -43,8 +43,8 @@ export function createSoundSamples(
   }
 
   return {
-    playSpeech: () => play({ getText: () => getFormatter().t('audio.speechSample') }),
-    playEarcon: (earcon) => play({ getText: () => '', earcon }),
+    playSpeech: () => playSample({ getText: () => getFormatter().t('audio.speechSample') }),
+    playEarcon: (earcon) => playSample({ getText: () => '', earcon }),
     playBeacon,
   };
 }

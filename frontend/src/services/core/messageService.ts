@@ -48,7 +48,7 @@ export function createMessageService(
     });
   }
 
-  function speak(text: string): Unsubscribe {
+  function speakMessage(text: string): Unsubscribe {
     messageCount += 1;
     const key = `message/${messageCount}/`;
     announcer.cancel('message/');
@@ -68,5 +68,5 @@ export function createMessageService(
     deliverText(toast.text, `toast/${toast.tone}`, toast.tone === 'error');
   }
 
-  return { toast: toastStore, speak, showToast, hideToast };
+  return { toast: toastStore, speak: speakMessage, showToast, hideToast };
 }

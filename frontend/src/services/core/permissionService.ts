@@ -28,11 +28,11 @@ export async function createPermissionService({
   const initialStatuses = await readStatuses();
   const store = createStore(() => initialStatuses);
 
-  async function refresh(): Promise<void> {
+  async function refreshStatuses(): Promise<void> {
     store.setState(await readStatuses());
   }
 
-  async function request(permission: Permission): Promise<PermissionStatus> {
+  async function requestPermission(permission: Permission): Promise<PermissionStatus> {
     if (store.getState()[permission] === 'blocked') {
       await permissions.openSystemSettings();
       return 'blocked';
@@ -43,7 +43,7 @@ export async function createPermissionService({
   }
 
   isForeground.subscribe((isActive) => {
-    if (isActive) void refresh();
+    if (isActive) void refreshStatuses();
   });
-  return { store, request, refresh };
+  return { store, request: requestPermission, refresh: refreshStatuses };
 }

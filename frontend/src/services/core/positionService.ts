@@ -18,7 +18,7 @@ export interface PositionService {
 export function createPositionService({ location, clock }: Adapters): PositionService {
   const store = createStore<Position>(() => ({ fix: null, isUnavailable: false }));
 
-  function watch(): Unsubscribe {
+  function watchPosition(): Unsubscribe {
     const { fix } = store.getState();
     const isFresh = fix !== null && clock.getNowMs() - fix.timestampMs <= MAX_FIX_AGE_MS;
     store.setState({ fix: isFresh ? fix : null, isUnavailable: false });
@@ -28,5 +28,5 @@ export function createPositionService({ location, clock }: Adapters): PositionSe
     });
   }
 
-  return { store, watch };
+  return { store, watch: watchPosition };
 }

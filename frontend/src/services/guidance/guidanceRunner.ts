@@ -37,13 +37,13 @@ export function createGuidanceRunner(
       getText: () => (isStale() ? null : formatPrompt(getFormatter(), state, prompt)),
       onFinish: (outcome) => {
         if (prompt.kind === 'progress' && outcome === 'spoken') {
-          dispatch({ type: 'progressSpoken' });
+          dispatchEvent({ type: 'progressSpoken' });
         }
       },
     });
   }
 
-  function dispatch(event: GuidanceEvent): void {
+  function dispatchEvent(event: GuidanceEvent): void {
     if (isStopped) return;
     const previous = state;
     const update = advanceGuidance(previous, event, clock.getNowMs());
@@ -62,7 +62,7 @@ export function createGuidanceRunner(
 
   return {
     getState: () => state,
-    dispatch,
+    dispatch: dispatchEvent,
     stop: () => {
       isStopped = true;
       announcer.cancel(KEY_PREFIX);

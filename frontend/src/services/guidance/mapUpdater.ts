@@ -52,7 +52,7 @@ export function createMapUpdater(
     return spliceRoutes(approach, savedRoute, savedProgressM);
   }
 
-  function replan(phase: AwayPhase, headingDeg: number | null): void {
+  function replanRoute(phase: AwayPhase, headingDeg: number | null): void {
     const origin = position;
     request.attempt(
       async (signal) => (isOnline.getState() ? fetchRoute(phase, headingDeg, signal) : null),
@@ -83,7 +83,7 @@ export function createMapUpdater(
       if (fix && hasPosition(signal)) {
         position = fix;
         const movedM = surroundingsOrigin ? getDistanceM(surroundingsOrigin, fix) : Infinity;
-        if (needsReplan) replan(phase, getHeadingDeg(motion));
+        if (needsReplan) replanRoute(phase, getHeadingDeg(motion));
         if (phase.name === 'freeWalk' && movedM >= SURROUNDINGS_REFRESH_M) loadSurroundings();
       }
       isReplanning = needsReplan && request.isPending() && isOnline.getState();

@@ -29,7 +29,7 @@ export function createSingleRequest(clock: Clock): SingleRequest {
   let failureCount = 0;
   let nextAttemptAtMs = -Infinity;
 
-  function abort(): void {
+  function abortRequest(): void {
     pending?.controller.abort();
     pending = null;
   }
@@ -56,7 +56,7 @@ export function createSingleRequest(clock: Clock): SingleRequest {
       });
     },
     isPending: () => pending !== null,
-    abort,
+    abort: abortRequest,
     resetBackOff: () => {
       failureCount = 0;
       nextAttemptAtMs = -Infinity;

@@ -37,15 +37,15 @@ export function createWalkStorage({ storage, clock }: CoreAdapters): WalkStorage
   let savedPlan: StoredWalk['plan'] | null = null;
   let savedAtMs = -Infinity;
 
-  function enqueue(write: () => Promise<void>): void {
+  function enqueueWrite(write: () => Promise<void>): void {
     // A full disk costs only the offer to resume, which is no reason to interrupt a walk.
     mutex.runExclusive(write).catch(() => undefined);
   }
 
-  function clear(): void {
+  function clearWalk(): void {
     savedPlan = null;
-    enqueue(() => storage.removeItem(WALK_KEY));
-    enqueue(() => storage.removeItem(PROGRESS_KEY));
+    enqueueWrite(() => storage.removeItem(WALK_KEY));
+    enqueueWrite(() => storage.removeItem(PROGRESS_KEY));
   }
 
   return {
@@ -57,22 +57,22 @@ export function createWalkStorage({ storage, clock }: CoreAdapters): WalkStorage
       if (clock.getNowMs() - (progress?.savedAtMs ?? walk.startedAtMs) <= MAX_RESUME_AGE_MS) {
         return { ...walk, remainingM: progress?.remainingM ?? Infinity };
       }
-      clear();
+      clearWalk();
       return null;
     },
     save: (walk, phase) => {
-      if (phase.name === 'arrived') return savedPlan ? clear() : undefined;
+      if (phase.name === 'arrived') return savedPlan ? clearWalk() : undefined;
       if (walk.plan !== savedPlan) {
         savedPlan = walk.plan;
         savedAtMs = -Infinity;
-        enqueue(() => writeStoredValue(storage, WALK_KEY, walk));
+        enqueueWrite(() => writeStoredValue(storage, WALK_KEY, walk));
       }
       if (phase.name !== 'following' || clock.getNowMs() - savedAtMs < PROGRESS_INTERVAL_MS) return;
       savedAtMs = clock.getNowMs();
       const remainingM = phase.route.line.lengthM - phase.match.offsetM;
       const progress = { id: walk.id, remainingM, savedAtMs };
-      enqueue(() => writeStoredValue(storage, PROGRESS_KEY, progress));
+      enqueueWrite(() => writeStoredValue(storage, PROGRESS_KEY, progress));
     },
-    clear,
+    clear: clearWalk,
   };
 }

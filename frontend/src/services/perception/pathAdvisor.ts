@@ -76,18 +76,18 @@ export function createPathAdvisor({
     if (advice && advice !== announced?.advice) announceAdvice(advice);
   }
 
-  function reset(): void {
+  function resetAdvice(): void {
     blockage = null;
     announced = null;
   }
 
   function addOccupancy(view: CameraView, occupancy: Occupancy): void {
-    if (!isCenterBlocked(occupancy)) return reset();
+    if (!isCenterBlocked(occupancy)) return resetAdvice();
     const nowMs = clock.getNowMs();
     blockage = { occupancy, seenAtMs: nowMs };
     const intervalMs = announced?.isQueued ? QUEUED_SURFACE_INTERVAL_MS : SURFACE_INTERVAL_MS;
     if (nowMs - requestedAtMs >= intervalMs && getBlockedOccupancy()) void reviewPath(view);
   }
 
-  return { addOccupancy, reset };
+  return { addOccupancy, reset: resetAdvice };
 }

@@ -49,14 +49,14 @@ export function createSceneDescription(
     );
   }
 
-  function close(): void {
+  function closeDescription(): void {
     activeTask?.abort();
     announcer.cancel(KEY_PREFIX);
     store.setState(null, true);
   }
 
   function startTask(): AbortSignal {
-    close();
+    closeDescription();
     activeTask = new AbortController();
     return activeTask.signal;
   }
@@ -75,16 +75,16 @@ export function createSceneDescription(
     if (signal.aborted) return;
     const outcome = await speakPart('frame', formatFrame(getFormatter(), frame));
     // When speech has failed, the text stays on the screen for the screen reader.
-    if (!signal.aborted && outcome !== 'failed') close();
+    if (!signal.aborted && outcome !== 'failed') closeDescription();
   }
 
   navigationSession.store.subscribe(({ walk }) => {
-    if (!walk && store.getState()) close();
+    if (!walk && store.getState()) closeDescription();
   });
 
   return {
     store,
-    close,
+    close: closeDescription,
     open: () => {
       const signal = startTask();
       store.setState({ surroundings: null, frame: null }, true);

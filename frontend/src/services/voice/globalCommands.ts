@@ -1,3 +1,4 @@
+import { clamp } from '@/domain/numeric';
 import { MAX_SPEECH_RATE, MIN_SPEECH_RATE } from '@/domain/settings/settings';
 import type { GlobalCommand } from '@/domain/voice/interpretSpeech';
 import type { Control } from '@/services/core/controlRegistry';
@@ -65,7 +66,7 @@ export function createGlobalCommands(
 
   function changeSpeechRate(change: number): void {
     const rate = Math.round((settings.store.getState().speechRate + change) * 10) / 10;
-    const speechRate = Math.min(Math.max(rate, MIN_SPEECH_RATE), MAX_SPEECH_RATE);
+    const speechRate = clamp(rate, MIN_SPEECH_RATE, MAX_SPEECH_RATE);
     settings.update({ speechRate }).then(
       () => messages.showToast({ text: t('voice.speechRate', { speechRate }), tone: 'success' }),
       () => reportRefusal(t('common.saveFailed')),

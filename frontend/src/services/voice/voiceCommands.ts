@@ -87,7 +87,7 @@ export function createVoiceCommands(
   }
 
   function pressControl(control: Control): void {
-    dismiss();
+    dismissPanel();
     if (!controls.getControls().includes(control)) {
       showError(getFormatter().t('voice.controlGone'));
       return;
@@ -141,7 +141,7 @@ export function createVoiceCommands(
     runIntent(intent, speech);
   }
 
-  function dismiss(): void {
+  function dismissPanel(): void {
     voiceInput.cancel();
     closePrompt();
   }
@@ -151,7 +151,7 @@ export function createVoiceCommands(
     listen: () => (voiceInput.store.getState() ? voiceInput.finish() : void listenForCommand()),
     showHelp,
     pressControl,
-    dismiss,
+    dismiss: dismissPanel,
     attachNavigator: (nextNavigator) => {
       navigator = nextNavigator;
       return () => (navigator = null);

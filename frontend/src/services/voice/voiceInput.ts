@@ -87,7 +87,10 @@ export function createVoiceInput(services: BaseServices): VoiceInput {
     return null;
   }
 
-  async function listen(purpose: ListeningPurpose, hints: string[] = []): Promise<string | null> {
+  async function startListening(
+    purpose: ListeningPurpose,
+    hints: string[] = [],
+  ): Promise<string | null> {
     if (activeSession) return null;
     const session = { microphone: new AbortController(), isCancelled: false };
     activeSession = session;
@@ -108,20 +111,20 @@ export function createVoiceInput(services: BaseServices): VoiceInput {
     }
   }
 
-  function finish(): void {
+  function finishListening(): void {
     activeSession?.microphone.abort();
     announcer.cancel(`${KEY_PREFIX}cue`);
   }
 
-  function cancel(): void {
+  function cancelListening(): void {
     if (activeSession) activeSession.isCancelled = true;
-    finish();
+    finishListening();
   }
 
   // Timers may stop in the background, and guidance would stay held.
   adapters.isForeground.subscribe((isForeground) => {
-    if (!isForeground && store.getState()) cancel();
+    if (!isForeground && store.getState()) cancelListening();
   });
 
-  return { store, listen, finish, cancel };
+  return { store, listen: startListening, finish: finishListening, cancel: cancelListening };
 }

@@ -85,8 +85,9 @@ test('a heavy gait that swells and fades around the stroke threshold is ignored'
       (amplitudeDeg, frequencyHz, swellHz) => {
         const gait = createGaitCurve({ amplitudeDeg, frequencyHz });
         const swell = createGaitCurve({ amplitudeDeg: 0.25, frequencyHz: swellHz });
-        const curve = (timeMs) => gait(timeMs) * (1 + swell(timeMs)) * Math.min(timeMs / 2000, 1);
-        expect(recognizeGestures(sampleHeadMotion({ pitch: [curve] }, 20_000))).toEqual([]);
+        const getAngleDeg = (timeMs) =>
+          gait(timeMs) * (1 + swell(timeMs)) * Math.min(timeMs / 2000, 1);
+        expect(recognizeGestures(sampleHeadMotion({ pitch: [getAngleDeg] }, 20_000))).toEqual([]);
       },
     ),
     PROPERTY_OPTIONS,

@@ -27,7 +27,7 @@ function drawFrame(left) {
 
 /** A detector that boxes whatever is not sky, as `classIndex`. */
 function createDetector(classIndex) {
-  const run = async (input) => {
+  const runModel = async (input) => {
     const cells = [...Array(320 * 320).keys()].filter(
       (cell) => new DataView(input).getUint8(cell * 3) !== SKY_LEVEL,
     );
@@ -46,7 +46,7 @@ function createDetector(classIndex) {
     ];
     return tensors.map((values) => Float32Array.from(values).buffer);
   };
-  return { spec: manifest.detector, run };
+  return { spec: manifest.detector, run: runModel };
 }
 
 it('finds a light on the tiles once, and gives a 20 cm figure of 22 pixels 13 m', async () => {

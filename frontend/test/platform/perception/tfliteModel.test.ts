@@ -29,7 +29,7 @@ const INPUT = new ArrayBuffer(320 * 320 * 3);
 function mockInterpreter(shape = [1, 320, 320, 3]) {
   const output = new Uint8Array(1);
   let isRunning = false;
-  const run = async () => {
+  const runModel = async () => {
     if (isRunning) throw new Error('Concurrent run');
     isRunning = true;
     await Promise.resolve();
@@ -37,7 +37,7 @@ function mockInterpreter(shape = [1, 320, 320, 3]) {
     output[0]++;
     return [output.buffer];
   };
-  loadTensorflowModel.mockResolvedValue({ inputs: [{ dataType: 'uint8', shape }], run });
+  loadTensorflowModel.mockResolvedValue({ inputs: [{ dataType: 'uint8', shape }], run: runModel });
 }
 
 beforeEach(() => {

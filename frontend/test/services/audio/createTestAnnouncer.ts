@@ -8,7 +8,7 @@ export async function createTestAnnouncer(device = createSimulatedDevice()) {
   await device.clock.advance(1000);
   const outcomes = {};
 
-  function announce(priority, text, fields = {}) {
+  function announceText(priority, text, fields = {}) {
     announcer.announce({
       key: text,
       kind: priority,
@@ -23,7 +23,7 @@ export async function createTestAnnouncer(device = createSimulatedDevice()) {
     announcer,
     settings,
     device,
-    announce,
+    announce: announceText,
     outcomes,
     releaseOutput,
     advance: device.clock.advance,

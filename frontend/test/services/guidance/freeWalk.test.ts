@@ -1,6 +1,6 @@
 import { toCoordinate } from '@test/support/buildPlan';
 import { createWalkFixture, type Responder } from '@test/support/startTestWalk';
-import { line, walkPath } from '@test/support/walkPath';
+import { createPath, walkPath } from '@test/support/walkPath';
 
 const features = { kind: 'road', controlType: 'signals', hasAcousticSignal: true };
 const surroundings = {
@@ -20,7 +20,7 @@ async function startFreeWalk(respond: Responder = () => surroundings) {
 
 test('the crossings of one junction get one notice', async () => {
   const { device, getTexts } = await startFreeWalk();
-  await walkPath(device, line([0, 0], [0, 150]));
+  await walkPath(device, createPath([0, 0], [0, 150]));
   expect(getTexts()).toEqual([
     'Free walk.',
     'Crossing of Market Street, 25 metres away, at 12 o’clock. Lights with sound.',
@@ -35,25 +35,25 @@ test.each([
   [140, undefined],
 ])('at y=%i, crossing mode is %s', async (y, expected) => {
   const { device, getWalk } = await startFreeWalk();
-  await walkPath(device, line([0, 0], [0, y]));
+  await walkPath(device, createPath([0, 0], [0, y]));
   expect(getWalk().crossingMode?.phase).toBe(expected);
 });
 
 test('a crossing behind the walker gets no notice', async () => {
   const { device, getTexts } = await startFreeWalk();
-  await walkPath(device, line([0, 90], [0, 50]));
+  await walkPath(device, createPath([0, 90], [0, 50]));
   expect(getTexts('crossing')).toEqual([]);
 });
 
 test('the surroundings are requested every 40 m', async () => {
   const { device, requests } = await startFreeWalk();
-  await walkPath(device, line([0, 0], [0, 150]));
+  await walkPath(device, createPath([0, 0], [0, 150]));
   expect(requests).toHaveLength(4);
 });
 
 test('Repeat names the street', async () => {
   const { device, session, getTexts } = await startFreeWalk();
-  await walkPath(device, line([0, 0], [0, 10]));
+  await walkPath(device, createPath([0, 0], [0, 10]));
   session.repeatInstruction();
   await device.clock.advance(1000);
   expect(getTexts('repeat')).toEqual(['You are on Mill Street.']);
@@ -61,7 +61,7 @@ test('Repeat names the street', async () => {
 
 test('without the server, the walker hears once that crossings are not announced', async () => {
   const { device, getTexts } = await startFreeWalk(() => null);
-  await walkPath(device, line([0, 0], [0, 150]));
+  await walkPath(device, createPath([0, 0], [0, 150]));
   expect(getTexts('mapUnavailable')).toHaveLength(1);
 });
 

@@ -3,7 +3,7 @@ import { createSimulatedDevice } from '@dev/simulation/createSimulatedDevice';
 import { buildWalkRequest, ROUTE_L, toCoordinate } from '@test/support/buildPlan';
 import { createTestServices } from '@test/support/createTestServices';
 import { startTestWalk } from '@test/support/startTestWalk';
-import { line, standAt, walkPath } from '@test/support/walkPath';
+import { createPath, standAt, walkPath } from '@test/support/walkPath';
 
 type Fixture = Awaited<ReturnType<typeof startTestWalk>>;
 
@@ -53,7 +53,7 @@ describe('with the screen locked and no JavaScript timer firing', () => {
 
   test('the loss of GPS is announced on the audio heartbeat', async () => {
     const { device, getSpokenTexts } = await startLockedWalk();
-    await walkPath(device, line([0, 0], [0, 20]));
+    await walkPath(device, createPath([0, 0], [0, 20]));
     await device.clock.advance(10_000);
     expect(getSpokenTexts().at(-1)).toBe('GPS is lost. Guidance is paused.');
   });
@@ -61,18 +61,18 @@ describe('with the screen locked and no JavaScript timer firing', () => {
 
 test('scenario 18: after a call without a speech callback, the current instruction is spoken once', async () => {
   const { device, getTexts } = await startTestWalk();
-  await walkPath(device, line([0, 0], [0, 60]));
+  await walkPath(device, createPath([0, 0], [0, 60]));
   const textCount = getTexts().length;
   device.speech.behavior = 'neverCallsBack';
   device.audioOutput.emitEvent('interruptionBegan');
-  await walkPath(device, line([0, 61], [0, 90]));
+  await walkPath(device, createPath([0, 61], [0, 90]));
   device.audioOutput.emitEvent('interruptionEnded');
-  await walkPath(device, line([0, 91], [0, 100]));
+  await walkPath(device, createPath([0, 91], [0, 100]));
   expect(getTexts().slice(textCount)).toEqual(['In 9 metres, turn right onto Abbey Lane.']);
 });
 
 test.each([
-  ['End', line([0, 0], [0, 20])],
+  ['End', createPath([0, 0], [0, 20])],
   ['leaving the arrival screen', ROUTE_L],
 ])(
   'scenario 20: after %s no subscription, notification or audio output remains',
@@ -109,7 +109,7 @@ describe('arrival', () => {
 
   test('is declared when the walker stops at the door and GPS lags by 15 m', async () => {
     const { device, getWalk } = await startTestWalk();
-    await walkPath(device, line([0, 0], [0, 100], [85, 100]));
+    await walkPath(device, createPath([0, 0], [0, 100], [85, 100]));
     await standAt(device, [85, 100], 6);
     expect(getWalk().status).toBe('arrived');
   });
@@ -150,7 +150,7 @@ describe('arrival', () => {
 describe('the notification', () => {
   async function startWalking() {
     const walk = await startTestWalk();
-    await walkPath(walk.device, line([0, 0], [0, 60]));
+    await walkPath(walk.device, createPath([0, 0], [0, 60]));
     return walk;
   }
 
@@ -200,7 +200,7 @@ describe('location', () => {
 
   test('that is revoked pauses the walk, and says so once', async () => {
     const { device, getLines, getWalk } = await startTestWalk();
-    await walkPath(device, line([0, 0], [0, 20]));
+    await walkPath(device, createPath([0, 0], [0, 20]));
     device.location.emitUnavailable();
     await device.clock.advance(30_000);
     expect(getLines().map(({ kind }) => kind)).toEqual(['depart', 'gpsRevoked']);
@@ -212,16 +212,16 @@ describe('location', () => {
     device.permissions.statuses.location = 'denied';
     await services.permissions.refresh();
     await services.permissions.request('location');
-    await walkPath(device, line([0, 0], [0, 20]));
+    await walkPath(device, createPath([0, 0], [0, 20]));
     expect(getWalk()).toMatchObject({ status: 'guiding', gpsStatus: 'good' });
   });
 });
 
 describe('after the app is killed', () => {
   test('an out-and-back walk resumes on the leg where it stopped', async () => {
-    const route = line([0, 0], [0, 200], [4, 200], [4, 0]);
+    const route = createPath([0, 0], [0, 200], [4, 200], [4, 0]);
     const walk = await startTestWalk(buildWalkRequest(route));
-    await walkPath(walk.device, line([0, 0], [0, 200], [4, 200], [4, 100]));
+    await walkPath(walk.device, createPath([0, 0], [0, 200], [4, 200], [4, 100]));
     const { services, device } = await restartApp(walk);
     services.navigationSession.resumeInterruptedWalk();
     await standAt(device, [1, 100], 1);

@@ -3,15 +3,15 @@ import type { InternalAxiosRequestConfig } from 'axios';
 import { getDistanceM } from '@/domain/geo/geodesy';
 import { buildPlan, buildWalkRequest, ROUTE_L, toCoordinate } from '@test/support/buildPlan';
 import { type Responder, startTestWalk, toDirectionsReply } from '@test/support/startTestWalk';
-import { line, standAt, walkPath } from '@test/support/walkPath';
+import { createPath, standAt, walkPath } from '@test/support/walkPath';
 
-const detourReply = toDirectionsReply(buildPlan(line([-30, 26], [-30, 100], [100, 100])));
+const detourReply = toDirectionsReply(buildPlan(createPath([-30, 26], [-30, 100], [100, 100])));
 const savedRoute = { ...buildWalkRequest(ROUTE_L), routeId: 'route-1' };
 
 async function leaveRoute(respond: Responder, request = buildWalkRequest(ROUTE_L)) {
   const walk = await startTestWalk(request, { respond });
-  await walkPath(walk.device, line([0, 0], [0, 20]));
-  await walkPath(walk.device, line([-30, 20], [-30, 26]));
+  await walkPath(walk.device, createPath([0, 0], [0, 20]));
+  await walkPath(walk.device, createPath([-30, 20], [-30, 26]));
   return walk;
 }
 
@@ -29,7 +29,7 @@ function createDelayedResponder() {
 
 test('acceptance check 9: 30 m off the route for 6 s gives "Off route" and a new instruction', async () => {
   const { device, getTexts, getWalk } = await leaveRoute(() => detourReply);
-  await walkPath(device, line([-30, 27], [-30, 30]));
+  await walkPath(device, createPath([-30, 27], [-30, 30]));
   expect(getTexts().slice(1)).toEqual([
     'Off route.',
     'New route. Follow Mill Street for 75 metres.',
@@ -76,7 +76,7 @@ test('a reply that arrives after the walker is back on the route is discarded', 
   const { respond, sendReply } = createDelayedResponder();
   const request = buildWalkRequest(ROUTE_L);
   const { device, getWalk } = await leaveRoute(respond, request);
-  await walkPath(device, line([-10, 27], [-10, 30]));
+  await walkPath(device, createPath([-10, 27], [-10, 30]));
   sendReply();
   await device.clock.advance(1000);
   expect(getWalk().plan).toBe(request.plan);
@@ -94,7 +94,7 @@ test('a reply that arrives after the walk has ended is discarded', async () => {
 test('the return of the connection replans at once', async () => {
   const { device, requests } = await startTestWalk(undefined, { respond: () => detourReply });
   device.isOnline.setState(false, true);
-  await walkPath(device, line([0, 0], [0, 20]));
+  await walkPath(device, createPath([0, 0], [0, 20]));
   await standAt(device, [-30, 26], 100);
   device.isOnline.setState(true, true);
   await standAt(device, [-30, 26], 1);
@@ -115,14 +115,14 @@ test('a new route that starts far from the walker is not requested again and aga
 
 test('a saved route is joined part-way', async () => {
   const { device, getTexts } = await startTestWalk(savedRoute);
-  await walkPath(device, line([20, 100], [25, 100]));
+  await walkPath(device, createPath([20, 100], [25, 100]));
   expect(getTexts()[0]).toMatch(/^Follow Abbey Lane for 80 metres\. 80 metres in all/);
 });
 
 test('from a distance, the walker is guided to a saved route and then along it', async () => {
-  const respond = () => toDirectionsReply(buildPlan(line([-200, 30], [0, 30])));
-  const { device, getTexts } = await startTestWalk(savedRoute, { respond });
-  await walkPath(device, line([-200, 30], [0, 30], [0, 100], [100, 100]));
+  const createResponse = () => toDirectionsReply(buildPlan(createPath([-200, 30], [0, 30])));
+  const { device, getTexts } = await startTestWalk(savedRoute, { respond: createResponse });
+  await walkPath(device, createPath([-200, 30], [0, 30], [0, 100], [100, 100]));
   expect(getTexts('findingRoute', 'execute', 'arrival')).toEqual([
     'You are 200 metres from the route. Finding a way there.',
     'Turn left in 10 metres.',
@@ -138,8 +138,8 @@ test('a replan on a saved route leads to its nearest point', async () => {
 
 test('a replan leaves the saved route unchanged and keeps its id', async () => {
   const planBefore = JSON.stringify(savedRoute.plan);
-  const respond = () => toDirectionsReply(buildPlan(line([-30, 26], [0, 26])));
-  const { getWalk } = await leaveRoute(respond, savedRoute);
+  const createResponse = () => toDirectionsReply(buildPlan(createPath([-30, 26], [0, 26])));
+  const { getWalk } = await leaveRoute(createResponse, savedRoute);
   expect(getWalk()).toMatchObject({ routeId: 'route-1', status: 'guiding' });
   expect(JSON.stringify(savedRoute.plan)).toBe(planBefore);
 });

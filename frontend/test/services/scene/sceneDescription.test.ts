@@ -16,8 +16,8 @@ const OFFLINE_MESSAGE = 'Scene description offline; download the local model in 
 
 /** Walks 30 m north on Mill Street, with a bench in view. */
 async function startWalk(replies = {}) {
-  const respond = ({ url }) => ({ ...REPLIES, ...replies })[url];
-  const fixture = await startTestWalk(buildWalkRequest(ROUTE_L), { respond });
+  const createResponse = ({ url }) => ({ ...REPLIES, ...replies })[url];
+  const fixture = await startTestWalk(buildWalkRequest(ROUTE_L), { respond: createResponse });
   const { device, services, getTexts } = fixture;
   await walkPath(device, parsePath('0,0 0,30'));
   device.frameSource.scene.setState({ objects: [SCRIPTED_OBJECTS.bench], roadSides: ['right'] });
