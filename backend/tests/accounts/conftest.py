@@ -16,15 +16,15 @@ class Device:
     token: str
     user_id: str
 
-    def send(self, method, path, **options):
+    def send_request(self, method, path, **options):
         headers = {"Authorization": f"Bearer {self.token}", **options.pop("headers", {})}
         return self.app.test_client().open(path, method=method, headers=headers, **options)
 
-    def upload(self, route):
-        return self.send("PUT", f"/routes/{route['id']}", json=route)
+    def upload_route(self, route):
+        return self.send_request("PUT", f"/routes/{route['id']}", json=route)
 
-    def pull(self, cursor=""):
-        return self.send("GET", "/sync", query_string={"since": cursor}).json
+    def pull_changes(self, cursor=""):
+        return self.send_request("GET", "/sync", query_string={"since": cursor}).json
 
 
 @pytest.fixture

@@ -16,7 +16,7 @@ def list_events(socket):
 def test_other_device_of_the_user_is_notified(connect_socket, sign_in, device):
     socket = connect_socket({"token": sign_in().token})
 
-    device.upload(build_route())
+    device.upload_route(build_route())
 
     assert list_events(socket) == [("changed", [])]
 
@@ -24,7 +24,7 @@ def test_other_device_of_the_user_is_notified(connect_socket, sign_in, device):
 def test_uploading_device_is_not_notified(connect_socket, device):
     socket = connect_socket({"token": device.token})
 
-    device.upload(build_route())
+    device.upload_route(build_route())
 
     assert list_events(socket) == []
 
@@ -32,7 +32,7 @@ def test_uploading_device_is_not_notified(connect_socket, device):
 def test_another_user_is_not_notified(connect_socket, sign_in, device):
     socket = connect_socket({"token": sign_in("other@example.org").token})
 
-    device.upload(build_route())
+    device.upload_route(build_route())
 
     assert list_events(socket) == []
 
@@ -40,9 +40,9 @@ def test_another_user_is_not_notified(connect_socket, sign_in, device):
 def test_open_socket_of_a_revoked_session_is_not_notified(connect_socket, sign_in, device):
     revoked_device = sign_in()
     socket = connect_socket({"token": revoked_device.token})
-    revoked_device.send("POST", "/auth/logout")
+    revoked_device.send_request("POST", "/auth/logout")
 
-    device.upload(build_route())
+    device.upload_route(build_route())
 
     assert list_events(socket) == []
 
@@ -50,7 +50,7 @@ def test_open_socket_of_a_revoked_session_is_not_notified(connect_socket, sign_i
 def test_account_deletion_notifies_the_other_devices(connect_socket, sign_in, device):
     socket = connect_socket({"token": sign_in().token})
 
-    device.send("DELETE", "/account")
+    device.send_request("DELETE", "/account")
 
     assert list_events(socket) == [("changed", [])]
 

@@ -13,40 +13,40 @@ def rename_route(route, name, offset_s):
 def test_route_is_returned_as_uploaded(device):
     route = add_hazards(build_route(name="'; DROP TABLE routes; -- <b>ä</b>"))
 
-    device.upload(route)
+    device.upload_route(route)
 
-    assert device.pull()["routes"] == [{**route, "ownerId": device.user_id}]
+    assert device.pull_changes()["routes"] == [{**route, "ownerId": device.user_id}]
 
 
 def test_newer_update_wins_when_it_arrives_first(device):
     route = build_route()
-    device.upload(rename_route(route, "Newer", 2))
+    device.upload_route(rename_route(route, "Newer", 2))
 
-    assert device.upload(rename_route(route, "Older", 1)).json["name"] == "Newer"
+    assert device.upload_route(rename_route(route, "Older", 1)).json["name"] == "Newer"
 
 
 def test_tie_keeps_the_stored_route(device):
     route = build_route()
-    device.upload(rename_route(route, "First", 1))
+    device.upload_route(rename_route(route, "First", 1))
 
-    assert device.upload(rename_route(route, "Second", 1)).json["name"] == "First"
+    assert device.upload_route(rename_route(route, "Second", 1)).json["name"] == "First"
 
 
 def test_repeated_upload_is_not_a_change(device):
     route = add_hazards(build_route(), 3)
-    device.upload(route)
-    cursor = device.pull()["cursor"]
+    device.upload_route(route)
+    cursor = device.pull_changes()["cursor"]
 
-    device.upload(route)
+    device.upload_route(route)
 
-    assert device.pull(cursor)["routes"] == []
+    assert device.pull_changes(cursor)["routes"] == []
 
 
 def test_hazard_on_an_older_route_version_survives(device):
     route = build_route()
-    device.upload(add_hazards(rename_route(route, "Newer", 5), note="First"))
+    device.upload_route(add_hazards(rename_route(route, "Newer", 5), note="First"))
 
-    merged = device.upload(add_hazards(route, note="Second")).json
+    merged = device.upload_route(add_hazards(route, note="Second")).json
 
     assert merged["name"] == "Newer"
     assert {hazard["note"] for hazard in merged["hazards"]} == {"First", "Second"}
@@ -54,9 +54,9 @@ def test_hazard_on_an_older_route_version_survives(device):
 
 def test_deleted_hazard_stays_deleted_and_loses_its_note(device):
     route = add_hazards(build_route())
-    device.upload({**route, "hazards": [build_tombstone(route["hazards"][0], 1)]})
+    device.upload_route({**route, "hazards": [build_tombstone(route["hazards"][0], 1)]})
 
-    [hazard] = device.upload(rename_route(route, "Newer", 5)).json["hazards"]
+    [hazard] = device.upload_route(rename_route(route, "Newer", 5)).json["hazards"]
 
     assert (hazard["deletedAt"], hazard["note"]) == (format_time(1), None)
 
@@ -64,14 +64,14 @@ def test_deleted_hazard_stays_deleted_and_loses_its_note(device):
 def test_future_timestamps_are_clamped(device):
     future = "2999-01-01T00:00:00.000Z"
 
-    merged = device.upload(add_hazards(build_route(updatedAt=future), updatedAt=future)).json
+    merged = device.upload_route(add_hazards(build_route(updatedAt=future), updatedAt=future)).json
 
     assert datetime.fromisoformat(merged["updatedAt"]) <= datetime.now(UTC)
     assert merged["hazards"][0]["updatedAt"] == merged["updatedAt"]
 
 
 def test_timestamps_are_normalized_to_utc_milliseconds(device):
-    merged = device.upload(build_route(updatedAt="2025-01-01T02:00:00.123456+02:00")).json
+    merged = device.upload_route(build_route(updatedAt="2025-01-01T02:00:00.123456+02:00")).json
 
     assert merged["updatedAt"] == "2025-01-01T00:00:00.123Z"
 
@@ -79,16 +79,16 @@ def test_timestamps_are_normalized_to_utc_milliseconds(device):
 def test_point_timestamps_are_normalized_to_utc_milliseconds(device):
     point = {"lat": 0, "lon": 0, "t": "2025-01-01T02:00:00.123456+02:00", "accuracyM": 1}
 
-    merged = device.upload(build_route(points=[point])).json
+    merged = device.upload_route(build_route(points=[point])).json
 
     assert merged["points"] == [{**point, "t": "2025-01-01T00:00:00.123Z"}]
 
 
 def test_tombstone_erases_name_geometry_and_hazards(session, device):
     route = add_hazards(build_route())
-    device.upload(route)
+    device.upload_route(route)
 
-    device.upload(build_tombstone(route, 1))
+    device.upload_route(build_tombstone(route, 1))
 
     row = session.scalars(select(RouteRow)).one()
     assert (row.name, any(row.geometry.values())) == ("", False)
@@ -97,16 +97,16 @@ def test_tombstone_erases_name_geometry_and_hazards(session, device):
 
 def test_edit_before_the_deletion_does_not_restore_the_route(device):
     route = build_route()
-    device.upload(build_tombstone(route, 2))
+    device.upload_route(build_tombstone(route, 2))
 
-    assert device.upload(rename_route(route, "Older", 1)).json["deletedAt"] == format_time(2)
+    assert device.upload_route(rename_route(route, "Older", 1)).json["deletedAt"] == format_time(2)
 
 
 def test_hazard_marked_after_the_deletion_restores_the_route(device):
     route = build_route()
-    device.upload(build_tombstone(route, 2))
+    device.upload_route(build_tombstone(route, 2))
 
-    merged = device.upload(add_hazards(route, updatedAt=format_time(3))).json
+    merged = device.upload_route(add_hazards(route, updatedAt=format_time(3))).json
 
     assert (merged["deletedAt"], merged["points"]) == (None, route["points"])
     assert len(merged["hazards"]) == 1
@@ -115,6 +115,6 @@ def test_hazard_marked_after_the_deletion_restores_the_route(device):
 def test_street_name_with_any_json_escape_is_returned_as_uploaded(device):
     intersections = [{"lat": 0, "lon": 0, "offsetM": 0, "streetName": "a\x00\ud800"}]
 
-    device.upload(build_route(intersections=intersections))
+    device.upload_route(build_route(intersections=intersections))
 
-    assert device.pull()["routes"][0]["intersections"] == intersections
+    assert device.pull_changes()["routes"][0]["intersections"] == intersections

@@ -143,43 +143,43 @@ def test_token_signed_with_another_key_is_unauthorized(device):
     claims = jwt.decode(device.token, options={"verify_signature": False})
     device.token = jwt.encode(claims, load_signing_key("another-key-" * 4))
 
-    assert device.pull()["code"] == "unauthorized"
+    assert device.pull_changes()["code"] == "unauthorized"
 
 
 def test_expired_token_is_unauthorized(app, device):
     claims = jwt.decode(device.token, options={"verify_signature": False})
     device.token = jwt.encode({**claims, "exp": 1}, load_signing_key(app.config["SECRET_KEY"]))
 
-    assert device.pull()["code"] == "unauthorized"
+    assert device.pull_changes()["code"] == "unauthorized"
 
 
 def test_logout_revokes_only_its_own_token(sign_in):
     first_device, second_device = sign_in(), sign_in()
 
-    first_device.send("POST", "/auth/logout")
+    first_device.send_request("POST", "/auth/logout")
 
-    assert first_device.pull()["code"] == "unauthorized"
-    assert second_device.pull()["routes"] == []
+    assert first_device.pull_changes()["code"] == "unauthorized"
+    assert second_device.pull_changes()["routes"] == []
 
 
 def test_account_deletion_leaves_no_row(client, session, device, create_code):
-    device.upload(add_hazards(build_route()))
+    device.upload_route(add_hazards(build_route()))
     client.post("/auth/request", json={"email": EMAIL})
     create_code()
     models = (User, UserSession, PendingMail, SignInCode, RouteRow, HazardRow, RouteWrite)
     assert all(count_rows(session, model) == 1 for model in models)
 
-    assert device.send("DELETE", "/account").status_code == 204
+    assert device.send_request("DELETE", "/account").status_code == 204
 
     assert all(count_rows(session, model) == 0 for model in models)
 
 
 def test_account_deletion_keeps_other_accounts(sign_in, device):
-    device.upload(build_route())
+    device.upload_route(build_route())
 
-    sign_in("other@example.org").send("DELETE", "/account")
+    sign_in("other@example.org").send_request("DELETE", "/account")
 
-    assert len(device.pull()["routes"]) == 1
+    assert len(device.pull_changes()["routes"]) == 1
 
 
 def test_cleanup_deletes_expired_codes_only(session, create_code):

@@ -14,9 +14,9 @@ from waychime.persistence import saved_routes
 
 
 def pull_all_pages(device):
-    pages = [device.pull()]
+    pages = [device.pull_changes()]
     while pages[-1]["hasMore"]:
-        pages.append(device.pull(pages[-1]["cursor"]))
+        pages.append(device.pull_changes(pages[-1]["cursor"]))
     return pages
 
 
@@ -44,28 +44,28 @@ def count_blocked_queries(session):
 
 
 def test_user_cannot_read_routes_of_another(sign_in, device):
-    device.upload(add_hazards(build_route()))
+    device.upload_route(add_hazards(build_route()))
     other_device = sign_in("other@example.org")
-    other_device.upload(build_route(name="Own"))
+    other_device.upload_route(build_route(name="Own"))
 
-    [route] = other_device.pull()["routes"]
+    [route] = other_device.pull_changes()["routes"]
 
     assert (route["name"], route["hazards"]) == ("Own", [])
 
 
 def test_user_cannot_overwrite_a_route_of_another(sign_in, device):
-    route = device.upload(add_hazards(build_route())).json
+    route = device.upload_route(add_hazards(build_route())).json
 
-    sign_in("other@example.org").upload(build_tombstone(route, 60))
+    sign_in("other@example.org").upload_route(build_tombstone(route, 60))
 
-    assert device.pull()["routes"] == [route]
+    assert device.pull_changes()["routes"] == [route]
 
 
 def test_upload_with_the_route_id_of_another_user_reveals_nothing(sign_in, device):
     route = add_hazards(build_route(name="Private", updatedAt=format_time(60)))
-    device.upload(route)
+    device.upload_route(route)
 
-    merged = sign_in("other@example.org").upload(build_route(id=route["id"], name="Own")).json
+    merged = sign_in("other@example.org").upload_route(build_route(id=route["id"], name="Own")).json
 
     assert (merged["name"], merged["hazards"]) == ("Own", [])
 
@@ -82,14 +82,14 @@ def test_cursor_does_not_skip_a_write_that_commits_late(monkeypatch, session, de
 
     monkeypatch.setattr(saved_routes, "write_route", write_route_slowly)
     with ThreadPoolExecutor() as executor:
-        executor.submit(device.upload, build_route(name="Slow"))
+        executor.submit(device.upload_route, build_route(name="Slow"))
         has_written.wait(30)
-        fast_upload = executor.submit(device.upload, build_route(name="Fast"))
+        fast_upload = executor.submit(device.upload_route, build_route(name="Fast"))
         wait_until(lambda: fast_upload.done() or count_blocked_queries(session))
-        first_page = device.pull()
+        first_page = device.pull_changes()
         may_commit.set()
 
-    second_page = device.pull(first_page["cursor"])
+    second_page = device.pull_changes(first_page["cursor"])
     assert sorted(list_names(first_page) + list_names(second_page)) == ["Fast", "Slow"]
 
 
@@ -97,15 +97,15 @@ def test_concurrent_uploads_keep_every_hazard(device):
     route = build_route()
 
     with ThreadPoolExecutor(8) as executor:
-        list(executor.map(device.upload, [add_hazards(route) for _ in range(8)]))
+        list(executor.map(device.upload_route, [add_hazards(route) for _ in range(8)]))
 
-    assert len(device.pull()["routes"][0]["hazards"]) == 8
+    assert len(device.pull_changes()["routes"][0]["hazards"]) == 8
 
 
 def test_pages_are_limited_by_route_count(monkeypatch, device):
     monkeypatch.setattr(sync_routes, "MAX_PAGE_ROUTE_COUNT", 2)
     for name in "abcd":
-        device.upload(build_route(name=name))
+        device.upload_route(build_route(name=name))
 
     assert [list_names(page) for page in pull_all_pages(device)] == [["a", "b"], ["c", "d"]]
 
@@ -113,81 +113,81 @@ def test_pages_are_limited_by_route_count(monkeypatch, device):
 def test_route_above_the_page_size_gets_its_own_page(monkeypatch, device):
     monkeypatch.setattr(sync_routes, "MAX_PAGE_BYTES", 2000)
     for name, hazard_count in (("a", 0), ("b", 20), ("c", 0), ("d", 0)):
-        device.upload(add_hazards(build_route(name=name), hazard_count))
+        device.upload_route(add_hazards(build_route(name=name), hazard_count))
 
     assert [list_names(page) for page in pull_all_pages(device)] == [["a"], ["b"], ["c", "d"]]
 
 
 def test_cursor_ahead_of_a_restored_database_starts_again(device):
-    device.upload(build_route())
+    device.upload_route(build_route())
 
-    page = device.pull("99")
+    page = device.pull_changes("99")
 
     assert (list_names(page), page["isReset"]) == (["Library"], True)
 
 
 def test_cursor_of_a_lost_write_does_not_skip_the_write_that_reuses_its_revision(session, device):
-    device.upload(build_route(name="Lost"))
-    cursor = device.pull()["cursor"]
+    device.upload_route(build_route(name="Lost"))
+    cursor = device.pull_changes()["cursor"]
     session.execute(text("DELETE FROM routes; DELETE FROM route_writes"))
     session.execute(text("UPDATE users SET revision = 0"))
     session.commit()
-    device.upload(build_route(name="After the restore"))
+    device.upload_route(build_route(name="After the restore"))
 
-    page = device.pull(cursor)
+    page = device.pull_changes(cursor)
 
     assert (list_names(page), page["isReset"]) == (["After the restore"], True)
 
 
 def test_cursor_stays_valid_after_its_route_is_replaced(device):
-    device.upload(build_route(name="Unchanged"))
-    route = device.upload(build_route()).json
-    cursor = device.pull()["cursor"]
-    device.upload(add_hazards(route))
+    device.upload_route(build_route(name="Unchanged"))
+    route = device.upload_route(build_route()).json
+    cursor = device.pull_changes()["cursor"]
+    device.upload_route(add_hazards(route))
 
-    page = device.pull(cursor)
+    page = device.pull_changes(cursor)
 
     assert (list_names(page), page["isReset"]) == (["Library"], False)
 
 
 def test_routes_of_database_revision_0004_are_pulled_after_the_upgrade(app, device):
-    routes = [device.upload(add_hazards(build_route())).json for _ in range(2)]
+    routes = [device.upload_route(add_hazards(build_route())).json for _ in range(2)]
 
     with app.app_context():
         downgrade(revision="0004")
         upgrade()
 
-    page = device.pull()
+    page = device.pull_changes()
     assert page["routes"] == routes
-    assert device.pull(page["cursor"])["routes"] == []
+    assert device.pull_changes(page["cursor"])["routes"] == []
 
 
 def test_page_of_1_and_of_100_routes_each_take_5_queries(session, device):
-    device.upload(add_hazards(build_route()))
-    small_page_query_count = count_queries(session, device.pull)
+    device.upload_route(add_hazards(build_route()))
+    small_page_query_count = count_queries(session, device.pull_changes)
     for _ in range(99):
-        device.upload(add_hazards(build_route(), 2))
+        device.upload_route(add_hazards(build_route(), 2))
 
-    assert (small_page_query_count, count_queries(session, device.pull)) == (5, 5)
+    assert (small_page_query_count, count_queries(session, device.pull_changes)) == (5, 5)
 
 
 def test_upload_query_count_does_not_grow_with_hazards(session, device):
     small_route = add_hazards(build_route())
     large_route = add_hazards(add_hazards(build_route(), 50), 50, note=None)
 
-    assert count_queries(session, lambda: device.upload(large_route)) == count_queries(
-        session, lambda: device.upload(small_route)
+    assert count_queries(session, lambda: device.upload_route(large_route)) == count_queries(
+        session, lambda: device.upload_route(small_route)
     )
 
 
 def test_page_is_compressed_on_request(device):
-    device.upload(add_hazards(build_route()))
+    device.upload_route(add_hazards(build_route()))
 
-    response = device.send("GET", "/sync", headers={"Accept-Encoding": "gzip"})
+    response = device.send_request("GET", "/sync", headers={"Accept-Encoding": "gzip"})
 
     assert list_names(json.loads(gzip.decompress(response.data))) == ["Library"]
 
 
 @pytest.mark.parametrize("cursor", ["-1", "abc", "9" * 19, "١"])
 def test_malformed_cursor_is_refused(device, cursor):
-    assert device.pull(cursor)["code"] == "invalid_request"
+    assert device.pull_changes(cursor)["code"] == "invalid_request"

@@ -30,7 +30,7 @@ class Process:
     log_path: Path
     url: str = ""
 
-    def send(self, method, path, **options):
+    def send_request(self, method, path, **options):
         return requests.request(method, self.url + path, timeout=TIMEOUT_S, **options)
 
     def read_log(self):

@@ -28,7 +28,7 @@ def headers(sign_in, session, tmp_path, monkeypatch):
     place_map.add_street("Mill Street", [(0, -300), (0, 300)])
     place_map.add_house("Mill Street", "1", (10, 0))
     place_map.add_shop("Alepa")
-    import_region(session, "town", place_map.write(tmp_path / "town.osm"))
+    import_region(session, "town", place_map.write_file(tmp_path / "town.osm"))
     return {"Authorization": f"Bearer {sign_in().token}"}
 
 

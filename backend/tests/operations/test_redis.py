@@ -36,19 +36,19 @@ def other_server(start_server, redis):
 def upload_route(server, device):
     route = build_route()
     headers = {"Authorization": f"Bearer {device.token}"}
-    return server.send("PUT", f"/routes/{route['id']}", json=route, headers=headers)
+    return server.send_request("PUT", f"/routes/{route['id']}", json=route, headers=headers)
 
 
 def test_servers_share_one_rate_limit(server, other_server):
-    other_server.send("GET", "/health")
+    other_server.send_request("GET", "/health")
     for _ in range(30):
-        server.send("POST", "/describe")
+        server.send_request("POST", "/describe")
 
-    assert other_server.send("POST", "/describe").status_code == 429
+    assert other_server.send_request("POST", "/describe").status_code == 429
 
 
 def test_upload_to_one_server_notifies_a_socket_on_the_other(server, other_server, sign_in):
-    other_server.send("GET", "/health")
+    other_server.send_request("GET", "/health")
     with socketio.SimpleClient() as client:
         auth = {"token": sign_in().token}
         client.connect(
@@ -66,11 +66,11 @@ def test_worker_sends_the_mail_that_a_server_queued(server, redis, start_worker,
     worker = start_worker(REDIS_URL=redis.url, PYTHONUNBUFFERED="1")
     wait_until(lambda: "[queues]" in worker.read_log())
 
-    server.send("POST", "/auth/request", json={"email": "walker@example.org"})
+    server.send_request("POST", "/auth/request", json={"email": "walker@example.org"})
 
     wait_until(lambda: smtp_server.messages)
     credentials = {"email": "walker@example.org", "code": smtp_server.read_code()}
-    assert server.send("POST", "/auth/verify", json=credentials).status_code == 200
+    assert server.send_request("POST", "/auth/verify", json=credentials).status_code == 200
 
 
 def test_upload_succeeds_while_redis_is_down(server, redis, sign_in):
@@ -85,6 +85,6 @@ def test_upload_succeeds_while_redis_is_down(server, redis, sign_in):
 def test_rate_limit_holds_while_redis_is_down(other_server, redis):
     redis.kill()
 
-    statuses = [other_server.send("POST", "/describe").status_code for _ in range(31)]
+    statuses = [other_server.send_request("POST", "/describe").status_code for _ in range(31)]
 
     assert statuses == [415] * 30 + [429]

@@ -31,7 +31,7 @@ def test_server_loads_the_text_reader_before_the_first_photo(start_server):
 def test_server_reads_a_sign_in_its_thread_pool(start_server):
     jpeg = encode_image(draw_sign("PHARMACY"))
 
-    response = start_server().send(
+    response = start_server().send_request(
         "POST", "/describe", data=jpeg, headers={"Content-Type": "image/jpeg"}
     )
 
@@ -42,12 +42,12 @@ def test_log_has_no_coordinates_codes_or_tokens(start_server, create_code):
     server = start_server()
     code = create_code("walker@example.org")
     credentials = {"email": "walker@example.org", "code": code}
-    token = server.send("POST", "/auth/verify", json=credentials).json()["token"]
+    token = server.send_request("POST", "/auth/verify", json=credentials).json()["token"]
     route = build_route()
     headers = {"Authorization": f"Bearer {token}"}
-    server.send("PUT", f"/routes/{route['id']}", json=route, headers=headers)
-    server.send("GET", "/directions?from=60.1731,24.9381&to=60.1732,24.9382")
-    server.send("GET", "/places?q=clinic&lat=60.1733&lon=24.9383")
+    server.send_request("PUT", f"/routes/{route['id']}", json=route, headers=headers)
+    server.send_request("GET", "/directions?from=60.1731,24.9381&to=60.1732,24.9382")
+    server.send_request("GET", "/places?q=clinic&lat=60.1733&lon=24.9383")
 
     wait_until(lambda: "GET /places 422" in server.read_log())
     secrets = ["60.17", "24.93", "clinic", "walker@", "127.0.0.1 ", code, token]

@@ -20,7 +20,7 @@ def get_places(place_map, session, client, tmp_path):
 
     @cache
     def import_map_once():
-        import_region(session, "town", place_map.write(tmp_path / "town.osm"))
+        import_region(session, "town", place_map.write_file(tmp_path / "town.osm"))
 
     def get_places(position=(0, 0), **parameters):
         import_map_once()

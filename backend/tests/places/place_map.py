@@ -48,7 +48,7 @@ class PlaceMap:
         for member_type, member_id, role in members:
             SubElement(relation, "member", type=member_type, ref=str(member_id), role=role)
 
-    def write(self, path):
+    def write_file(self, path):
         root = Element("osm", version="0.6")
         for element_type in ("node", "way", "relation"):
             root.extend(element for element in self._elements if element.tag == element_type)

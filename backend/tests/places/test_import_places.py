@@ -82,7 +82,7 @@ def test_object_that_is_no_destination_is_not_found(place_map, search_places, ta
 
 def test_second_import_replaces_the_region_places(place_map, search_places, session, tmp_path):
     place_map.add_shop("Alepa", (0, 100))
-    earlier_map_path = place_map.write(tmp_path / "earlier.osm")
+    earlier_map_path = place_map.write_file(tmp_path / "earlier.osm")
     place_map.add_shop("Alepa", (0, 500))
     assert len(search_places("alepa")) == 2
 
@@ -93,6 +93,6 @@ def test_second_import_replaces_the_region_places(place_map, search_places, sess
 
 def test_place_in_two_overlapping_regions_appears_once(place_map, search_places, session, tmp_path):
     place_map.add_shop("Alepa")
-    import_region(session, "neighbour", place_map.write(tmp_path / "neighbour.osm"))
+    import_region(session, "neighbour", place_map.write_file(tmp_path / "neighbour.osm"))
 
     assert list_names(search_places("alepa")) == ["Alepa"]
