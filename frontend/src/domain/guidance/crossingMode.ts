@@ -38,7 +38,9 @@ export function isInQuietZone(phase: FollowingPhase): boolean {
 
 /** Returns true just after a crossing counts as completed, when GPS may be ahead of the walker. */
 export function isClearingRoad({ crossedAtMs, warning }: FollowingPhase, nowMs: number): boolean {
-  return warning === null && crossedAtMs !== null && nowMs - crossedAtMs < ROAD_CLEARANCE_MS;
+  if (warning !== null || crossedAtMs === null) return false;
+  // `nowMs` is before `crossedAtMs` once the system clock has been set back.
+  return nowMs >= crossedAtMs && nowMs - crossedAtMs < ROAD_CLEARANCE_MS;
 }
 
 export function getRouteCrossingMode(phase: FollowingPhase): CrossingMode | null {

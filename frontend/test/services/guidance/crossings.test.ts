@@ -145,6 +145,17 @@ test('arrival waits for the far kerb of the last crossing', async () => {
   expect(getWalkedM(getLines('arrival')[0]!.startedAtMs)).toBeGreaterThan(109);
 });
 
+test('arrival is declared when the clock is set back after a crossing', async () => {
+  const request = buildWalkRequest(createPath([0, 0], [0, 160]), {
+    crossings: [{ offsetM: 100 }],
+  });
+  const { device, getWalk } = await startTestWalk(request);
+  await walkPath(device, createPath([0, 0], [0, 130]));
+  await device.clock.advance(-600_000);
+  await walkPath(device, createPath([0, 130], [0, 160]));
+  expect(getWalk().status).toBe('arrived');
+});
+
 describe('with fixes 6 m ahead of the walker', () => {
   const readFix: GpsReceiver = (pose, nowMs) =>
     readExactFix({ ...pose, ...moveCoordinate(pose, 6, 0) }, nowMs);
