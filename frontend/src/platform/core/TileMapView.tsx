@@ -26,11 +26,23 @@ function toRegion({ center, widthM, heightM }: MapViewport): Region {
   return { ...toLatLng(center), latitudeDelta: heightM / ky, longitudeDelta: widthM / kx };
 }
 
+function RoutePolyline({ points }: Pick<MapViewProps, 'points'>): ReactNode {
+  const { colors } = useTheme();
+  // Every fix renders the map again, while the route stays the same.
+  const coordinates = useMemo(() => points.map(toLatLng), [points]);
+  return (
+    <Polyline
+      coordinates={coordinates}
+      strokeColor={colors.primary}
+      strokeWidth={6}
+      lineDashPattern={[8, 11]}
+    />
+  );
+}
+
 export default function TileMapView({ accessToken, ...mapProps }: Props): ReactNode {
   const { colors, scheme } = useTheme();
   const viewport = getViewport(mapProps.focus);
-  // Every fix renders the map again, and an unchanged array is not sent to the native view.
-  const routeCoordinates = useMemo(() => mapProps.points.map(toLatLng), [mapProps.points]);
 
   return (
     <View style={[styles.map, { backgroundColor: colors.mapGround }]}>
@@ -47,12 +59,7 @@ export default function TileMapView({ accessToken, ...mapProps }: Props): ReactN
             shouldReplaceMapContent
             zIndex={-1}
           />
-          <Polyline
-            coordinates={routeCoordinates}
-            strokeColor={colors.primary}
-            strokeWidth={6}
-            lineDashPattern={[8, 11]}
-          />
+          <RoutePolyline points={mapProps.points} />
           {listMapMarkers(mapProps).map((marker) => (
             <Marker key={marker.key} coordinate={toLatLng(marker)} anchor={{ x: 0.5, y: 0.5 }}>
               <Svg width={MAP_SYMBOL_SIZE} height={MAP_SYMBOL_SIZE} viewBox={SYMBOL_VIEW_BOX}>
