@@ -18,10 +18,11 @@ const STOPPED_ARRIVAL_DISTANCE_M = 18;
 const STOPPED_DURATION_MS = 4000;
 /** A last turn this close to the end is never walked far enough to count as completed. */
 const LAST_TURN_TOLERANCE_M = 3;
+const ROUTE_END_TOLERANCE_M = 1;
 const PATH_END_REMINDER_MS = 20_000;
 
-export function declareArrival(route: GuidedRoute): PhaseUpdate {
-  return { phase: { name: 'arrived', route }, prompts: [{ kind: 'arrival' }] };
+export function declareArrival(route: GuidedRoute, mayBeInRoad = false): PhaseUpdate {
+  return { phase: { name: 'arrived', route }, prompts: [{ kind: 'arrival', mayBeInRoad }] };
 }
 
 function isOnLastLeg({ route, passedIndex, match }: FollowingPhase): boolean {
@@ -39,17 +40,22 @@ export function findArrival(phase: FollowingPhase, context: FixContext): PhaseUp
   if (remainingM > 2 * STOPPED_ARRIVAL_DISTANCE_M || !isNearLine || !isOnLastLeg(phase)) {
     return null;
   }
-  // A walker who hears that they have arrived stops, so they must be out of the road.
-  if (isClearingRoad(phase, nowMs)) return null;
+  // A walker who hears that they have arrived stops, so the prompt waits until they are out of the
+  // road. At the route's end it warns instead, because the next metres may be another carriageway.
+  const mayBeInRoad = isClearingRoad(phase, nowMs);
+  if (mayBeInRoad && remainingM > ROUTE_END_TOLERANCE_M) return null;
 
   const fixDistanceM = isWeakFix(fix) ? Infinity : getDistanceM(fix, route.destination);
   const distanceM = Math.min(fixDistanceM, getDistanceM(match.point, route.destination));
-  if (distanceM <= ARRIVAL_DISTANCE_M) return declareArrival(route);
+  if (distanceM <= ARRIVAL_DISTANCE_M) return declareArrival(route, mayBeInRoad);
 
   const hasStopped = standingSinceMs !== null && nowMs - standingSinceMs >= STOPPED_DURATION_MS;
   if (remainingM > (hasStopped ? STOPPED_ARRIVAL_DISTANCE_M : PATH_END_DISTANCE_M)) return null;
-  if (route.reachesDestination) return declareArrival(route);
-  return { phase: { name: 'pathEnd', route, guidedAtMs: nowMs }, prompts: [{ kind: 'pathEnd' }] };
+  if (route.reachesDestination) return declareArrival(route, mayBeInRoad);
+  return {
+    phase: { name: 'pathEnd', route, guidedAtMs: nowMs },
+    prompts: [{ kind: 'pathEnd', mayBeInRoad }],
+  };
 }
 
 export function advancePathEnd(phase: PathEndPhase, context: FixContext): PhaseUpdate {

@@ -21,6 +21,7 @@ export type Prompt =
   | { kind: 'nearbyCrossing'; crossing: NearbyCrossing }
   | { kind: 'guideBack'; isFirst: boolean; isNewRoute?: boolean }
   | { kind: 'backOnRoute'; isFirstJoin: boolean }
+  | { kind: 'arrival' | 'pathEnd'; mayBeInRoad: boolean }
   | { kind: 'repeat'; isRequested: boolean }
   | {
       kind:
@@ -33,8 +34,6 @@ export type Prompt =
         | 'gpsLost'
         | 'gpsRestored'
         | 'gpsRevoked'
-        | 'pathEnd'
-        | 'arrival'
         | 'freeWalk'
         | 'mapUnavailable';
     };

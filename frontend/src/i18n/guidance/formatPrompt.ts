@@ -62,6 +62,7 @@ function formatPathEndPrompt(
   if (prompt.kind === 'repeat') return location;
   if (prompt.kind !== 'pathEnd') return null;
   return joinSentences([
+    prompt.mayBeInRoad && t('guidance.finishCrossingFirst'),
     t('guidance.pathEnd.notice'),
     location,
     t('guidance.straightLine'),
@@ -114,7 +115,12 @@ export function formatPrompt(
   const { phase, signal } = state;
   if (phase.name === 'arrived') {
     const isCurrent = prompt.kind === 'arrival' || (prompt.kind === 'repeat' && prompt.isRequested);
-    return isCurrent ? formatArrival(formatter, phase.route) : null;
+    if (!isCurrent) return null;
+    const mayBeInRoad = prompt.kind === 'arrival' && prompt.mayBeInRoad;
+    return joinSentences([
+      mayBeInRoad && formatter.t('guidance.finishCrossingFirst'),
+      formatArrival(formatter, phase.route),
+    ]);
   }
   if (prompt.kind === 'freeWalk') return formatter.t('guidance.freeWalk.started');
   // It explains the new route, also when that arrives before this is spoken.

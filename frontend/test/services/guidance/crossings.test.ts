@@ -145,6 +145,26 @@ test('arrival waits for the far kerb of the last crossing', async () => {
   expect(getWalkedM(getLines('arrival')[0]!.startedAtMs)).toBeGreaterThan(109);
 });
 
+describe('on a route that ends 1 m past a far kerb, as on a traffic island', () => {
+  async function walkPastTheEnd() {
+    const walk = await startTestWalk(
+      buildWalkRequest(createPath([0, 0], [0, 111]), { crossings: [{ offsetM: 100 }] }),
+    );
+    await walkPath(walk.device, createPath([0, 0], [0, 122]));
+    return walk;
+  }
+
+  test('arrival is spoken within 2 m of the end', async () => {
+    const { getLines, getWalkedM } = await walkPastTheEnd();
+    expect(getWalkedM(getLines('arrival')[0]!.startedAtMs)).toBeLessThan(113);
+  });
+
+  test('arrival first tells a walker in the road to finish crossing', async () => {
+    const { getTexts } = await walkPastTheEnd();
+    expect(getTexts('arrival').join(' ')).toMatch(/^If you are crossing, finish first\. You have/);
+  });
+});
+
 test('arrival is declared when the clock is set back after a crossing', async () => {
   const request = buildWalkRequest(createPath([0, 0], [0, 160]), {
     crossings: [{ offsetM: 100 }],
