@@ -1,4 +1,4 @@
-import { getQuantile } from '@/domain/numeric';
+import { getMedian } from '@/domain/numeric';
 import { sampleIndexes, sampleLuminances } from '@/domain/perception/image';
 import type { Box, RgbImage, Side, SquareMap, Surface } from '@/domain/perception/types';
 
@@ -55,7 +55,7 @@ export function isSidewalk({ image, classes }: SurfaceFrame, band: Box): boolean
   return (
     (fractions.get('sidewalk') ?? 0) >= MIN_SIDEWALK_FRACTION &&
     (fractions.get('road') ?? 0) <= MAX_ROAD_FRACTION &&
-    getQuantile(luminances, 0.5) >= MIN_SIDEWALK_LUMINANCE
+    getMedian(luminances) >= MIN_SIDEWALK_LUMINANCE
   );
 }
 
