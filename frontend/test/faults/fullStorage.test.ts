@@ -31,7 +31,7 @@ test('the hazards of a saved route are still announced', async () => {
   expect(app.getSpokenText()).toContain('Construction within');
 });
 
-test('an arrival that cannot be counted is spoken of, and the route is unchanged', async () => {
+test('an arrival that cannot be counted is announced, and the route is unchanged', async () => {
   const app = await startSavedWalk();
 
   await app.walk('0,0 0,100 150,100');
@@ -56,7 +56,7 @@ test('a hazard that could not be saved can be saved again once there is space', 
 });
 
 test.each([0.5, 1])(
-  'a recording that fails from the start is spoken of at speech rate %d',
+  'a recording that fails from the start is announced at speech rate %d',
   async (speechRate) => {
     const app = await startApp();
     await app.settings.update({ speechRate });
@@ -69,7 +69,7 @@ test.each([0.5, 1])(
   },
 );
 
-test('a recording that fails on a crossing is spoken of afterwards', async () => {
+test('a recording that fails on a crossing is announced afterwards', async () => {
   const app = await startApp();
   app.startNewWalk();
   await app.walk('0,0 0,100 59,100');
@@ -82,7 +82,7 @@ test('a recording that fails on a crossing is spoken of afterwards', async () =>
   expect(app.getSpokenText()).toContain(RECORDING_WARNING);
 });
 
-test('a recording that fails on a locked phone is spoken of with the screen reader on', async () => {
+test('a recording that fails on a locked phone is announced with the screen reader on', async () => {
   const app = await startApp();
   app.device.screenReader.isEnabled.setState(true);
   app.startNewWalk();

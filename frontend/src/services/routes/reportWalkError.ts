@@ -2,8 +2,8 @@ import type { BaseServices } from '@/services/createBaseServices';
 import type { GuidanceServices } from '@/services/guidance/createGuidanceServices';
 
 /**
- * Tells the walker of an error during a walk. A toast's speech would expire during a crossing, and
- * a screen reader does not speak for an app in the background, so in both cases `text` is queued.
+ * Tells the walker of an error during a walk. At a crossing and in the background, `text` goes to
+ * the announcer's queue, which holds it until the far kerb; a screen reader would speak at once.
  */
 export function reportWalkError(
   { adapters, announcer, messages, navigationSession }: BaseServices & GuidanceServices,

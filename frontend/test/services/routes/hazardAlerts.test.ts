@@ -159,7 +159,7 @@ describe('still there?', () => {
     expect((await app.readHazard()).status).toBe('resolved');
   });
 
-  test('Undo reopens a hazard that no resolved', async () => {
+  test('Undo reopens a hazard that the answer resolved', async () => {
     const app = await startWalk(OVERDUE);
     await app.walk('0,0 0,65');
     app.hazardQuestion.answer(false);
